@@ -1,0 +1,3 @@
+export type ConvertErrorCode = never;
+
+export type ConvertOperations = Record<never, never>;

@@ -1,0 +1,3 @@
+export type ExportErrorCode = never;
+
+export type ExportOperations = Record<never, never>;

@@ -1,0 +1,3 @@
+export type PagesErrorCode = never;
+
+export type PagesOperations = Record<never, never>;

@@ -1,0 +1,3 @@
+export type ScanErrorCode = never;
+
+export type ScanOperations = Record<never, never>;

@@ -1,0 +1,3 @@
+export type SecurityErrorCode = never;
+
+export type SecurityOperations = Record<never, never>;

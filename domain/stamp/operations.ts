@@ -1,0 +1,3 @@
+export type StampErrorCode = never;
+
+export type StampOperations = Record<never, never>;

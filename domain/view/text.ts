@@ -1,0 +1,1 @@
+export type TextOperations = Record<never, never>;

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { SlimleafError } from '@/domain/errors';
+import type { ModuleName } from '@/domain/operations';
+import { RpcPeer, type RpcMethods } from '@/domain/rpc';
+import { ModuleScheduler } from '@/engine/runtime/ModuleScheduler';
+import type { Thread } from '@/engine/runtime/thread';
+
+export interface NodeThreadData {
+  role: 'operations' | 'tasks';
+  moduleName: ModuleName;
+  /** The directory of the build, which holds `worker.mjs` and `assets/`. */
+  buildDirectory: string;
+}
+
+export async function startNodeThread<Methods extends RpcMethods>(
+  workerData: NodeThreadData,
+): Promise<Thread<Methods>> {
+  // Standard output carries --json and MCP messages, so whatever a library logs is not forwarded to it.
+  const worker = new Worker(path.join(workerData.buildDirectory, 'worker.mjs'), { workerData, stdout: true });
+  const peer = new RpcPeer<Methods>((message, transferList) => worker.postMessage(message, transferList));
+  const reportTermination = (cause: string): void =>
+    peer.close(new SlimleafError('engineTerminated', `the ${workerData.moduleName} worker terminated: ${cause}`));
+  worker.on('message', (message) => peer.receiveMessage(message));
+  worker.on('error', (error) => reportTermination(error.message));
+  worker.on('exit', (exitCode) => reportTermination(`exit code ${exitCode}`));
+  return {
+    peer,
+    terminate: (reason) => {
+      peer.close(reason);
+      void worker.terminate();
+    },
+  };
+}
+
+export function createNodeEngine(buildDirectory: string): ModuleScheduler {
+  return new ModuleScheduler((moduleName) => startNodeThread({ role: 'operations', moduleName, buildDirectory }));
+}

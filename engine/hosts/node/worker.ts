@@ -1,0 +1,25 @@
+// Entry point of every worker thread in the Node host.
+import path from 'node:path';
+import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
+import type { OperationServerMethods } from '@/domain/operations';
+import { RpcPeer, type RpcHandlers } from '@/domain/rpc';
+import { createOperationServer } from '@/engine/runtime/operation';
+import { createTaskServer } from '@/engine/runtime/task';
+import { WorkerPool } from '@/engine/runtime/WorkerPool';
+import { importHandlers, importTasks } from '@/engine/modules';
+import { NODE_LIMITS, createNodeHost } from './nodeHost';
+import { startNodeThread, type NodeThreadData } from './nodeThread';
+
+const { role, moduleName, buildDirectory } = workerData as NodeThreadData;
+const host = createNodeHost((name) => path.join(buildDirectory, 'assets', name));
+
+async function loadOperationServer(): Promise<RpcHandlers<OperationServerMethods>> {
+  const pool = new WorkerPool(NODE_LIMITS, host, () => startNodeThread({ role: 'tasks', moduleName, buildDirectory }));
+  return createOperationServer(await importHandlers(moduleName), { host, pool, limits: NODE_LIMITS });
+}
+
+const server =
+  role === 'operations' ? await loadOperationServer() : createTaskServer(await importTasks(moduleName), host);
+const port = parentPort as MessagePort;
+const peer = new RpcPeer((message, transferList) => port.postMessage(message, transferList), server);
+port.on('message', (message) => peer.receiveMessage(message));

@@ -1,0 +1,31 @@
+import { PDFName, type PDFDocument } from 'pdf-lib';
+import { decodeLatin1, encodeLatin1 } from '@/engine/runtime/bytes';
+import { getStream } from './objects';
+import { decodeStream } from './streams';
+
+const PART_PATTERN = /pdfaid:part\s*(?:=\s*["']|>)\s*(\d)/;
+const CLAIM_PATTERN = /<pdfaid:(\w+)[^>]*>[^<]*<\/pdfaid:\1\s*>|\spdfaid:\w+\s*=\s*("[^"]*"|'[^']*')/g;
+
+/** One character per byte. Undecodable metadata claims nothing. */
+function readMetadata(document: PDFDocument): string {
+  const stream = getStream(document.catalog, 'Metadata');
+  try {
+    return stream ? decodeLatin1(decodeStream(stream)) : '';
+  } catch {
+    return '';
+  }
+}
+
+/** Returns the part of PDF/A, from 1 to 4, that the document's XMP metadata claims. */
+export function getPdfaPart(document: PDFDocument): number | undefined {
+  const match = PART_PATTERN.exec(readMetadata(document));
+  return match ? Number(match[1]) : undefined;
+}
+
+/** Call this after a change that can break PDF/A conformance. The other metadata stays. */
+export function removePdfaClaim(document: PDFDocument): void {
+  if (getPdfaPart(document) === undefined) return;
+  const { catalog, context } = document;
+  const metadata = encodeLatin1(readMetadata(document).replace(CLAIM_PATTERN, ''));
+  catalog.set(PDFName.of('Metadata'), context.register(context.stream(metadata, { Type: 'Metadata', Subtype: 'XML' })));
+}

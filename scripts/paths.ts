@@ -1,0 +1,12 @@
+import path from 'node:path';
+import { ASSET_PATHS, type AssetName } from '@/engine/assets';
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+export const CLI_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist', 'cli');
+export const GENERATED_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated');
+
+export const ASSET_NAMES = Object.keys(ASSET_PATHS) as AssetName[];
+
+export function getInstalledAssetPath(name: AssetName): string {
+  return path.join(PROJECT_DIRECTORY, 'node_modules', ASSET_PATHS[name]);
+}

@@ -1,0 +1,3 @@
+import type { RegisterCommands } from '@/cli/context';
+
+export const registerCompressCommand: RegisterCommands = () => undefined;

@@ -1,1 +1,3 @@
-export const CODEC_ASSETS = {};
+export const CODEC_ASSETS = {
+  'mozjpeg_dec.wasm': '@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm',
+};

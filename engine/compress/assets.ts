@@ -1,1 +1,3 @@
-export const COMPRESS_ASSETS = {};
+export const COMPRESS_ASSETS = {
+  'harfbuzz-subset.wasm': 'harfbuzzjs/dist/harfbuzz-subset.wasm',
+};

@@ -1,0 +1,44 @@
+import type { Size } from '@/domain/geometry';
+import type { BilevelBitmap, Bitmap } from './bitmap';
+import { convertToGrey, createBitmap } from './channels';
+
+const MID_GREY = 128;
+
+export function getBilevelRowLength(width: number): number {
+  return (width + 7) >> 3;
+}
+
+export function createBilevelBitmap({ width, height }: Size): BilevelBitmap {
+  return { width, height, data: new Uint8Array(getBilevelRowLength(width) * height) };
+}
+
+/** A pixel whose luma is below `threshold` becomes black. */
+export function thresholdBitmap(bitmap: Bitmap, threshold = MID_GREY): BilevelBitmap {
+  const { width, height, data } = convertToGrey(bitmap);
+  const bilevel = createBilevelBitmap(bitmap);
+  const output = bilevel.data;
+  const rowLength = getBilevelRowLength(width);
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, index++) {
+      if (data[index] < threshold) output[y * rowLength + (x >> 3)] |= 0x80 >> (x & 7);
+    }
+  }
+  return bilevel;
+}
+
+/** Returns a grey bitmap of the values 0 and 255. */
+export function expandBilevel(bilevel: BilevelBitmap): Bitmap {
+  const { width, height, data } = bilevel;
+  const grey = createBitmap(bilevel, 1);
+  const output = grey.data.fill(255);
+  const rowLength = getBilevelRowLength(width);
+  for (let y = 0; y < height; y++) {
+    for (let column = 0; column < rowLength; column++) {
+      let bits = data[y * rowLength + column];
+      for (let x = column * 8; bits !== 0 && x < width; x++, bits = (bits << 1) & 0xff) {
+        if (bits & 0x80) output[y * width + x] = 0;
+      }
+    }
+  }
+  return grey;
+}

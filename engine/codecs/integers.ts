@@ -1,0 +1,4 @@
+/** Returns the four bytes of `value`, most significant first. */
+export function encodeUint32(value: number): number[] {
+  return [value >>> 24, (value >> 16) & 0xff, (value >> 8) & 0xff, value & 0xff];
+}

@@ -1,0 +1,90 @@
+// Generic region coding with template 0: ITU-T T.88, 6.2.
+import type { Point } from '@/domain/geometry';
+import { getBilevelRowLength } from '@/engine/codecs/bilevel';
+import type { BilevelBitmap } from '@/engine/codecs/bitmap';
+import type { ArithmeticEncoder } from './ArithmeticEncoder';
+
+export const GENERIC_CONTEXT_COUNT = 1 << 16;
+
+/** Offsets from the coded pixel. Decoders have a faster path for these four. */
+export const NOMINAL_ADAPTIVE_PIXELS: readonly Point[] = [
+  { x: 3, y: -1 },
+  { x: -3, y: -1 },
+  { x: 2, y: -2 },
+  { x: -2, y: -2 },
+];
+
+/** Moves bit N of a byte to bit 4N, so that four bytes interleave into one nibble for each pixel. */
+const SPREAD_BITS = Int32Array.from({ length: 256 }, (_, byte) => parseInt(byte.toString(2), 16));
+
+/** A bitmap with white margins, so that reading a context pixel needs no bounds check. */
+export interface PaddedBitmap {
+  data: Uint8Array;
+  stride: number;
+  /** The offset of the byte that holds pixel 0,0. */
+  origin: number;
+}
+
+export function padBitmap({ width, height, data }: BilevelBitmap, marginPixels: number): PaddedBitmap {
+  const rowLength = getBilevelRowLength(width);
+  const stride = rowLength + getBilevelRowLength(marginPixels) + 1;
+  const origin = (marginPixels + 1) * stride;
+  const padded = new Uint8Array(origin + (height + 1) * stride);
+  const lastByteMask = 0xff << (rowLength * 8 - width);
+  for (let y = 0; y < height; y++) {
+    padded.set(data.subarray(y * rowLength, (y + 1) * rowLength), origin + y * stride);
+    padded[origin + y * stride + rowLength - 1] &= lastByteMask;
+  }
+  return { data: padded, stride, origin };
+}
+
+/** Returns the eight pixels that start `bitOffset` bits from the byte at `offset`. */
+function readEightPixels(data: Uint8Array, offset: number, bitOffset: number): number {
+  const start = offset + (bitOffset >> 3);
+  return (((data[start] << 8) | data[start + 1]) >> (8 - (bitOffset & 7))) & 0xff;
+}
+
+/** Context numbers differ from the standard's, which only typical prediction would observe. */
+export function encodeGenericRegion(
+  encoder: ArithmeticEncoder,
+  states: Uint8Array,
+  bitmap: BilevelBitmap,
+  adaptivePixels: readonly Point[],
+): void {
+  const { width, height } = bitmap;
+  const marginPixels = Math.max(2, ...adaptivePixels.flatMap(({ x, y }) => [Math.abs(x), -y]));
+  const { data, stride, origin } = padBitmap(bitmap, marginPixels);
+  const [first, second, third, fourth] = adaptivePixels.map(({ x, y }) => y * stride * 8 + x);
+  let whiteRunLength = 0;
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, offset = origin + y * stride; x < width; x += 8, offset++) {
+      const pixelCount = Math.min(8, width - x);
+      const above = offset - stride;
+      const top = above - stride;
+      // Each window holds the pixels of its row that the contexts of these eight pixels read.
+      const topWindow = ((data[top - 1] & 1) << 9) | (data[top] << 1) | (data[top + 1] >> 7);
+      const aboveWindow = ((data[above - 1] & 3) << 10) | (data[above] << 2) | (data[above + 1] >> 6);
+      const rowWindow = ((data[offset - 1] & 15) << 8) | data[offset];
+      const adaptiveNibbles =
+        SPREAD_BITS[readEightPixels(data, offset, first)] |
+        (SPREAD_BITS[readEightPixels(data, offset, second)] << 1) |
+        (SPREAD_BITS[readEightPixels(data, offset, third)] << 2) |
+        (SPREAD_BITS[readEightPixels(data, offset, fourth)] << 3);
+      if ((topWindow | aboveWindow | rowWindow | adaptiveNibbles) === 0) {
+        whiteRunLength += pixelCount;
+        continue;
+      }
+      if (whiteRunLength > 0) encoder.encodeRun(states, 0, 0, whiteRunLength);
+      whiteRunLength = 0;
+      for (let shift = 7; shift >= 8 - pixelCount; shift--) {
+        const context =
+          (((topWindow >> shift) & 7) << 13) |
+          (((aboveWindow >> shift) & 31) << 8) |
+          (((rowWindow >> (shift + 1)) & 15) << 4) |
+          ((adaptiveNibbles >> (shift * 4)) & 15);
+        encoder.encodeBit(states, context, (rowWindow >> shift) & 1);
+      }
+    }
+  }
+  encoder.encodeRun(states, 0, 0, whiteRunLength);
+}

@@ -1,3 +1,107 @@
-export type SecurityErrorCode = never;
+import type { Rect, Size } from '@/domain/geometry';
+import type { PdfSource, PdfSummary, RewriteRequest } from '@/domain/pdf';
+import type { CertificateInfo, CertificateSource } from './certificate';
+import type { PageRegion } from './placement';
+import type { RevisionDigest, SignatureGraphic } from './signature';
+import type { TimestampInfo, TimestampQuery, TimestampSubject } from './timestamp';
 
-export type SecurityOperations = Record<never, never>;
+export type SecurityErrorCode =
+  | 'notCertificateFile'
+  | 'wrongPassphrase'
+  | 'unsupportedCertificate'
+  | 'certificateCannotSign'
+  | 'certificateUnprotected'
+  | 'certificateExpired'
+  | 'certificateNotYetValid'
+  | 'signingForbidden'
+  | 'signatureFieldRequired'
+  | 'signatureLimitReached'
+  | 'timestampFailed';
+
+/**
+ * Signing appends to the file, so `removeSignatures` matters only where that is impossible: the file's structure is
+ * damaged, or its certification forbids the change.
+ */
+export interface SignPdfRequest extends RewriteRequest {
+  graphic: SignatureGraphic;
+  /** The defaults are in placement.ts. */
+  pageIndex?: number;
+  /** The graphic is centred in it, undistorted. */
+  rect?: Rect;
+  /** The device's time, in ISO 8601. */
+  signedAt: string;
+  certificate?: CertificateSource;
+}
+
+/** The offsets of a signature's /Contents string, delimiters included. */
+export interface ContentsRange {
+  start: number;
+  end: number;
+}
+
+export interface SignPdfResult extends PageRegion {
+  summary: PdfSummary;
+  signerName: string | null;
+  timestampSubject: TimestampSubject;
+  /** Null without a certificate. */
+  contentsRange: ContentsRange | null;
+}
+
+export interface EmbedTimestampRequest {
+  /** The output of `security.signPdf`, which this operation updates. */
+  outputUri: string;
+  contentsRange: ContentsRange;
+  tokenBase64: string;
+}
+
+/** What a certification signature permits (ISO 32000-2, 12.8.2.2). A file without one is `unrestricted`. */
+export type ChangePermission = 'none' | 'fillFields' | 'annotate' | 'unrestricted';
+
+export interface SigningOptions {
+  permission: ChangePermission;
+  emptyFields: PageRegion[];
+}
+
+/**
+ * `appended`: the signed bytes are intact, and the file continues after them.
+ * `unchecked`: the signature's format or algorithm is not supported.
+ */
+export type SignatureIntegrity = 'unchanged' | 'appended' | 'modified' | 'unchecked';
+
+/** The result of checking one signature in a file. Nothing here says that its issuer is trusted. */
+export interface SignatureReport {
+  isDocumentTimestamp: boolean;
+  signerName: string | null;
+  issuerName: string | null;
+  /** The time that the signer's device gave, in ISO 8601. */
+  claimedTime: string | null;
+  /** Set only if an embedded token verifies and covers this signature. */
+  timestamp: TimestampInfo | null;
+  integrity: SignatureIntegrity;
+  /** The size of the file when it was signed. */
+  sizeBytes: number;
+}
+
+export type SecurityOperations = {
+  'security.signPdf': { request: SignPdfRequest; result: SignPdfResult };
+  'security.embedTimestamp': { request: EmbedTimestampRequest; result: null };
+  'security.getSigningOptions': { request: { source: PdfSource }; result: SigningOptions };
+  'security.verifySignatures': {
+    request: { source: PdfSource; revisions: RevisionDigest[] };
+    result: { reports: SignatureReport[]; revisionIntegrities: SignatureIntegrity[] };
+  };
+  /** Returns a transparent PNG, as a data URI unless there is an `outputUri`. `size` gives the aspect ratio. */
+  'security.renderSignature': {
+    request: { graphic: SignatureGraphic; outputUri?: string };
+    result: { imageUri: string; size: Size };
+  };
+  'security.inspectCertificate': { request: CertificateSource; result: CertificateInfo & { isKeyEncrypted: boolean } };
+  'security.createTimestampRequest': { request: TimestampQuery; result: { requestBase64: string } };
+  'security.verifyTimestampResponse': {
+    request: TimestampQuery & { responseBase64: string };
+    result: { tokenBase64: string };
+  };
+  'security.readTimestampToken': { request: { tokenBase64: string }; result: TimestampInfo };
+  /** Writes the token as an RFC 3161 response, the format that `openssl ts -verify` reads. */
+  'security.writeTimestampProof': { request: { tokenBase64: string; outputUri: string }; result: null };
+};

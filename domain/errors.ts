@@ -16,6 +16,9 @@ type CoreErrorCode =
   | 'fileExists'
   | 'storageFull'
   | 'unsupportedFile'
+  | 'damagedImage'
+  | 'imageTooLarge'
+  | 'heicNotSupported'
   | 'notPdf'
   | 'damagedPdf'
   | 'fileTooLarge'
@@ -27,6 +30,7 @@ type CoreErrorCode =
   | 'signaturePresent'
   | 'outputVerificationFailed'
   | 'engineTerminated'
+  | 'engineUnavailable'
   | 'outOfMemory'
   | 'webAssemblyUnavailable';
 

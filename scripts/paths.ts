@@ -4,9 +4,15 @@ import { ASSET_PATHS, type AssetName } from '@/engine/assets';
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 export const CLI_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist', 'cli');
 export const GENERATED_DIRECTORY = path.join(PROJECT_DIRECTORY, 'generated');
+export const ENGINE_PAGE_DIRECTORY = path.join(GENERATED_DIRECTORY, 'engine');
 
 export const ASSET_NAMES = Object.keys(ASSET_PATHS) as AssetName[];
 
 export function getInstalledAssetPath(name: AssetName): string {
   return path.join(PROJECT_DIRECTORY, 'node_modules', ASSET_PATHS[name]);
+}
+
+/** Android turns an asset's file name into a resource name, which allows only these characters. */
+export function getPackedAssetPath(name: string): string {
+  return path.join(ENGINE_PAGE_DIRECTORY, `${name.toLowerCase().replace(/[^a-z0-9]/g, '_')}.bin`);
 }

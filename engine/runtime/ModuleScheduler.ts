@@ -11,6 +11,7 @@ import {
   type OperationServerMethods,
 } from '@/domain/operations';
 import type { CallOptions } from '@/domain/rpc';
+import { SerialQueue } from '@/domain/SerialQueue';
 import type { Thread } from './thread';
 
 export type ModuleThread = Thread<OperationServerMethods>;
@@ -30,7 +31,7 @@ const PREVIEW_MODULES: ModuleName[] = ['view', 'stamp', 'scan'];
 /** Runs one module's operations one at a time, on a thread that starts on first use. */
 class ModuleQueue {
   private thread: ModuleThread | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
   private idleTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -39,9 +40,7 @@ class ModuleQueue {
   ) {}
 
   enqueueOperation(call: OperationCall, options: CallOptions<never>): Promise<unknown> {
-    const operation = this.lastOperation.then(() => this.runOperation(call, options));
-    this.lastOperation = operation.catch(() => undefined);
-    return operation;
+    return this.queue.runTask(() => this.runOperation(call, options));
   }
 
   stopThread(): void {

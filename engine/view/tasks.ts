@@ -1,3 +1,0 @@
-import type { AnyTask } from '@/engine/runtime/task';
-
-export const tasks: AnyTask[] = [];

@@ -1,0 +1,1 @@
+export type AutomationDeviceServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ScanningDeviceServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SigningDeviceServices = Record<never, never>;

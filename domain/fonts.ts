@@ -6,7 +6,7 @@ export const HANDWRITING_FONT_FAMILIES = ['Great Vibes', 'Caveat', 'Marck Script
 
 /** For characters that the chosen family lacks. Each has one style. */
 export const FALLBACK_FONT_FAMILIES = [
-  'Noto Sans Arabic',
+  'Scheherazade New',
   'Noto Sans Symbols 2',
   'Noto Emoji',
   'Noto Sans SC',

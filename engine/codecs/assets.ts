@@ -1,3 +1,1 @@
-export const CODEC_ASSETS = {
-  'mozjpeg_dec.wasm': '@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm',
-};
+export const CODEC_ASSETS = {};

@@ -1,86 +1,135 @@
 import type { Rect, Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from './bitmap';
+import { createBitmap } from './channels';
+import { getBounds, interleavePlanes, splitPlanes, type PlanarImage, type Plane } from './planes';
 
 /** For each output sample: `tapCount` fixed-point weights for the source samples from `starts[index]`. */
 interface Filter {
   tapCount: number;
   starts: Int32Array;
-  weights: Int32Array;
+  weights: Int16Array;
 }
 
 const KERNEL_RADIUS = 2;
-const WEIGHT_BITS = 14;
-/** The fraction bits that a sample keeps between the two passes. */
-const ROW_BITS = 6;
+const WEIGHT_BITS = 11;
+const OUTPUT_SHIFT = 2 * WEIGHT_BITS;
+const OUTPUT_ROUNDING = 1 << (OUTPUT_SHIFT - 1);
+/** Both passes filter four samples at a time, which loads each weight once for all four. */
+const GROUP_SIZE = 4;
 
-/** The Catmull-Rom spline: sharper than a box or triangle, with less ringing than Lanczos. */
-function evaluateKernel(distance: number): number {
+/** Keys' cubic convolution kernel. */
+function evaluateKernel(distance: number, slope: number): number {
   const x = Math.abs(distance);
-  if (x < 1) return (1.5 * x - 2.5) * x * x + 1;
-  return x < KERNEL_RADIUS ? ((2.5 - 0.5 * x) * x - 4) * x + 2 : 0;
+  if (x < 1) return ((slope + 2) * x - slope - 3) * x * x + 1;
+  return x < KERNEL_RADIUS ? slope * (((x - 5) * x + 8) * x - 4) : 0;
 }
 
-function createFilter(sourceLength: number, length: number): Filter {
-  const ratio = sourceLength / length;
+function createFilter(sourceLength: number, regionStart: number, regionLength: number, length: number): Filter {
+  const ratio = regionLength / length;
   const stretch = Math.max(1, ratio);
-  const tapCount = Math.min(sourceLength, Math.ceil(2 * KERNEL_RADIUS * stretch));
+  const slope = -0.5;
+  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * stretch));
   const starts = new Int32Array(length);
-  const weights = new Int32Array(length * tapCount);
+  const weights = new Int16Array(length * tapCount);
+  const sums = new Float64Array(tapCount + 1);
   for (let index = 0; index < length; index++) {
-    const center = (index + 0.5) * ratio - 0.5;
-    const start = clampNumber(Math.floor(center - KERNEL_RADIUS * stretch) + 1, 0, sourceLength - tapCount);
+    const center = regionStart + (index + 0.5) * ratio - 0.5;
+    const start = clampNumber(Math.floor(center - tapCount / 2) + 1, 0, sourceLength - tapCount);
     starts[index] = start;
-    let total = 0;
-    for (let tap = 0; tap < tapCount; tap++) total += evaluateKernel((start + tap - center) / stretch);
-    // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
-    let sum = 0;
     for (let tap = 0; tap < tapCount; tap++) {
-      const roundedSum = Math.round(sum);
-      sum += (evaluateKernel((start + tap - center) / stretch) / total) * (1 << WEIGHT_BITS);
-      weights[index * tapCount + tap] = Math.round(sum) - roundedSum;
+      sums[tap + 1] = sums[tap] + evaluateKernel((start + tap - center) / stretch, slope);
+    }
+    // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
+    const scale = (1 << WEIGHT_BITS) / sums[tapCount];
+    for (let tap = 0; tap < tapCount; tap++) {
+      weights[index * tapCount + tap] = Math.round(sums[tap + 1] * scale) - Math.round(sums[tap] * scale);
     }
   }
   return { tapCount, starts, weights };
 }
 
-function filterColumns(source: Uint8Array, filter: Filter, y: number, row: Int32Array): void {
-  const { length } = row;
-  row.fill(0);
-  for (let tap = 0; tap < filter.tapCount; tap++) {
-    const weight = filter.weights[y * filter.tapCount + tap];
-    const offset = (filter.starts[y] + tap) * length;
-    if (weight !== 0) for (let x = 0; x < length; x++) row[x] += source[offset + x] * weight;
+/** Writes output row `y`, at the source's width, to every fourth element of `rows`. */
+function filterVertically(source: DataView, width: number, filter: Filter, y: number, rows: Int32Array): void {
+  const { tapCount, weights } = filter;
+  const [firstTap, endTap] = [y * tapCount, (y + 1) * tapCount];
+  const rowOffset = filter.starts[y] * width;
+  for (let groupX = 0; groupX < width; groupX += GROUP_SIZE) {
+    const x = Math.min(groupX, width - GROUP_SIZE);
+    let sum0 = 0;
+    let sum1 = 0;
+    let sum2 = 0;
+    let sum3 = 0;
+    for (let tap = firstTap, offset = rowOffset + x; tap < endTap; tap++, offset += width) {
+      const samples = source.getInt32(offset, true);
+      const weight = weights[tap];
+      sum0 = (sum0 + (samples & 0xff) * weight) | 0;
+      sum1 = (sum1 + ((samples >> 8) & 0xff) * weight) | 0;
+      sum2 = (sum2 + ((samples >> 16) & 0xff) * weight) | 0;
+      sum3 = (sum3 + (samples >>> 24) * weight) | 0;
+    }
+    const index = x * GROUP_SIZE + (y % GROUP_SIZE);
+    rows[index] = sum0;
+    rows[index + GROUP_SIZE] = sum1;
+    rows[index + 2 * GROUP_SIZE] = sum2;
+    rows[index + 3 * GROUP_SIZE] = sum3;
   }
 }
 
-function filterRow(row: Int32Array, filter: Filter, channelCount: number, output: Uint8ClampedArray): void {
-  const { tapCount, starts, weights } = filter;
-  for (let x = 0; x < starts.length; x++) {
-    for (let channel = 0; channel < channelCount; channel++) {
-      let sum = 1 << (WEIGHT_BITS + ROW_BITS - 1);
-      for (let tap = 0, offset = starts[x] * channelCount + channel; tap < tapCount; tap++, offset += channelCount) {
-        sum += (row[offset] >> (WEIGHT_BITS - ROW_BITS)) * weights[x * tapCount + tap];
-      }
-      output[x * channelCount + channel] = sum >> (WEIGHT_BITS + ROW_BITS);
+/** Filters four interleaved `rows` into four consecutive rows of `output`. */
+function filterHorizontally(rows: Int32Array, { tapCount, starts, weights }: Filter, output: Uint8ClampedArray): void {
+  const width = starts.length;
+  for (let x = 0, tap = 0; x < width; x++) {
+    let sum0 = OUTPUT_ROUNDING;
+    let sum1 = OUTPUT_ROUNDING;
+    let sum2 = OUTPUT_ROUNDING;
+    let sum3 = OUTPUT_ROUNDING;
+    for (let index = starts[x] * GROUP_SIZE, endTap = tap + tapCount; tap < endTap; tap++, index += GROUP_SIZE) {
+      const weight = weights[tap];
+      sum0 = (sum0 + Math.imul(rows[index], weight)) | 0;
+      sum1 = (sum1 + Math.imul(rows[index + 1], weight)) | 0;
+      sum2 = (sum2 + Math.imul(rows[index + 2], weight)) | 0;
+      sum3 = (sum3 + Math.imul(rows[index + 3], weight)) | 0;
     }
+    output[x] = sum0 >> OUTPUT_SHIFT;
+    output[x + width] = sum1 >> OUTPUT_SHIFT;
+    output[x + 2 * width] = sum2 >> OUTPUT_SHIFT;
+    output[x + 3 * width] = sum3 >> OUTPUT_SHIFT;
   }
+}
+
+/** Repeats each column, so that the plane is at least one group wide. */
+function resampleNarrowPlane(plane: Plane, size: Size, region: Rect): Plane {
+  const data = Uint8Array.from({ length: plane.data.length * GROUP_SIZE }, (_, index) => plane.data[index >> 2]);
+  const widenedRegion = { ...region, x: region.x * GROUP_SIZE, width: region.width * GROUP_SIZE };
+  return resamplePlane({ ...plane, width: plane.width * GROUP_SIZE, data }, size, widenedRegion);
+}
+
+/** `region` is in pixels of `plane` and may be fractional. */
+export function resamplePlane(plane: Plane, { width, height }: Size, region = getBounds(plane)): Plane {
+  const isAligned = Number.isInteger(region.x) && Number.isInteger(region.y);
+  if (isAligned && width === region.width && height === region.height) return cropBitmap(plane, region);
+  if (plane.width < GROUP_SIZE) return resampleNarrowPlane(plane, { width, height }, region);
+  const horizontalFilter = createFilter(plane.width, region.x, region.width, width);
+  const verticalFilter = createFilter(plane.height, region.y, region.height, height);
+  const source = new DataView(plane.data.buffer, plane.data.byteOffset, plane.data.length);
+  const rows = new Int32Array(plane.width * GROUP_SIZE);
+  const outputRows = new Uint8ClampedArray(width * GROUP_SIZE);
+  const output = createBitmap({ width, height }, 1);
+  for (let top = 0; top < height; top += GROUP_SIZE) {
+    const bottom = Math.min(height, top + GROUP_SIZE);
+    for (let y = top; y < bottom; y++) filterVertically(source, plane.width, verticalFilter, y, rows);
+    filterHorizontally(rows, horizontalFilter, outputRows);
+    output.data.set(outputRows.subarray(0, (bottom - top) * width), top * width);
+  }
+  return output;
 }
 
 /** Returns `bitmap` itself when it already has that size. Alpha is filtered like any other channel. */
-export function resampleBitmap(bitmap: Bitmap, { width, height }: Size): Bitmap {
-  if (width === bitmap.width && height === bitmap.height) return bitmap;
-  const { channelCount } = bitmap;
-  const horizontalFilter = createFilter(bitmap.width, width);
-  const verticalFilter = createFilter(bitmap.height, height);
-  const rowLength = width * channelCount;
-  const data = new Uint8Array(rowLength * height);
-  const row = new Int32Array(bitmap.width * channelCount);
-  for (let y = 0; y < height; y++) {
-    filterColumns(bitmap.data, verticalFilter, y, row);
-    filterRow(row, horizontalFilter, channelCount, new Uint8ClampedArray(data.buffer, y * rowLength, rowLength));
-  }
-  return { width, height, channelCount, data };
+export function resampleBitmap(bitmap: Bitmap, size: Size): Bitmap {
+  if (size.width === bitmap.width && size.height === bitmap.height) return bitmap;
+  const planes = splitPlanes(bitmap.data, bitmap, bitmap.channelCount);
+  return interleavePlanes(planes.map((plane) => resamplePlane(plane, size)));
 }
 
 /** `rect` is in whole pixels from the top left, and lies inside `bitmap`. */
@@ -88,10 +137,17 @@ export function cropBitmap(bitmap: Bitmap, { x, y, width, height }: Rect): Bitma
   if (width === bitmap.width && height === bitmap.height) return bitmap;
   const { channelCount } = bitmap;
   const rowLength = width * channelCount;
-  const data = new Uint8Array(rowLength * height);
+  const cropped = createBitmap({ width, height }, channelCount);
   for (let row = 0; row < height; row++) {
     const offset = ((y + row) * bitmap.width + x) * channelCount;
-    data.set(bitmap.data.subarray(offset, offset + rowLength), row * rowLength);
+    cropped.data.set(bitmap.data.subarray(offset, offset + rowLength), row * rowLength);
   }
-  return { width, height, channelCount, data };
+  return cropped;
+}
+
+/** Wraps colour components that are already decoded. */
+export function createPlanarImage(planes: Plane[]): PlanarImage {
+  const [{ width, height }] = planes;
+  const readPlane = (index: number, size: Size, region: Rect): Plane => resamplePlane(planes[index], size, region);
+  return { width, height, planeCount: planes.length, isYcc: false, readPlane };
 }

@@ -1,18 +1,63 @@
-import decode, { init } from '@jsquash/jpeg/decode';
+import type { Rect, Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import type { AssetLoader } from '@/engine/runtime/host';
+import { interleavePlanes, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { cropBitmap, resamplePlane } from '@/engine/codecs/resample';
+import { BLOCK_SIZE, getComponentScale, hasYccTransform, type JpegComponent, type JpegFrame } from './frame';
+import { OUTPUT_BLOCK_SIZES, decodeBlocks } from './inverseDct';
+import { readJpeg } from './readJpeg';
 
-let initialization: Promise<void> | null = null;
+/** A scaled transform may give this fraction of the samples asked for: sizes are rounded. */
+const MIN_RESOLUTION_RATIO = 0.98;
 
-async function initializeDecoder(assets: AssetLoader): Promise<void> {
-  await init({ module: await WebAssembly.compile(await assets.loadAsset('mozjpeg_dec.wasm')) });
+function decodeComponent(frame: JpegFrame, component: JpegComponent, size: Size, region: Rect): Plane {
+  const scale = getComponentScale(frame, component);
+  const [blocksPerColumn, blocksPerRow] = [scale.width / BLOCK_SIZE, scale.height / BLOCK_SIZE];
+  const [left, top] = [region.x * blocksPerColumn, region.y * blocksPerRow];
+  const [width, height] = [region.width * blocksPerColumn, region.height * blocksPerRow];
+  const minBlockSize = Math.max(size.width / width, size.height / height) * MIN_RESOLUTION_RATIO;
+  const blockSize = OUTPUT_BLOCK_SIZES.find((candidate) => candidate >= minBlockSize) ?? BLOCK_SIZE;
+  const [x, y] = [Math.floor(left), Math.floor(top)];
+  const right = Math.min(Math.ceil(left + width), frame.width * blocksPerColumn);
+  const bottom = Math.min(Math.ceil(top + height), frame.height * blocksPerRow);
+  const plane = decodeBlocks(
+    component,
+    { x, y, width: Math.ceil(right - x), height: Math.ceil(bottom - y) },
+    blockSize,
+  );
+  // An encoder may fill the last blocks with anything, which must not reach the resampling filter.
+  const unpaddedSize = { width: Math.ceil((right - x) * blockSize), height: Math.ceil((bottom - y) * blockSize) };
+  return resamplePlane(cropBitmap(plane, { x: 0, y: 0, ...unpaddedSize }), size, {
+    x: (left - x) * blockSize,
+    y: (top - y) * blockSize,
+    width: width * blockSize,
+    height: height * blockSize,
+  });
 }
 
-/** Returns grey or RGB pixels, and ignores the EXIF orientation. Throws on invalid data. */
-export async function decodeJpeg(bytes: Uint8Array, assets: AssetLoader): Promise<Bitmap> {
-  await (initialization ??= initializeDecoder(assets));
-  const { width, height, data: rgba } = await decode(bytes.slice().buffer);
-  const data = new Uint8Array(width * height * 3);
-  for (let index = 0; index < data.length; index++) data[index] = rgba[index + ((index / 3) | 0)];
-  return { width, height, channelCount: 3, data };
+export function openJpegFrame(frame: JpegFrame): PlanarImage {
+  return {
+    width: frame.width,
+    height: frame.height,
+    planeCount: frame.components.length,
+    isYcc: hasYccTransform(frame),
+    readPlane: (index, size, region) => decodeComponent(frame, frame.components[index], size, region),
+  };
+}
+
+/** A JPEG file stores CMYK inverted, so a product approximates RGB without a colour profile. */
+function convertInvertedCmyk(planes: Plane[]): Plane[] {
+  const black = planes[3].data;
+  return planes
+    .slice(0, 3)
+    .map((plane) => ({ ...plane, data: plane.data.map((value, index) => (value * black[index]) / 255) }));
+}
+
+/**
+ * Returns grey or RGB pixels, and ignores the EXIF orientation. Throws on invalid data.
+ * A `size` smaller than the image's own is faster to decode.
+ */
+export function decodeJpeg(bytes: Uint8Array, size?: Size): Bitmap {
+  const planes = readComponents(openJpegFrame(readJpeg(bytes)), size);
+  if (planes.length === 2) throw new Error('a JPEG of 2 components has no defined colours');
+  return interleavePlanes(planes.length === 4 ? convertInvertedCmyk(planes) : planes);
 }

@@ -1,8 +1,10 @@
+import type { Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { resampleBitmap } from '@/engine/codecs/resample';
-import { COEFFICIENT_SCALE, transformPlane } from './forwardDct';
-import { BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
+import { convertRgbToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { resamplePlane } from '@/engine/codecs/resample';
+import { ZIGZAG_POSITIONS } from './frame';
+import { quantizePlane } from './quantization';
 import { writeJpeg } from './writeJpeg';
 
 export interface JpegOptions {
@@ -10,28 +12,6 @@ export interface JpegOptions {
   quality: number;
   /** Text gets finer high frequencies than a photo, which is the default. */
   content?: 'photo' | 'text';
-}
-
-const ROUNDING_OFFSET = 0.41;
-
-function extractPlane(bitmap: Bitmap, red: number, green: number, blue: number, bias: number): Bitmap {
-  const { width, height, channelCount, data: source } = bitmap;
-  const data = new Uint8Array(width * height);
-  for (let index = 0, offset = 0; index < data.length; index++, offset += channelCount) {
-    data[index] =
-      (red * source[offset] + green * source[offset + 1] + blue * source[offset + 2] + (bias << 16) + 32767) >> 16;
-  }
-  return { width, height, channelCount: 1, data };
-}
-
-function splitPlanes(bitmap: Bitmap): Bitmap[] {
-  if (bitmap.channelCount === 1) return [bitmap];
-  const chromaSize = { width: Math.ceil(bitmap.width / 2), height: Math.ceil(bitmap.height / 2) };
-  return [
-    extractPlane(bitmap, 19595, 38470, 7471, 0),
-    resampleBitmap(extractPlane(bitmap, -11059, -21709, 32768, 128), chromaSize),
-    resampleBitmap(extractPlane(bitmap, 32768, -27439, -5329, 128), chromaSize),
-  ];
 }
 
 function createSteps({ quality, content }: JpegOptions): Uint16Array {
@@ -43,24 +23,31 @@ function createSteps({ quality, content }: JpegOptions): Uint16Array {
   });
 }
 
+function subsampleChroma(plane: Plane): Plane {
+  const size: Size = { width: Math.ceil(plane.width / 2), height: Math.ceil(plane.height / 2) };
+  return resamplePlane(plane, size, { x: 0, y: 0, width: 2 * size.width, height: 2 * size.height });
+}
+
 /** Alpha is ignored. */
 export function encodeJpeg(bitmap: Bitmap, options: JpegOptions): Uint8Array {
+  const planes = splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3);
+  const [luma, ...chroma] = planes.length === 1 ? planes : convertRgbToYcc(planes);
   const quantizationSteps = createSteps(options);
-  const components = splitPlanes(bitmap).map((plane, planeIndex): JpegComponent => {
-    const coefficients = transformPlane(plane);
-    for (let index = 0; index < coefficients.length; index++) {
-      const value = coefficients[index] / (COEFFICIENT_SCALE * quantizationSteps[index & 63]);
-      coefficients[index] = value + (value < 0 ? -ROUNDING_OFFSET : ROUNDING_OFFSET);
-    }
-    const sampling = planeIndex === 0 && bitmap.channelCount > 1 ? 2 : 1;
+  const components = [luma, ...chroma.map(subsampleChroma)].map((plane, index) => {
+    const sampling = index === 0 && chroma.length > 0 ? 2 : 1;
     return {
+      id: index + 1,
       horizontalSampling: sampling,
       verticalSampling: sampling,
-      blockColumnCount: Math.ceil(plane.width / BLOCK_SIZE),
-      blockRowCount: Math.ceil(plane.height / BLOCK_SIZE),
       quantizationSteps,
-      coefficients,
+      blocks: quantizePlane(plane, quantizationSteps),
     };
   });
-  return writeJpeg({ width: bitmap.width, height: bitmap.height, components });
+  return writeJpeg({
+    width: bitmap.width,
+    height: bitmap.height,
+    components,
+    hasJfifMarker: true,
+    adobeTransform: null,
+  });
 }

@@ -1,18 +1,13 @@
-import type { Bitmap } from '@/engine/codecs/bitmap';
-import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
+import type { Plane } from '@/engine/codecs/planes';
+import { BLOCK_SIZE } from './frame';
 
-/** Unquantized coefficients are stored times this, which keeps three fraction bits in an Int16Array. */
-export const COEFFICIENT_SCALE = 8;
-
-const getAxisGain = (frequency: number): number => (frequency ? Math.SQRT2 * Math.cos((frequency * Math.PI) / 16) : 1);
-const OUTPUT_FACTORS = Float64Array.from(
-  ZIGZAG_POSITIONS,
-  (position) => COEFFICIENT_SCALE / (8 * getAxisGain(position >> 3) * getAxisGain(position & 7)),
-);
-const block = new Float64Array(BLOCK_LENGTH);
+/** The factor by which the butterflies below scale one axis of a coefficient. Quantization divides it out. */
+export function getButterflyGain(frequency: number): number {
+  return frequency === 0 ? 1 : Math.SQRT2 * Math.cos((frequency * Math.PI) / 16);
+}
 
 /** The Arai-Agui-Nakajima DCT of eight values of `block`, in place. */
-function transformLine(offset: number, stride: number): void {
+function transformLine(block: Float64Array, offset: number, stride: number): void {
   const sum0 = block[offset] + block[offset + 7 * stride];
   const sum1 = block[offset + stride] + block[offset + 6 * stride];
   const sum2 = block[offset + 2 * stride] + block[offset + 5 * stride];
@@ -38,22 +33,23 @@ function transformLine(offset: number, stride: number): void {
   block[offset + 7 * stride] = difference0 + middle - outerRotation;
 }
 
-/** Returns the DCT blocks of a one-channel bitmap, whose last row and column are repeated to fill them. */
-export function transformPlane({ width, height, data }: Bitmap): Int16Array {
-  const coefficients = new Int16Array(Math.ceil(width / BLOCK_SIZE) * Math.ceil(height / BLOCK_SIZE) * BLOCK_LENGTH);
-  let offset = 0;
-  for (let top = 0; top < height; top += BLOCK_SIZE) {
-    for (let left = 0; left < width; left += BLOCK_SIZE) {
-      for (let y = 0; y < BLOCK_SIZE; y++) {
-        const rowOffset = Math.min(top + y, height - 1) * width;
-        for (let x = 0; x < BLOCK_SIZE; x++) block[8 * y + x] = data[rowOffset + Math.min(left + x, width - 1)] - 128;
-        transformLine(8 * y, 1);
-      }
-      for (let x = 0; x < BLOCK_SIZE; x++) transformLine(x, 8);
-      for (let index = 0; index < BLOCK_LENGTH; index++) {
-        coefficients[offset++] = block[ZIGZAG_POSITIONS[index]] * OUTPUT_FACTORS[index];
-      }
+/** Copies a block, repeating the last row and column of `plane` to fill it. Returns false if all samples are equal. */
+export function loadBlock({ width, height, data }: Plane, left: number, top: number, block: Float64Array): boolean {
+  const firstSample = data[top * width + left];
+  const lastX = Math.min(BLOCK_SIZE, width - left) - 1;
+  let differingBits = 0;
+  for (let y = 0; y < BLOCK_SIZE; y++) {
+    const offset = (Math.min(top + y, height - 1) * width + left) | 0;
+    for (let x = 0, sample = 0; x < BLOCK_SIZE; x++) {
+      if (x <= lastX) sample = data[offset + x];
+      differingBits |= sample ^ firstSample;
+      block[BLOCK_SIZE * y + x] = sample - 128;
     }
   }
-  return coefficients;
+  return differingBits !== 0;
+}
+
+export function transformBlock(block: Float64Array): void {
+  for (let y = 0; y < BLOCK_SIZE; y++) transformLine(block, BLOCK_SIZE * y, 1);
+  for (let x = 0; x < BLOCK_SIZE; x++) transformLine(block, x, BLOCK_SIZE);
 }

@@ -1,4 +1,5 @@
 import type { Size } from '@/domain/geometry';
+import type { BlockGrid } from './BlockGrid';
 
 export const BLOCK_SIZE = 8;
 export const BLOCK_LENGTH = 64;
@@ -24,18 +25,49 @@ export const MARKERS = {
   adobe: 0xee,
 };
 
-export interface JpegComponent {
+export interface ComponentHeader {
+  id: number;
   horizontalSampling: number;
   verticalSampling: number;
-  blockColumnCount: number;
-  blockRowCount: number;
+}
+
+export interface JpegHeader<Component extends ComponentHeader = ComponentHeader> extends Size {
+  components: Component[];
+  hasJfifMarker: boolean;
+  /** From Adobe's marker: 0 for no colour transform, 1 for YCbCr, 2 for YCCK. Null without the marker. */
+  adobeTransform: number | null;
+}
+
+export interface JpegComponent extends ComponentHeader {
   /** In zigzag order. */
   quantizationSteps: Uint16Array;
-  /** Blocks in row-major order, each in zigzag order. */
-  coefficients: Int16Array;
+  blocks: BlockGrid;
 }
 
 /** A JPEG image as quantized DCT coefficients. */
-export interface JpegFrame extends Size {
-  components: JpegComponent[];
+export type JpegFrame = JpegHeader<JpegComponent>;
+
+/** Returns the component's samples per image pixel along each axis. */
+export function getComponentScale({ components }: JpegHeader, component: ComponentHeader): Size {
+  return {
+    width: component.horizontalSampling / Math.max(...components.map((other) => other.horizontalSampling)),
+    height: component.verticalSampling / Math.max(...components.map((other) => other.verticalSampling)),
+  };
+}
+
+/** Counts the blocks that hold samples, without those that only pad a minimum coded unit (MCU). */
+export function getSizeInBlocks(header: JpegHeader, component: ComponentHeader): Size {
+  const scale = getComponentScale(header, component);
+  return {
+    width: Math.ceil((header.width * scale.width) / BLOCK_SIZE),
+    height: Math.ceil((header.height * scale.height) / BLOCK_SIZE),
+  };
+}
+
+/** Decides, as libjpeg does, whether the first three components are luma and chroma. */
+export function hasYccTransform({ components, hasJfifMarker, adobeTransform }: JpegHeader): boolean {
+  if (components.length !== 3) return components.length === 4 && Boolean(adobeTransform);
+  if (hasJfifMarker) return true;
+  if (adobeTransform !== null) return adobeTransform !== 0;
+  return String.fromCharCode(...components.map(({ id }) => id)) !== 'RGB';
 }

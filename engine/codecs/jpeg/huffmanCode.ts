@@ -1,4 +1,4 @@
-const MAX_CODE_LENGTH = 16;
+export const MAX_CODE_LENGTH = 16;
 export const SYMBOL_COUNT = 256;
 
 export interface HuffmanCode {

@@ -1,112 +1,80 @@
-import { concatBytes } from '@/engine/runtime/bytes';
-import { BLOCK_LENGTH, MARKERS, type JpegFrame } from './frame';
-import { SYMBOL_COUNT, createHuffmanCode } from './huffmanCode';
+import { concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
+import { MARKERS, type JpegFrame } from './frame';
+import { selectAcBands, writeAcBand } from './progressiveEncoder';
+import { getScanOrder, type Band } from './scan';
+import { ScanWriter, type EncodedScan } from './ScanWriter';
+import { MARKER_PREFIX, createSegment, encodeUint16 } from './segments';
 
-const MAX_EMPTY_RUN = 0x7fff;
-const JFIF_HEADER = [0x4a, 0x46, 0x49, 0x46, 0, 1, 1, 0, 0, 1, 0, 1, 0, 0];
+const JFIF_BODY = [...encodeLatin1('JFIF\0'), 1, 1, 0, 0, 1, 0, 1, 0, 0];
+const ADOBE_PREFIX = [...encodeLatin1('Adobe'), 0, 100, 0, 0, 0, 0];
+const DC_BAND: Band = { start: 0, end: 0, shift: 0, isRefinement: false };
 
-function createSegment(marker: number, body: number[]): Uint8Array {
-  return Uint8Array.from([0xff, marker, (body.length + 2) >> 8, (body.length + 2) & 0xff, ...body]);
+function formatQuantizationTable(steps: Uint16Array, tableId: number): number[] {
+  const isWide = steps.some((step) => step > 0xff);
+  return isWide ? [0x10 | tableId, ...[...steps].flatMap(encodeUint16)] : [tableId, ...steps];
 }
 
-class ScanWriter {
-  private tokens = new Int32Array(1 << 14);
-  private count = 0;
-  private readonly frequencies = new Uint32Array(SYMBOL_COUNT);
-
-  addSymbol(symbol: number, bitCount: number, bits: number): void {
-    if (this.count === this.tokens.length) {
-      const tokens = new Int32Array(2 * this.count);
-      tokens.set(this.tokens);
-      this.tokens = tokens;
-    }
-    this.frequencies[symbol]++;
-    this.tokens[this.count++] = ((bits & ((1 << bitCount) - 1)) << 12) | (bitCount << 8) | symbol;
-  }
-
-  addValue(run: number, value: number): void {
-    const bitCount = 32 - Math.clz32(Math.abs(value));
-    this.addSymbol((run << 4) | bitCount, bitCount, value + (value >> 31));
-  }
-
-  addEmptyRun(blockCount: number): void {
-    const bitCount = 31 - Math.clz32(blockCount);
-    if (blockCount > 0) this.addSymbol(bitCount << 4, bitCount, blockCount);
-  }
-
-  finishScan(componentId: number, start: number, end: number): Uint8Array[] {
-    const { definition, codes, lengths } = createHuffmanCode(this.frequencies);
-    const bytes = new Uint8Array(8 * this.count + 2);
-    let [length, buffer, bufferBits] = [0, 0, 0];
-    const writeBits = (bits: number, bitCount: number): void => {
-      buffer = (buffer << bitCount) | bits;
-      for (bufferBits += bitCount; bufferBits >= 8; bufferBits -= 8) {
-        bytes[length] = buffer >> (bufferBits - 8);
-        length += bytes[length] === 0xff ? 2 : 1;
-      }
-    };
-    for (let index = 0; index < this.count; index++) {
-      const token = this.tokens[index];
-      writeBits(codes[token & 0xff], lengths[token & 0xff]);
-      writeBits(token >> 12, (token >> 8) & 15);
-    }
-    writeBits(0x7f, 7);
-    return [
-      createSegment(MARKERS.huffmanTable, [start === 0 ? 0 : 0x10, ...definition]),
-      createSegment(MARKERS.startOfScan, [1, componentId, 0, start, end, 0]),
-      bytes.subarray(0, length),
-    ];
-  }
+function createHeaderSegments({ width, height, components, hasJfifMarker, adobeTransform }: JpegFrame): Uint8Array[] {
+  const tables = [...new Set(components.map(({ quantizationSteps }) => quantizationSteps))];
+  const componentFields = components.flatMap(({ id, horizontalSampling, verticalSampling, quantizationSteps }) => [
+    id,
+    (horizontalSampling << 4) | verticalSampling,
+    tables.indexOf(quantizationSteps),
+  ]);
+  const frameFields = [8, ...encodeUint16(height), ...encodeUint16(width), components.length, ...componentFields];
+  return [
+    ...(hasJfifMarker ? [createSegment(MARKERS.jfif, JFIF_BODY)] : []),
+    ...(adobeTransform === null ? [] : [createSegment(MARKERS.adobe, [...ADOBE_PREFIX, adobeTransform])]),
+    createSegment(MARKERS.quantizationTable, tables.flatMap(formatQuantizationTable)),
+    createSegment(MARKERS.progressiveFrame, frameFields),
+  ];
 }
 
-function writeDcScan(coefficients: Int16Array, componentId: number): Uint8Array[] {
+/** `selectors` has the identifier and the table byte of each component. */
+function createScanSegments({ huffmanCodes, data }: EncodedScan, selectors: number[][], band: Band): Uint8Array[] {
+  const tableClass = band.start === 0 ? 0 : 0x10;
+  const shifts = (band.isRefinement ? (band.shift + 1) << 4 : 0) | band.shift;
+  const tableFields = huffmanCodes.flatMap(({ definition }, tableId) => [tableClass | tableId, ...definition]);
+  return [
+    createSegment(MARKERS.huffmanTable, tableFields),
+    createSegment(MARKERS.startOfScan, [selectors.length, ...selectors.flat(), band.start, band.end, shifts]),
+    data,
+  ];
+}
+
+/** The components share one DC scan, because some decoders reject separate ones. */
+function createDcSegments(writer: ScanWriter, frame: JpegFrame): Uint8Array[] {
+  const { components } = frame;
+  const { componentIndexes, blockIndexes } = getScanOrder(frame, components);
+  const grids = components.map(({ blocks }) => blocks);
+  const tableIds = [0, 1, 1, 0];
+  const previousValues = new Int32Array(components.length);
+  for (let position = 0; position < blockIndexes.length; position++) {
+    const componentIndex = componentIndexes[position % componentIndexes.length];
+    const { dcValues, blockCount } = grids[componentIndex];
+    const previousValue = previousValues[componentIndex];
+    const value = blockIndexes[position] < blockCount ? dcValues[blockIndexes[position]] : previousValue;
+    writer.writeValue(value - previousValue, 0, tableIds[componentIndex]);
+    previousValues[componentIndex] = value;
+  }
+  const selectors = components.map(({ id }, index) => [id, tableIds[index] << 4]);
+  return createScanSegments(writer.finishScan(Math.min(2, components.length)), selectors, DC_BAND);
+}
+
+/** Writes a progressive JPEG with an optimal Huffman code for each scan. The coefficients are not changed. */
+export function writeJpeg(frame: JpegFrame): Uint8Array {
   const writer = new ScanWriter();
-  for (let offset = 0, previous = 0; offset < coefficients.length; offset += BLOCK_LENGTH) {
-    writer.addValue(0, coefficients[offset] - previous);
-    previous = coefficients[offset];
-  }
-  return writer.finishScan(componentId, 0, 0);
-}
-
-function writeAcScan(coefficients: Int16Array, componentId: number, start: number, end: number): Uint8Array[] {
-  const writer = new ScanWriter();
-  let emptyRun = 0;
-  for (let offset = 0; offset < coefficients.length; offset += BLOCK_LENGTH) {
-    let run = 0;
-    for (let index = offset + start; index <= offset + end; index++, run++) {
-      if (coefficients[index] === 0) continue;
-      writer.addEmptyRun(emptyRun);
-      emptyRun = 0;
-      for (; run > 15; run -= 16) writer.addValue(15, 0);
-      writer.addValue(run, coefficients[index]);
-      run = -1;
-    }
-    if (run > 0 && ++emptyRun === MAX_EMPTY_RUN) {
-      writer.addEmptyRun(emptyRun);
-      emptyRun = 0;
-    }
-  }
-  writer.addEmptyRun(emptyRun);
-  return writer.finishScan(componentId, start, end);
-}
-
-/** Writes a progressive JPEG with an optimal Huffman code for each scan. */
-export function writeJpeg({ width, height, components }: JpegFrame): Uint8Array {
-  const frameHeader = [8, height >> 8, height & 0xff, width >> 8, width & 0xff, components.length];
-  components.forEach(({ horizontalSampling, verticalSampling }, index) =>
-    frameHeader.push(index + 1, (horizontalSampling << 4) | verticalSampling, index),
+  const acSegments = frame.components.flatMap(({ id, blocks }) =>
+    selectAcBands(writer, blocks).flatMap((band) => {
+      writeAcBand(writer, blocks, band);
+      return createScanSegments(writer.finishScan(1), [[id, 0]], band);
+    }),
   );
   return concatBytes([
-    Uint8Array.of(0xff, MARKERS.startOfImage),
-    createSegment(MARKERS.jfif, JFIF_HEADER),
-    createSegment(
-      MARKERS.quantizationTable,
-      components.flatMap(({ quantizationSteps }, index) => [index, ...quantizationSteps]),
-    ),
-    createSegment(MARKERS.progressiveFrame, frameHeader),
-    ...components.flatMap(({ coefficients }, index) => writeDcScan(coefficients, index + 1)),
-    ...components.flatMap(({ coefficients }, index) => writeAcScan(coefficients, index + 1, 1, 5)),
-    ...components.flatMap(({ coefficients }, index) => writeAcScan(coefficients, index + 1, 6, 63)),
-    Uint8Array.of(0xff, MARKERS.endOfImage),
+    Uint8Array.of(MARKER_PREFIX, MARKERS.startOfImage),
+    ...createHeaderSegments(frame),
+    ...createDcSegments(writer, frame),
+    ...acSegments,
+    Uint8Array.of(MARKER_PREFIX, MARKERS.endOfImage),
   ]);
 }

@@ -1,0 +1,112 @@
+// The AC scans of a progressive JPEG (ITU-T T.81, annex G).
+import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
+import { BLOCK_LENGTH } from './frame';
+import { MAX_ZERO_RUN, type Band } from './scan';
+import type { ScanWriter } from './ScanWriter';
+
+const LAST_INDEX = BLOCK_LENGTH - 1;
+const MAX_SHIFT = 3;
+const SPLIT_INDEXES = [2, 5, 9, 20];
+const SAMPLE_BLOCK_COUNT = 1500;
+
+function writeFirstBits(writer: ScanWriter, blocks: BlockGrid, band: Band, blockIndex: number): void {
+  const { acEntries } = blocks;
+  let previousIndex = band.start - 1;
+  for (let offset = blocks.acStarts[blockIndex], end = offset + blocks.acCounts[blockIndex]; offset < end; offset++) {
+    const index = acEntries[offset] & INDEX_MASK;
+    if (index > band.end) break;
+    const value = acEntries[offset] >> INDEX_BITS;
+    // Adding to a negative value makes the shift round toward zero.
+    const shiftedValue = (value + ((value >> 31) & ((1 << band.shift) - 1))) >> band.shift;
+    if (index < band.start || shiftedValue === 0) continue;
+    let zeroRun = index - previousIndex - 1;
+    for (; zeroRun > MAX_ZERO_RUN; zeroRun -= MAX_ZERO_RUN + 1) writer.writeValue(0, MAX_ZERO_RUN, 0);
+    writer.writeValue(shiftedValue, zeroRun, 0);
+    previousIndex = index;
+  }
+  if (previousIndex < band.end) writer.writeEndOfBlock();
+}
+
+function getMagnitude(entry: number, shift: number): number {
+  return Math.abs(entry >> INDEX_BITS) >> shift;
+}
+
+/** Writes one more bit of each entry, from `start` to before `end`, that an earlier scan made nonzero. */
+function writeCorrections(writer: ScanWriter, entries: Int32Array, start: number, end: number, shift: number): void {
+  for (let offset = start; offset < end; offset++) {
+    const magnitude = getMagnitude(entries[offset], shift);
+    if (magnitude > 1) writer.writeBits(magnitude, 1);
+  }
+}
+
+/** Refines all AC coefficients. A zero run does not count the coefficients that are already nonzero. */
+function writeRefinement(writer: ScanWriter, blocks: BlockGrid, shift: number, blockIndex: number): void {
+  const { acEntries } = blocks;
+  const start = blocks.acStarts[blockIndex];
+  const end = start + blocks.acCounts[blockIndex];
+  let newValuesEnd = end;
+  while (newValuesEnd > start && getMagnitude(acEntries[newValuesEnd - 1], shift) !== 1) newValuesEnd--;
+  let previousIndex = 0;
+  for (let offset = start, correctionStart = start, zeroRun = 0; offset < newValuesEnd; offset++) {
+    const entry = acEntries[offset];
+    const magnitude = getMagnitude(entry, shift);
+    if (magnitude === 0) continue;
+    zeroRun += (entry & INDEX_MASK) - previousIndex - 1;
+    previousIndex = entry & INDEX_MASK;
+    for (; zeroRun > MAX_ZERO_RUN; zeroRun -= MAX_ZERO_RUN + 1, correctionStart = offset) {
+      writer.writeValue(0, MAX_ZERO_RUN, 0);
+      writeCorrections(writer, acEntries, correctionStart, offset, shift);
+    }
+    if (magnitude > 1) continue;
+    writer.writeValue((entry >> 31) | 1, zeroRun, 0);
+    writeCorrections(writer, acEntries, correctionStart, offset, shift);
+    correctionStart = offset + 1;
+    zeroRun = 0;
+  }
+  if (previousIndex < LAST_INDEX) writer.writeEndOfBlock();
+  writeCorrections(writer, acEntries, newValuesEnd, end, shift);
+}
+
+export function writeAcBand(writer: ScanWriter, blocks: BlockGrid, band: Band): void {
+  for (let blockIndex = 0; blockIndex < blocks.blockCount; blockIndex++) {
+    if (band.isRefinement) writeRefinement(writer, blocks, band.shift, blockIndex);
+    else writeFirstBits(writer, blocks, band, blockIndex);
+  }
+}
+
+/** Finds, on a sample of the blocks, the division into scans that takes the fewest bytes. */
+export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): Band[] {
+  const sample = blocks.sampleRows(Math.min(blocks.rowCount, Math.ceil(blocks.blockCount / SAMPLE_BLOCK_COUNT)));
+  const measureBands = (bands: Band[]): number =>
+    bands.reduce((total, band) => {
+      writeAcBand(writer, sample, band);
+      return total + writer.measureScan(blocks.blockCount / sample.blockCount);
+    }, 0);
+  const createBand = (start: number, end: number, shift: number, isRefinement = false): Band => ({
+    start,
+    end,
+    shift,
+    isRefinement,
+  });
+
+  const refinements: Band[] = [];
+  let firstBands = [createBand(1, LAST_INDEX, 0)];
+  let firstBytes = measureBands(firstBands);
+  while (refinements.length < MAX_SHIFT) {
+    const refinement = createBand(1, LAST_INDEX, refinements.length, true);
+    const shiftedBands = [createBand(1, LAST_INDEX, refinements.length + 1)];
+    const shiftedBytes = measureBands(shiftedBands);
+    if (shiftedBytes + measureBands([refinement]) >= firstBytes) break;
+    refinements.unshift(refinement);
+    [firstBands, firstBytes] = [shiftedBands, shiftedBytes];
+  }
+  for (const splitIndex of SPLIT_INDEXES) {
+    const bands = [
+      createBand(1, splitIndex, refinements.length),
+      createBand(splitIndex + 1, LAST_INDEX, refinements.length),
+    ];
+    const bytes = measureBands(bands);
+    if (bytes < firstBytes) [firstBands, firstBytes] = [bands, bytes];
+  }
+  return [...firstBands, ...refinements];
+}

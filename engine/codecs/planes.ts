@@ -1,0 +1,87 @@
+import type { Rect, Size } from '@/domain/geometry';
+import type { Bitmap } from './bitmap';
+import { createBitmap } from './channels';
+
+/** A bitmap of one channel. */
+export type Plane = Bitmap;
+
+/** An image whose planes are decoded on demand, so that only the region and resolution in use are paid for. */
+export interface PlanarImage extends Size {
+  planeCount: number;
+  /** True if the first three planes hold the luma and chroma of the first three components, as JPEG defines them. */
+  isYcc: boolean;
+  /** Resamples `region`, in pixels of the image and possibly fractional, to `size`. The result may be shared. */
+  readPlane(planeIndex: number, size: Size, region: Rect): Plane;
+}
+
+const FRACTION_BITS = 16;
+const HALF = 1 << (FRACTION_BITS - 1);
+/** One less than 128.5, so that the largest chroma rounds to 255. */
+const CHROMA_OFFSET = (128 << FRACTION_BITS) + HALF - 1;
+
+export function getBounds({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
+/** `samples` holds `planeCount` interleaved bytes for each pixel. */
+export function splitPlanes(samples: Uint8Array, { width, height }: Size, planeCount: number): Plane[] {
+  if (planeCount === 1) return [{ width, height, channelCount: 1, data: samples }];
+  return Array.from({ length: planeCount }, (_, planeIndex) => {
+    const plane = createBitmap({ width, height }, 1);
+    const { data } = plane;
+    for (let index = 0, offset = planeIndex; index < data.length; index++, offset += planeCount) {
+      data[index] = samples[offset];
+    }
+    return plane;
+  });
+}
+
+export function interleavePlanes(planes: Plane[]): Bitmap {
+  if (planes.length === 1) return planes[0];
+  const bitmap = createBitmap(planes[0], planes.length as Bitmap['channelCount']);
+  const { data: samples, channelCount } = bitmap;
+  planes.forEach(({ data }, planeIndex) => {
+    for (let index = 0, offset = planeIndex; index < data.length; index++, offset += channelCount) {
+      samples[offset] = data[index];
+    }
+  });
+  return bitmap;
+}
+
+/** Converts the first three planes and keeps any other. */
+export function convertRgbToYcc(planes: Plane[]): Plane[] {
+  const [red, green, blue] = planes.map(({ data }) => data);
+  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
+  const [luma, blueChroma, redChroma] = converted.map(({ data }) => data);
+  for (let index = 0; index < luma.length; index++) {
+    const r = red[index];
+    const g = green[index];
+    const b = blue[index];
+    luma[index] = (19595 * r + 38470 * g + 7471 * b + HALF) >> FRACTION_BITS;
+    blueChroma[index] = (32768 * b - 11059 * r - 21709 * g + CHROMA_OFFSET) >> FRACTION_BITS;
+    redChroma[index] = (32768 * r - 27439 * g - 5329 * b + CHROMA_OFFSET) >> FRACTION_BITS;
+  }
+  return [...converted, ...planes.slice(3)];
+}
+
+/** Converts the first three planes and keeps any other. */
+export function convertYccToRgb(planes: Plane[]): Plane[] {
+  const [luma, blueChroma, redChroma] = planes.map(({ data }) => data);
+  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
+  const [red, green, blue] = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
+  for (let index = 0; index < luma.length; index++) {
+    const y = (luma[index] << FRACTION_BITS) + HALF;
+    const cb = blueChroma[index] - 128;
+    const cr = redChroma[index] - 128;
+    red[index] = (y + 91881 * cr) >> FRACTION_BITS;
+    green[index] = (y - 22554 * cb - 46802 * cr) >> FRACTION_BITS;
+    blue[index] = (y + 116130 * cb) >> FRACTION_BITS;
+  }
+  return [...converted, ...planes.slice(3)];
+}
+
+/** Returns one plane for each colour component, never luma and chroma. */
+export function readComponents(image: PlanarImage, size: Size = image, region = getBounds(image)): Plane[] {
+  const planes = Array.from({ length: image.planeCount }, (_, index) => image.readPlane(index, size, region));
+  return image.isYcc ? convertYccToRgb(planes) : planes;
+}

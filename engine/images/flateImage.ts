@@ -17,7 +17,8 @@ const PNG_PREDICTOR = 15;
 
 type UncompressedImage = Omit<EncodedImage, 'filter'>;
 
-function compressSamples(image: UncompressedImage, componentCount: number, level?: number): EncodedImage {
+/** `image.data` holds uncompressed rows, with `componentCount` samples for each pixel. */
+export function encodeFlateSamples(image: UncompressedImage, componentCount: number, level?: number): EncodedImage {
   const raster = { data: image.data, height: image.height, bytesPerPixel: componentCount };
   const filterType = selectFilterType(raster);
   if (filterType === FILTER_TYPES.none)
@@ -36,13 +37,17 @@ export function encodeIndexedImage(bitmap: IndexedBitmap, level?: number): Encod
   const { width, height, palette } = bitmap;
   const colorSpace = getDeviceColorSpace(bitmap.channelCount);
   const bitsPerComponent = getIndexBitCount(bitmap);
-  return compressSamples({ width, height, colorSpace, palette, bitsPerComponent, data: packIndices(bitmap) }, 1, level);
+  return encodeFlateSamples(
+    { width, height, colorSpace, palette, bitsPerComponent, data: packIndices(bitmap) },
+    1,
+    level,
+  );
 }
 
 /** Encodes a grey or RGB bitmap with 8 bits and no palette, which is the form that a soft mask needs. */
 export function encodeDirectImage({ width, height, channelCount, data }: Bitmap, level?: number): EncodedImage {
   const colorSpace = getDeviceColorSpace(channelCount);
-  return compressSamples({ width, height, colorSpace, bitsPerComponent: 8, data }, channelCount, level);
+  return encodeFlateSamples({ width, height, colorSpace, bitsPerComponent: 8, data }, channelCount, level);
 }
 
 /**

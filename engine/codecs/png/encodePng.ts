@@ -10,7 +10,7 @@ export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 export const INCHES_PER_METRE = 1 / 0.0254;
 const COLOR_TYPES = { 1: 0, 3: 2, 4: 6 };
 const BIT_DEPTH = 8;
-const UNIT_METRE = 1;
+export const PNG_UNIT_METRE = 1;
 
 export interface PngOptions {
   /** libdeflate's, from 1 to 12. */
@@ -26,7 +26,7 @@ function createChunk(type: string, data: Uint8Array): Uint8Array[] {
 
 function createResolutionChunk(dpi: number): Uint8Array[] {
   const pixelsPerMetre = encodeUint32(Math.round(dpi * INCHES_PER_METRE));
-  return createChunk('pHYs', Uint8Array.of(...pixelsPerMetre, ...pixelsPerMetre, UNIT_METRE));
+  return createChunk('pHYs', Uint8Array.of(...pixelsPerMetre, ...pixelsPerMetre, PNG_UNIT_METRE));
 }
 
 function removeRedundantChannels(bitmap: Bitmap): Bitmap {

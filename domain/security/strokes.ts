@@ -12,8 +12,10 @@ export type Stroke = StrokePoint[];
 export type StrokeCurve = [firstControl: Point, secondControl: Point, end: Point];
 
 export const STROKE_WIDTH = 3;
+/** A pad drops a point this close to the previous one: less keeps a mouse's pixel steps, more flattens small loops. */
+export const MIN_POINT_DISTANCE = 3;
 
-function getDistance(first: Point, second: Point): number {
+export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
 

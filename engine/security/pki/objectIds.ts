@@ -1,0 +1,10 @@
+export const COMMON_NAME = '2.5.4.3';
+export const RSA_KEY = '1.2.840.113549.1.1.1';
+export const EC_KEY = '1.2.840.10045.2.1';
+export const PBES2 = '1.2.840.113549.1.5.13';
+export const TIME_STAMPING_PURPOSE = '1.3.6.1.5.5.7.3.8';
+
+export const CONTENT_TYPE_ATTRIBUTE = '1.2.840.113549.1.9.3';
+export const MESSAGE_DIGEST_ATTRIBUTE = '1.2.840.113549.1.9.4';
+export const TIMESTAMP_TOKEN_ATTRIBUTE = '1.2.840.113549.1.9.16.2.14';
+export const SIGNING_CERTIFICATE_V2_ATTRIBUTE = '1.2.840.113549.1.9.16.2.47';

@@ -48,7 +48,8 @@ export interface SignPdfResult extends PageRegion {
 }
 
 export interface EmbedTimestampRequest {
-  /** The output of `security.signPdf`, which this operation updates. */
+  /** The output of `security.signPdf`. */
+  signedUri: string;
   outputUri: string;
   contentsRange: ContentsRange;
   tokenBase64: string;

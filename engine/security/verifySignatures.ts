@@ -1,4 +1,4 @@
-import { fromUint8Array } from 'js-base64';
+import { fromByteArray } from 'base64-js';
 import { parseDate, type PDFDict } from 'pdf-lib';
 import type { SignedData } from 'pkijs';
 import type { SignatureIntegrity, SignatureReport } from '@/domain/security/operations';
@@ -89,5 +89,5 @@ export async function verifySignatures({ document, bytes }: ParsedPdf): Promise<
 
 export async function verifyRevision(bytes: Uint8Array, revision: RevisionDigest): Promise<SignatureIntegrity> {
   const digest = await computeDigest(SHA_256, bytes.subarray(0, revision.sizeBytes));
-  return getIntegrity(fromUint8Array(digest) === revision.sha256Base64, revision.sizeBytes, bytes);
+  return getIntegrity(fromByteArray(digest) === revision.sha256Base64, revision.sizeBytes, bytes);
 }

@@ -1,1 +1,7 @@
-export type SigningDeviceServices = Record<never, never>;
+import type { SignaturePad } from './SignaturePad';
+import type { TimestampClient } from './TimestampClient';
+
+export interface SigningDeviceServices {
+  timestampClient: TimestampClient;
+  SignaturePad: SignaturePad;
+}

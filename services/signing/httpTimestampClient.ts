@@ -1,4 +1,4 @@
-import { fromUint8Array, toUint8Array } from 'js-base64';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { SlimleafError } from '@/domain/errors';
 import { isValidTimestampUrl, type TimestampSubject } from '@/domain/security/timestamp';
 import type { TimestampClient } from './TimestampClient';
@@ -34,7 +34,7 @@ export function createHttpTimestampClient({
 }: TimestampPlatform): TimestampClient {
   async function hashSubject(subject: TimestampSubject): Promise<string> {
     if (subject.kind === 'fileDigest') return subject.sha256Base64;
-    return fromUint8Array(new Uint8Array(await computeSha256(new Uint8Array(toUint8Array(subject.valueBase64)))));
+    return fromByteArray(new Uint8Array(await computeSha256(new Uint8Array(toByteArray(subject.valueBase64)))));
   }
 
   return {
@@ -42,20 +42,20 @@ export function createHttpTimestampClient({
       if (!isValidTimestampUrl(serverUrl)) throw new SlimleafError('timestampFailed', 'serverUrl is not an HTTPS URL');
       const query = {
         sha256Base64: await hashSubject(subject),
-        nonceBase64: fromUint8Array(getRandomBytes(NONCE_BYTE_COUNT)),
+        nonceBase64: fromByteArray(getRandomBytes(NONCE_BYTE_COUNT)),
       };
       const { requestBase64 } = await engine.run('security.createTimestampRequest', query);
       const response = await fetch(serverUrl, {
         method: 'POST',
         headers: { 'Content-Type': 'application/timestamp-query' },
-        body: new Uint8Array(toUint8Array(requestBase64)),
+        body: new Uint8Array(toByteArray(requestBase64)),
         credentials: 'omit',
         // A redirect could lead to plain HTTP, and TLS is all that authenticates the server.
         redirect: 'error',
         signal,
       });
       if (!response.ok) throw new SlimleafError('timestampFailed', `the time server returned HTTP ${response.status}`);
-      const responseBase64 = fromUint8Array(new Uint8Array(await response.arrayBuffer()));
+      const responseBase64 = fromByteArray(new Uint8Array(await response.arrayBuffer()));
       return (await engine.run('security.verifyTimestampResponse', { ...query, responseBase64 })).tokenBase64;
     },
   };

@@ -1,7 +1,7 @@
 // RFC 3161.
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { Integer, Null, OctetString } from 'asn1js';
-import { toUint8Array } from 'js-base64';
+import { toByteArray } from 'base64-js';
 import {
   AlgorithmIdentifier,
   ContentInfo,
@@ -31,7 +31,7 @@ interface DecodedToken {
 
 /** Reads the random bytes as an unsigned number, so that DER gets neither a redundant zero nor a sign bit. */
 function getNonce({ nonceBase64 }: TimestampQuery): bigint {
-  return BigInt(`0x${bytesToHex(toUint8Array(nonceBase64))}`);
+  return BigInt(`0x${bytesToHex(toByteArray(nonceBase64))}`);
 }
 
 function decodeToken(token: Uint8Array): DecodedToken {
@@ -55,7 +55,7 @@ function hasImprint({ messageImprint }: TSTInfo, digest: Uint8Array): boolean {
 export function encodeTimestampRequest(query: TimestampQuery): Uint8Array {
   const messageImprint = new MessageImprint({
     hashAlgorithm: new AlgorithmIdentifier({ algorithmId: id_sha256, algorithmParams: new Null() }),
-    hashedMessage: new OctetString({ valueHex: toUint8Array(query.sha256Base64) }),
+    hashedMessage: new OctetString({ valueHex: toByteArray(query.sha256Base64) }),
   });
   const nonce = Integer.fromBigInt(getNonce(query));
   return new Uint8Array(new TimeStampReq({ version: 1, messageImprint, nonce, certReq: true }).toSchema().toBER());
@@ -79,7 +79,7 @@ export async function verifyTimestampResponse(response: Uint8Array, query: Times
   const decodedToken = decodeToken(token);
   const { statement } = decodedToken;
   const isSha256 = statement.messageImprint.hashAlgorithm.algorithmId === id_sha256;
-  if (!isSha256 || !hasImprint(statement, toUint8Array(query.sha256Base64))) {
+  if (!isSha256 || !hasImprint(statement, toByteArray(query.sha256Base64))) {
     throw new Error("the token's messageImprint differs from the request's");
   }
   if (statement.nonce?.toBigInt() !== getNonce(query)) throw new Error("the token's nonce differs from the request's");

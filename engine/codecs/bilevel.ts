@@ -42,3 +42,25 @@ export function expandBilevel(bilevel: BilevelBitmap): Bitmap {
   }
   return grey;
 }
+
+/**
+ * Writes the start and the exclusive end of each black run of row `y` to `edges`, which needs `width + 1` elements.
+ * Returns the number of elements written.
+ */
+export function findRunEdges({ width, data }: BilevelBitmap, y: number, edges: Int32Array): number {
+  const rowLength = getBilevelRowLength(width);
+  let edgeCount = 0;
+  let previousBit = 0;
+  for (let column = 0, offset = y * rowLength; column < rowLength; column++, offset++) {
+    const byte = data[offset];
+    let changes = byte ^ ((byte >> 1) | (previousBit << 7));
+    previousBit = byte & 1;
+    while (changes !== 0) {
+      const bitIndex = Math.clz32(changes) - 24;
+      if (column * 8 + bitIndex < width) edges[edgeCount++] = column * 8 + bitIndex;
+      changes ^= 0x80 >> bitIndex;
+    }
+  }
+  if (edgeCount & 1) edges[edgeCount++] = width;
+  return edgeCount;
+}

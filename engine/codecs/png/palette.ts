@@ -1,10 +1,8 @@
 import type { Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { collectColors } from './colorTable';
 
 export const MAX_PALETTE_COLOR_COUNT = 256;
-const HASH_BIT_COUNT = 11;
-const HASH_MULTIPLIER = 0x9e3779b1;
-const EMPTY_SLOT = -1;
 
 export interface IndexedBitmap extends Size {
   /** 1: `palette` holds grey values. 3: it holds RGB triples. */
@@ -15,28 +13,11 @@ export interface IndexedBitmap extends Size {
 }
 
 /** Indexes a grey or RGB bitmap without loss. Returns null if it has more than `maxColorCount` colours. */
-export function indexColors(
-  { width, height, channelCount, data }: Bitmap,
-  maxColorCount: number,
-): IndexedBitmap | null {
-  const slotColors = new Int32Array(1 << HASH_BIT_COUNT).fill(EMPTY_SLOT);
-  const slotIndices = new Uint8Array(slotColors.length);
-  const palette = new Uint8Array(maxColorCount * channelCount);
+export function indexColors(bitmap: Bitmap, maxColorCount: number): IndexedBitmap | null {
+  const { width, height, channelCount } = bitmap;
   const indices = new Uint8Array(width * height);
-  let colorCount = 0;
-  for (let index = 0, offset = 0; index < indices.length; index++, offset += channelCount) {
-    const color = channelCount === 1 ? data[offset] : (data[offset] << 16) | (data[offset + 1] << 8) | data[offset + 2];
-    let slot = Math.imul(color, HASH_MULTIPLIER) >>> (32 - HASH_BIT_COUNT);
-    while (slotColors[slot] !== color && slotColors[slot] !== EMPTY_SLOT) slot = (slot + 1) % slotColors.length;
-    if (slotColors[slot] === EMPTY_SLOT) {
-      if (colorCount === maxColorCount) return null;
-      palette.set(data.subarray(offset, offset + channelCount), colorCount * channelCount);
-      slotColors[slot] = color;
-      slotIndices[slot] = colorCount++;
-    }
-    indices[index] = slotIndices[slot];
-  }
-  return { width, height, channelCount, palette: palette.slice(0, colorCount * channelCount), indices };
+  const palette = collectColors(bitmap, maxColorCount, indices);
+  return palette && { width, height, channelCount, palette, indices };
 }
 
 export function getIndexBitCount({ palette, channelCount }: IndexedBitmap): 1 | 2 | 4 | 8 {

@@ -1,0 +1,62 @@
+import type { Size } from '@/domain/geometry';
+import { createBilevelBitmap, findRunEdges, getBilevelRowLength } from './bilevel';
+import type { BilevelBitmap } from './bitmap';
+
+const HALF_COVERAGE = 0.5;
+/** Coverage this close to one half is a tie, which every other edge is when the resolution is halved. */
+const TIE_MARGIN = 0.01;
+
+/** Returns the black fraction of each pixel of output row `y`, from index 1, with a white pixel at each end. */
+function measureRowCoverage(bitmap: BilevelBitmap, size: Size, y: number, edges: Int32Array): Float32Array {
+  const coverage = new Float32Array(size.width + 2);
+  const scaleX = size.width / bitmap.width;
+  const scaleY = size.height / bitmap.height;
+  for (let sourceY = Math.floor(y / scaleY); sourceY * scaleY < y + 1 && sourceY < bitmap.height; sourceY++) {
+    const weight = Math.min(y + 1, (sourceY + 1) * scaleY) - Math.max(y, sourceY * scaleY);
+    const edgeCount = findRunEdges(bitmap, sourceY, edges);
+    for (let index = 0; index < edgeCount; index += 2) {
+      const start = edges[index] * scaleX;
+      const end = edges[index + 1] * scaleX;
+      for (let x = start | 0; x < end; x++) coverage[x + 1] += weight * (Math.min(x + 1, end) - Math.max(x, start));
+    }
+  }
+  return coverage;
+}
+
+/** True at the centre of a stroke that is too thin to fill half of any pixel across it. */
+function isThinStroke(before: number, center: number, after: number, minProminence: number): boolean {
+  return center > before && center >= after && center - Math.min(before, after) >= minProminence;
+}
+
+function resolveTie(left: number, right: number, above: number, below: number): boolean {
+  const isGap = Math.max(Math.min(left, right), Math.min(above, below)) > HALF_COVERAGE + TIE_MARGIN;
+  // Of a stroke's two tied edges, only the first becomes black, so the stroke keeps its weight.
+  return !isGap && right + below >= left + above;
+}
+
+/** Reduces `bitmap` to `size` by area coverage. Hairlines and dots stay, one pixel wide. */
+export function downsampleBilevel(bitmap: BilevelBitmap, size: Size): BilevelBitmap {
+  if (size.width === bitmap.width && size.height === bitmap.height) return bitmap;
+  const output = createBilevelBitmap(size);
+  const rowLength = getBilevelRowLength(size.width);
+  const edges = new Int32Array(bitmap.width + 1);
+  // A line one source pixel wide, split evenly between two output pixels, gives each of them this coverage.
+  const minProminence = Math.min(size.width / bitmap.width, size.height / bitmap.height) / 2 - TIE_MARGIN;
+  let aboveRow: Float32Array = new Float32Array(size.width + 2);
+  let row = measureRowCoverage(bitmap, size, 0, edges);
+  for (let y = 0; y < size.height; y++) {
+    const belowRow = measureRowCoverage(bitmap, size, y + 1, edges);
+    for (let x = 0; x < size.width; x++) {
+      const center = row[x + 1];
+      if (center === 0) continue;
+      const isBlack =
+        center > HALF_COVERAGE + TIE_MARGIN ||
+        isThinStroke(row[x], center, row[x + 2], minProminence) ||
+        isThinStroke(aboveRow[x + 1], center, belowRow[x + 1], minProminence) ||
+        (center > HALF_COVERAGE - TIE_MARGIN && resolveTie(row[x], row[x + 2], aboveRow[x + 1], belowRow[x + 1]));
+      if (isBlack) output.data[y * rowLength + (x >> 3)] |= 0x80 >> (x & 7);
+    }
+    [aboveRow, row] = [row, belowRow];
+  }
+  return output;
+}

@@ -1,1 +1,1 @@
-export const CODEC_ASSETS = {};
+export { IMAGE_FILE_ASSETS as CODEC_ASSETS } from '@/engine/images/assets';

@@ -39,4 +39,8 @@ describe('downsampleBilevel', () => {
   it('keeps a white hairline in a black area', () => {
     expect(downsampleShape(30, (x) => x !== 21)[15]).toBe(29);
   });
+
+  it('leaves a dithered picture at its own size', () => {
+    expect(downsampleShape(30, (x, y) => (x + y) % 3 === 0)).toHaveLength(SOURCE_LENGTH);
+  });
 });

@@ -5,6 +5,9 @@ import type { BilevelBitmap } from './bitmap';
 const HALF_COVERAGE = 0.5;
 /** Coverage this close to one half is a tie, which every other edge is when the resolution is halved. */
 const TIE_MARGIN = 0.01;
+const DITHER_SAMPLE_ROW_STEP = 7;
+const MAX_DITHER_PERIOD = 5;
+const MIN_DITHER_RUN_FRACTION = 0.3;
 
 /** Returns the black fraction of each pixel of output row `y`, from index 1, with a white pixel at each end. */
 function measureRowCoverage(bitmap: BilevelBitmap, size: Size, y: number, edges: Int32Array): Float32Array {
@@ -24,8 +27,26 @@ function measureRowCoverage(bitmap: BilevelBitmap, size: Size, y: number, edges:
 }
 
 /** True at the centre of a stroke that is too thin to fill half of any pixel across it. */
-function isThinStroke(before: number, center: number, after: number, minProminence: number): boolean {
-  return center > before && center >= after && center - Math.min(before, after) >= minProminence;
+function isThinStroke(before: number, center: number, after: number, minWidth: number): boolean {
+  return center > before && center >= after && before + center + after >= minWidth;
+}
+
+/** True between a black pixel and a white one, where a peak in coverage is only a rough edge. */
+function isEdge(before: number, after: number): boolean {
+  return Math.min(before, after) === 0 && Math.max(before, after) > 1 - TIE_MARGIN;
+}
+
+function isDithered(bitmap: BilevelBitmap, edges: Int32Array): boolean {
+  let runCount = 0;
+  let closeRunCount = 0;
+  for (let y = 0; y < bitmap.height; y += DITHER_SAMPLE_ROW_STEP) {
+    const edgeCount = findRunEdges(bitmap, y, edges);
+    runCount += edgeCount / 2;
+    for (let index = 2; index < edgeCount; index += 2) {
+      if (edges[index] - edges[index - 2] <= MAX_DITHER_PERIOD) closeRunCount++;
+    }
+  }
+  return closeRunCount > runCount * MIN_DITHER_RUN_FRACTION;
 }
 
 function resolveTie(left: number, right: number, above: number, below: number): boolean {
@@ -34,14 +55,16 @@ function resolveTie(left: number, right: number, above: number, below: number): 
   return !isGap && right + below >= left + above;
 }
 
-/** Reduces `bitmap` to `size` by area coverage. Hairlines and dots stay, one pixel wide. */
+/**
+ * Reduces `bitmap` to `size` by area coverage. Hairlines and dots stay, one pixel wide.
+ * A dithered picture would lose its tones, so it is returned at its own size.
+ */
 export function downsampleBilevel(bitmap: BilevelBitmap, size: Size): BilevelBitmap {
-  if (size.width === bitmap.width && size.height === bitmap.height) return bitmap;
+  const edges = new Int32Array(bitmap.width + 1);
+  if ((size.width === bitmap.width && size.height === bitmap.height) || isDithered(bitmap, edges)) return bitmap;
   const output = createBilevelBitmap(size);
   const rowLength = getBilevelRowLength(size.width);
-  const edges = new Int32Array(bitmap.width + 1);
-  // A line one source pixel wide, split evenly between two output pixels, gives each of them this coverage.
-  const minProminence = Math.min(size.width / bitmap.width, size.height / bitmap.height) / 2 - TIE_MARGIN;
+  const hairlineWidth = Math.min(size.width / bitmap.width, size.height / bitmap.height) - TIE_MARGIN;
   let aboveRow: Float32Array = new Float32Array(size.width + 2);
   let row = measureRowCoverage(bitmap, size, 0, edges);
   for (let y = 0; y < size.height; y++) {
@@ -49,11 +72,15 @@ export function downsampleBilevel(bitmap: BilevelBitmap, size: Size): BilevelBit
     for (let x = 0; x < size.width; x++) {
       const center = row[x + 1];
       if (center === 0) continue;
+      const left = row[x];
+      const right = row[x + 2];
+      const above = aboveRow[x + 1];
+      const below = belowRow[x + 1];
       const isBlack =
         center > HALF_COVERAGE + TIE_MARGIN ||
-        isThinStroke(row[x], center, row[x + 2], minProminence) ||
-        isThinStroke(aboveRow[x + 1], center, belowRow[x + 1], minProminence) ||
-        (center > HALF_COVERAGE - TIE_MARGIN && resolveTie(row[x], row[x + 2], aboveRow[x + 1], belowRow[x + 1]));
+        (isThinStroke(left, center, right, hairlineWidth) && !isEdge(above, below)) ||
+        (isThinStroke(above, center, below, hairlineWidth) && !isEdge(left, right)) ||
+        (center > HALF_COVERAGE - TIE_MARGIN && resolveTie(left, right, above, below));
       if (isBlack) output.data[y * rowLength + (x >> 3)] |= 0x80 >> (x & 7);
     }
     [aboveRow, row] = [row, belowRow];

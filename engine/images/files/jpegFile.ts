@@ -1,73 +1,51 @@
 import type { Point } from '@/domain/geometry';
 import { createDataView } from '@/engine/codecs/integers';
 import { decodeJpeg } from '@/engine/codecs/jpeg/decodeJpeg';
+import { MARKERS } from '@/engine/codecs/jpeg/frame';
+import { readJpegHeader } from '@/engine/codecs/jpeg/readHeader';
+import { MARKER_PREFIX, createSegment, readSegments, type Segment } from '@/engine/codecs/jpeg/segments';
 import { createJpegImage } from '@/engine/images/encodedImage';
 import { concatBytes, hasAsciiAt } from '@/engine/runtime/bytes';
 import { createDamagedImageError, createUnsupportedImageError } from './errors';
 import type { StoredFrame } from './storedFrame';
 import { CENTIMETRES_PER_INCH, EXIF_PREFIX, readExif } from './TiffDirectory';
 
-const MARKERS = { firstRestart: 0xd0, lastRestart: 0xd7, start: 0xd8, end: 0xd9, scan: 0xda };
-const APP_MARKERS = { jfif: 0xe0, exif: 0xe1, icc: 0xe2, adobe: 0xee };
-/** Baseline, extended sequential and progressive: the processes that DCTDecode supports. */
-const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const EXIF_MARKER = 0xe1;
+const ICC_MARKER = 0xe2;
 const ICC_PREFIX = 'ICC_PROFILE\0';
 const JFIF_LENGTH_WITHOUT_THUMBNAIL = 14;
 const JFIF_UNITS_PER_INCH = [0, 1, CENTIMETRES_PER_INCH];
 const INVERTED_CMYK_RANGES = [1, 0, 1, 0, 1, 0, 1, 0];
 
-interface Segment {
-  marker: number;
-  /** From the marker to the next one, so a scan includes its entropy-coded data. */
-  bytes: Uint8Array;
-  payload: Uint8Array;
-}
-
-/** Skips entropy-coded data, with its stuffed bytes and restart markers, and fill bytes. */
-function findMarker(bytes: Uint8Array, start: number): number {
-  for (let offset = bytes.indexOf(0xff, start); offset >= 0; offset = bytes.indexOf(0xff, offset + 1)) {
-    const code = bytes[offset + 1];
-    const isRestart = code >= MARKERS.firstRestart && code <= MARKERS.lastRestart;
-    if (code > 0 && code < 0xff && !isRestart) return offset;
-  }
-  throw createDamagedImageError('the JPEG data is truncated');
-}
-
-/** Stops at the end marker: phones append depth maps and whole videos after it. */
-function splitSegments(bytes: Uint8Array): Segment[] {
-  const view = createDataView(bytes);
-  const segments: Segment[] = [];
-  let offset = findMarker(bytes, 2);
-  while (bytes[offset + 1] !== MARKERS.end) {
-    const marker = bytes[offset + 1];
-    const payloadEnd = offset + 2 + view.getUint16(offset + 2);
-    const nextOffset = findMarker(bytes, payloadEnd);
-    const end = marker === MARKERS.scan ? nextOffset : payloadEnd;
-    segments.push({ marker, bytes: bytes.subarray(offset, end), payload: bytes.subarray(offset + 4, payloadEnd) });
-    offset = nextOffset;
-  }
-  return segments;
-}
-
-function findPayloads(segments: Segment[], appMarker: number, prefix: string): Uint8Array[] {
+function findBodies(segments: Segment[], appMarker: number, prefix: string): Uint8Array[] {
   return segments
-    .filter(({ marker, payload }) => marker === appMarker && hasAsciiAt(payload, prefix, 0))
-    .map(({ payload }) => payload);
+    .filter(({ marker, body }) => marker === appMarker && hasAsciiAt(body, prefix, 0))
+    .map(({ body }) => body);
 }
 
 /** Of the application and comment segments, only the two that select the colour transform stay. */
-function isNeededForDecoding({ marker, payload }: Segment): boolean {
-  if (marker === APP_MARKERS.jfif) return payload.length === JFIF_LENGTH_WITHOUT_THUMBNAIL;
-  return marker < APP_MARKERS.jfif || marker === APP_MARKERS.adobe;
+function isNeededForDecoding({ marker, body }: Segment): boolean {
+  if (marker === MARKERS.jfif) return body.length === JFIF_LENGTH_WITHOUT_THUMBNAIL;
+  return marker < MARKERS.jfif || marker === MARKERS.adobe;
 }
 
+/** Nothing after the end marker stays either: phones append depth maps and whole videos there. */
 function removeMetadata(segments: Segment[]): Uint8Array {
-  const body = segments.filter(isNeededForDecoding).map(({ bytes }) => bytes);
-  return concatBytes([Uint8Array.of(0xff, MARKERS.start), ...body, Uint8Array.of(0xff, MARKERS.end)]);
+  const chunks = segments
+    .filter(isNeededForDecoding)
+    .flatMap((segment) => [createSegment(segment.marker, [...segment.body]), segment.getScanData()]);
+  const [start, end] = [MARKERS.startOfImage, MARKERS.endOfImage].map((marker) => Uint8Array.of(MARKER_PREFIX, marker));
+  return concatBytes([start, ...chunks, end]);
+}
+
+function assertCompleteScan(segments: Segment[], bytes: Uint8Array): void {
+  const scanData = segments.findLast(({ marker }) => marker === MARKERS.startOfScan)?.getScanData();
+  const isTerminated = scanData && scanData.byteOffset + scanData.length < bytes.byteOffset + bytes.length;
+  if (!isTerminated) throw createDamagedImageError('the JPEG data is truncated');
 }
 
 function readJfifDpi(segments: Segment[]): Point | undefined {
-  const [jfif] = findPayloads(segments, APP_MARKERS.jfif, 'JFIF\0');
+  const [jfif] = findBodies(segments, MARKERS.jfif, 'JFIF\0');
   const scale = jfif?.length >= JFIF_LENGTH_WITHOUT_THUMBNAIL && JFIF_UNITS_PER_INCH[jfif[7]];
   if (!scale) return undefined;
   const view = createDataView(jfif);
@@ -76,24 +54,22 @@ function readJfifDpi(segments: Segment[]): Point | undefined {
 
 /** Each part has a sequence number and the part count after its prefix. */
 function readIccProfile(segments: Segment[]): Uint8Array {
-  const parts = findPayloads(segments, APP_MARKERS.icc, ICC_PREFIX);
+  const parts = findBodies(segments, ICC_MARKER, ICC_PREFIX);
   parts.sort((first, second) => first[ICC_PREFIX.length] - second[ICC_PREFIX.length]);
   return concatBytes(parts.map((part) => part.subarray(ICC_PREFIX.length + 2)));
 }
 
 export function readJpegFrames(bytes: Uint8Array): StoredFrame[] {
-  const segments = splitSegments(bytes);
-  if (!segments.some(({ marker }) => marker === MARKERS.scan)) throw createDamagedImageError('the JPEG has no scan');
-  const frameHeader = segments.find(({ marker }) => FRAME_MARKERS.includes(marker))?.payload;
-  if (frameHeader?.[0] !== 8) throw createUnsupportedImageError('a lossless, arithmetic-coded or 12-bit JPEG');
-  const view = createDataView(frameHeader);
-  const size = { width: view.getUint16(3), height: view.getUint16(1) };
-  const componentCount = frameHeader[5];
-  if (![1, 3, 4].includes(componentCount)) throw createUnsupportedImageError(`componentCount ${componentCount}`);
+  const header = readJpegHeader(bytes);
+  const segments = [...readSegments(bytes)];
+  assertCompleteScan(segments, bytes);
+  const size = { width: header.width, height: header.height };
+  const componentCount = header.components.length;
+  if (componentCount === 2) throw createUnsupportedImageError('a JPEG of 2 components');
   const isCmyk = componentCount === 4;
   // Adobe's applications store CMYK inverted, and every writer of their marker follows them.
-  const isInverted = isCmyk && findPayloads(segments, APP_MARKERS.adobe, 'Adobe').length > 0;
-  const exif = readExif(findPayloads(segments, APP_MARKERS.exif, EXIF_PREFIX)[0]);
+  const isInverted = isCmyk && header.adobeTransform !== null;
+  const exif = readExif(findBodies(segments, EXIF_MARKER, EXIF_PREFIX)[0]);
   const frame: StoredFrame = {
     ...size,
     orientation: exif.orientation,

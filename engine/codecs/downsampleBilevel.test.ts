@@ -10,8 +10,13 @@ const outputLength = fc.integer({ min: 15, max: SOURCE_LENGTH });
 /** Returns the number of black pixels in each output row. */
 function downsampleShape(length: number, isBlack: (x: number, y: number) => boolean) {
   const source = drawBitmap({ width: SOURCE_LENGTH, height: SOURCE_LENGTH }, (x, y) => [isBlack(x, y) ? 0 : 255]);
-  const { data } = expandBilevel(downsampleBilevel(thresholdBitmap(source), { width: length, height: length }));
-  return Array.from({ length }, (_, y) => data.subarray(y * length, (y + 1) * length).filter((value) => !value).length);
+  const { width, height, data } = expandBilevel(
+    downsampleBilevel(thresholdBitmap(source), { width: length, height: length }),
+  );
+  return Array.from(
+    { length: height },
+    (_, y) => data.subarray(y * width, (y + 1) * width).filter((value) => !value).length,
+  );
 }
 
 describe('downsampleBilevel', () => {

@@ -5,6 +5,8 @@ import type { BilevelBitmap } from './bitmap';
 const HALF_COVERAGE = 0.5;
 /** Coverage this close to one half is a tie, which every other edge is when the resolution is halved. */
 const TIE_MARGIN = 0.01;
+const MIN_HAIRLINE_SOURCE_PIXELS = 0.75;
+const MIN_SOLID_SIDE_COVERAGE = 2.5;
 const DITHER_SAMPLE_ROW_STEP = 7;
 const MAX_DITHER_PERIOD = 5;
 const MIN_DITHER_RUN_FRACTION = 0.3;
@@ -31,9 +33,15 @@ function isThinStroke(before: number, center: number, after: number, minWidth: n
   return center > before && center >= after && before + center + after >= minWidth;
 }
 
-/** True between a black pixel and a white one, where a peak in coverage is only a rough edge. */
-function isEdge(before: number, after: number): boolean {
-  return Math.min(before, after) === 0 && Math.max(before, after) > 1 - TIE_MARGIN;
+/** True beside a solid stroke, where a peak in coverage is only a rough edge. `x` is the left of three columns. */
+function isBesideStroke(aboveRow: Float32Array, row: Float32Array, belowRow: Float32Array, x: number): boolean {
+  const maxSideCoverage = Math.max(
+    aboveRow[x] + aboveRow[x + 1] + aboveRow[x + 2],
+    belowRow[x] + belowRow[x + 1] + belowRow[x + 2],
+    aboveRow[x] + row[x] + belowRow[x],
+    aboveRow[x + 2] + row[x + 2] + belowRow[x + 2],
+  );
+  return maxSideCoverage > MIN_SOLID_SIDE_COVERAGE;
 }
 
 function isDithered(bitmap: BilevelBitmap, edges: Int32Array): boolean {
@@ -55,6 +63,28 @@ function resolveTie(left: number, right: number, above: number, below: number): 
   return !isGap && right + below >= left + above;
 }
 
+function isPixelBlack(
+  aboveRow: Float32Array,
+  row: Float32Array,
+  belowRow: Float32Array,
+  x: number,
+  hairlineWidth: number,
+): boolean {
+  const center = row[x + 1];
+  if (center > HALF_COVERAGE + TIE_MARGIN) return true;
+  const left = row[x];
+  const right = row[x + 2];
+  const above = aboveRow[x + 1];
+  const below = belowRow[x + 1];
+  const isVerticalStroke = isThinStroke(left, center, right, hairlineWidth);
+  const isHorizontalStroke = isThinStroke(above, center, below, hairlineWidth);
+  if (isVerticalStroke || isHorizontalStroke) {
+    const isContinued = (isVerticalStroke && above * below > 0) || (isHorizontalStroke && left * right > 0);
+    if (isContinued || !isBesideStroke(aboveRow, row, belowRow, x)) return true;
+  }
+  return center > HALF_COVERAGE - TIE_MARGIN && resolveTie(left, right, above, below);
+}
+
 /**
  * Reduces `bitmap` to `size` by area coverage. Hairlines and dots stay, one pixel wide.
  * A dithered picture would lose its tones, so it is returned at its own size.
@@ -64,24 +94,14 @@ export function downsampleBilevel(bitmap: BilevelBitmap, size: Size): BilevelBit
   if ((size.width === bitmap.width && size.height === bitmap.height) || isDithered(bitmap, edges)) return bitmap;
   const output = createBilevelBitmap(size);
   const rowLength = getBilevelRowLength(size.width);
-  const hairlineWidth = Math.min(size.width / bitmap.width, size.height / bitmap.height) - TIE_MARGIN;
+  const hairlineWidth = Math.min(size.width / bitmap.width, size.height / bitmap.height) * MIN_HAIRLINE_SOURCE_PIXELS;
   let aboveRow: Float32Array = new Float32Array(size.width + 2);
   let row = measureRowCoverage(bitmap, size, 0, edges);
   for (let y = 0; y < size.height; y++) {
     const belowRow = measureRowCoverage(bitmap, size, y + 1, edges);
     for (let x = 0; x < size.width; x++) {
-      const center = row[x + 1];
-      if (center === 0) continue;
-      const left = row[x];
-      const right = row[x + 2];
-      const above = aboveRow[x + 1];
-      const below = belowRow[x + 1];
-      const isBlack =
-        center > HALF_COVERAGE + TIE_MARGIN ||
-        (isThinStroke(left, center, right, hairlineWidth) && !isEdge(above, below)) ||
-        (isThinStroke(above, center, below, hairlineWidth) && !isEdge(left, right)) ||
-        (center > HALF_COVERAGE - TIE_MARGIN && resolveTie(left, right, above, below));
-      if (isBlack) output.data[y * rowLength + (x >> 3)] |= 0x80 >> (x & 7);
+      if (row[x + 1] === 0 || !isPixelBlack(aboveRow, row, belowRow, x, hairlineWidth)) continue;
+      output.data[y * rowLength + (x >> 3)] |= 0x80 >> (x & 7);
     }
     [aboveRow, row] = [row, belowRow];
   }

@@ -10,7 +10,7 @@ export interface EncodedImage extends Size {
   iccProfile?: Uint8Array;
   /** Interleaved colours in `colorSpace`. The samples are indices into it. */
   palette?: Uint8Array;
-  bitsPerComponent: 1 | 2 | 4 | 8;
+  bitsPerComponent: number;
   filter: 'DCTDecode' | 'FlateDecode' | 'JBIG2Decode';
   /** The /DecodeParms dictionary. */
   filterParameters?: Record<string, number>;

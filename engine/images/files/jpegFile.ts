@@ -40,8 +40,8 @@ function removeMetadata(segments: Segment[]): Uint8Array {
 
 function assertCompleteScan(segments: Segment[], bytes: Uint8Array): void {
   const scanData = segments.findLast(({ marker }) => marker === MARKERS.startOfScan)?.getScanData();
-  const isTerminated = scanData && scanData.byteOffset + scanData.length < bytes.byteOffset + bytes.length;
-  if (!isTerminated) throw createDamagedImageError('the JPEG data is truncated');
+  const endOffset = scanData ? scanData.byteOffset + scanData.length - bytes.byteOffset : bytes.length;
+  if (bytes[endOffset + 1] !== MARKERS.endOfImage) throw createDamagedImageError('the JPEG data is truncated');
 }
 
 function readJfifDpi(segments: Segment[]): Point | undefined {

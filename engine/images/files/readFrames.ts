@@ -1,4 +1,5 @@
 import { SlimleafError } from '@/domain/errors';
+import { PNG_SIGNATURE } from '@/engine/codecs/png/encodePng';
 import { hasAsciiAt } from '@/engine/runtime/bytes';
 import type { AssetLoader } from '@/engine/runtime/host';
 import { assertImageSize, createUnsupportedImageError } from './errors';
@@ -12,6 +13,8 @@ const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'heim', 'heis', 'mif1', 'msf1'];
 async function importFrameReader(bytes: Uint8Array): Promise<FrameReader> {
   const hasSignature = (signature: string, offset = 0): boolean => hasAsciiAt(bytes, signature, offset);
   if (hasSignature('\xff\xd8\xff')) return (await import('./jpegFile')).readJpegFrames;
+  if (hasSignature(PNG_SIGNATURE)) return (await import('./pngFile')).readPngFrames;
+  if (hasSignature('RIFF') && hasSignature('WEBP', 8)) return (await import('./webpFile')).readWebpFrames;
   if (hasSignature('II*\0') || hasSignature('MM\0*')) return (await import('./tiffFile')).readTiffFrames;
   if (HEIC_BRANDS.some((brand) => hasSignature(`ftyp${brand}`, 4))) {
     throw new SlimleafError('heicNotSupported', 'HEIC images open only in the phone app; convert the file to JPEG');

@@ -29,6 +29,12 @@ function createUnsupportedError(description: string): SlimleafError {
   return new SlimleafError('unsupportedEncryption', `the PDF is encrypted with unsupported ${description}`);
 }
 
+function findFileKey(dictionary: PDFDict, fileId: Uint8Array, password: string): Uint8Array | undefined {
+  return (getNumber(dictionary, 'R') ?? 0) >= 5
+    ? findAes256FileKey(dictionary, password)
+    : findLegacyFileKey(dictionary, fileId, password);
+}
+
 /** A signature's /Contents is the one string that is never encrypted (ISO 32000-2, 7.6.2). */
 export function getSignatureContents(object: PDFObject): PDFObject | undefined {
   const isSignature = object instanceof PDFDict && object.has(PDFName.of('ByteRange'));
@@ -51,11 +57,7 @@ export class Encryption {
   static openWithPassword(dictionary: PDFDict, fileId: Uint8Array, password: string | undefined): Encryption {
     const handlerName = getName(dictionary, 'Filter');
     if (handlerName !== 'Standard') throw createUnsupportedError(`security handler ${handlerName}`);
-    const findFileKey = (candidate: string): Uint8Array | undefined =>
-      (getNumber(dictionary, 'R') ?? 0) >= 5
-        ? findAes256FileKey(dictionary, candidate)
-        : findLegacyFileKey(dictionary, fileId, candidate);
-    const fileKey = (password ? findFileKey(password) : undefined) ?? findFileKey('');
+    const fileKey = (password && findFileKey(dictionary, fileId, password)) || findFileKey(dictionary, fileId, '');
     if (!fileKey) throw createPasswordError(password);
     return new Encryption(dictionary, fileId, fileKey);
   }
@@ -63,6 +65,11 @@ export class Encryption {
   static createAes256(context: PDFContext, password: string): Encryption {
     const fileKey = randomBytes(FILE_KEY_LENGTH);
     return new Encryption(createAes256Dictionary(context, fileKey, password), randomBytes(FILE_ID_LENGTH), fileKey);
+  }
+
+  /** Whether `password` is the user or the owner password. */
+  acceptsPassword(password: string): boolean {
+    return findFileKey(this.dictionary, this.fileId, password) !== undefined;
   }
 
   decryptObject(object: PDFObject, ref: PDFRef): PDFObject {

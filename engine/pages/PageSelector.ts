@@ -1,0 +1,41 @@
+import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
+import { removeUnusedResources } from '@/engine/pdf/unusedResources';
+import { copyContent } from './content/copyContent';
+import { attachContent, detachContent, type SourceContent } from './content/DocumentContent';
+import { PageDependencies } from './content/PageDependencies';
+import { removePagePreviews } from './content/pagePreviews';
+import { hasSharedResources, unshareFormResources } from './content/sharedResources';
+
+/** Makes documents from the pages of one file, which it takes apart once and reuses for every selection. */
+export class PageSelector {
+  private readonly content: SourceContent;
+  private dependencies: PageDependencies | undefined;
+  private hasSharedResources: boolean | undefined;
+
+  constructor(
+    private readonly source: PdfFile,
+    private readonly signal: AbortSignal,
+  ) {
+    this.content = detachContent(source.document);
+  }
+
+  /** `pageIndexes` are distinct and in output order. The result has the source's protection. */
+  async selectPages(pageIndexes: number[]): Promise<PdfFile> {
+    const { document } = await createPdf();
+    if (pageIndexes.length === this.content.pageRefs.length) {
+      attachContent(document, copyContent(this.content, document.context, pageIndexes));
+    } else {
+      this.dependencies ??= new PageDependencies(this.content);
+      this.hasSharedResources ??= hasSharedResources(this.content.dictionaries);
+      const isKept = this.dependencies.createFilter(pageIndexes);
+      attachContent(document, copyContent(this.content, document.context, pageIndexes, isKept));
+      removePagePreviews(document);
+      if (this.hasSharedResources) {
+        unshareFormResources(document.catalog);
+        // This parses every content stream, which takes longer than all the other steps together.
+        await removeUnusedResources(document, this.signal);
+      }
+    }
+    return { document, version: this.source.version, encryption: this.source.encryption };
+  }
+}

@@ -1,5 +1,6 @@
+import { SlimleafError } from '@/domain/errors';
+
 export const MAX_PASSPHRASE_ATTEMPT_COUNT = 3;
-export const CERTIFICATE_EXTENSIONS = ['p12', 'pfx'];
 
 /** A PKCS #12 file and the passphrase that opens it. */
 export interface CertificateSource {
@@ -21,4 +22,14 @@ export type CertificateValidity = 'valid' | 'expired' | 'notYetValid';
 export function getCertificateValidity({ notBefore, notAfter }: CertificateInfo, time: Date): CertificateValidity {
   if (time > new Date(notAfter)) return 'expired';
   return time < new Date(notBefore) ? 'notYetValid' : 'valid';
+}
+
+export function assertCertificateValidity(certificate: CertificateInfo, time: Date): void {
+  const validity = getCertificateValidity(certificate, time);
+  if (validity === 'expired') {
+    throw new SlimleafError('certificateExpired', `the certificate expired at ${certificate.notAfter}`);
+  }
+  if (validity === 'notYetValid') {
+    throw new SlimleafError('certificateNotYetValid', `the certificate is not valid before ${certificate.notBefore}`);
+  }
 }

@@ -1,6 +1,7 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { PdfSource, PdfSummary, RewriteRequest } from '@/domain/pdf';
 import type { CertificateInfo, CertificateSource } from './certificate';
+import type { ChangePermission } from './permission';
 import type { PageRegion } from './placement';
 import type { RevisionDigest, SignatureGraphic } from './signature';
 import type { TimestampInfo, TimestampQuery, TimestampSubject } from './timestamp';
@@ -16,6 +17,7 @@ export type SecurityErrorCode =
   | 'signingForbidden'
   | 'signatureFieldRequired'
   | 'signatureLimitReached'
+  | 'unsupportedSignatureText'
   | 'timestampFailed';
 
 /**
@@ -55,9 +57,6 @@ export interface EmbedTimestampRequest {
   tokenBase64: string;
 }
 
-/** What a certification signature permits (ISO 32000-2, 12.8.2.2). A file without one is `unrestricted`. */
-export type ChangePermission = 'none' | 'fillFields' | 'annotate' | 'unrestricted';
-
 export interface SigningOptions {
   permission: ChangePermission;
   emptyFields: PageRegion[];
@@ -91,11 +90,8 @@ export type SecurityOperations = {
     request: { source: PdfSource; revisions: RevisionDigest[] };
     result: { reports: SignatureReport[]; revisionIntegrities: SignatureIntegrity[] };
   };
-  /** Returns a transparent PNG, as a data URI unless there is an `outputUri`. `size` gives the aspect ratio. */
-  'security.renderSignature': {
-    request: { graphic: SignatureGraphic; outputUri?: string };
-    result: { imageUri: string; size: Size };
-  };
+  /** Writes a transparent PNG. The result gives the graphic's exact aspect ratio. */
+  'security.renderSignature': { request: { graphic: SignatureGraphic; outputUri: string }; result: Size };
   'security.inspectCertificate': { request: CertificateSource; result: CertificateInfo & { isKeyEncrypted: boolean } };
   'security.createTimestampRequest': { request: TimestampQuery; result: { requestBase64: string } };
   'security.verifyTimestampResponse': {

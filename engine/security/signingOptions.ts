@@ -1,6 +1,6 @@
 import type { PDFDict, PDFDocument } from 'pdf-lib';
 import { invertMatrix, transformRect } from '@/domain/geometry';
-import type { ChangePermission } from '@/domain/security/operations';
+import type { ChangePermission } from '@/domain/security/permission';
 import type { PageRegion } from '@/domain/security/placement';
 import { listFormFields } from '@/engine/pdf/formFields';
 import { getDictionaries, getDictionary, getEntry, getName, getNumber } from '@/engine/pdf/objects';

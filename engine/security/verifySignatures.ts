@@ -87,7 +87,12 @@ export async function verifySignatures({ document, bytes }: ParsedPdf): Promise<
   return reports.sort((first, second) => first.sizeBytes - second.sizeBytes);
 }
 
-export async function verifyRevision(bytes: Uint8Array, revision: RevisionDigest): Promise<SignatureIntegrity> {
-  const digest = await computeDigest(SHA_256, bytes.subarray(0, revision.sizeBytes));
-  return getIntegrity(fromByteArray(digest) === revision.sha256Base64, revision.sizeBytes, bytes);
+export async function verifyRevisions(bytes: Uint8Array, revisions: RevisionDigest[]): Promise<SignatureIntegrity[]> {
+  const integrities: SignatureIntegrity[] = [];
+  // One at a time, because Web Crypto copies its input.
+  for (const { sizeBytes, sha256Base64 } of revisions) {
+    const digest = await computeDigest(SHA_256, bytes.subarray(0, sizeBytes));
+    integrities.push(getIntegrity(fromByteArray(digest) === sha256Base64, sizeBytes, bytes));
+  }
+  return integrities;
 }

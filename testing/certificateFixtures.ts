@@ -47,23 +47,38 @@ export async function createIdentity(options: IdentityOptions = {}): Promise<Tes
 }
 
 /** An AES-256 PKCS #12 file that lists `certificates` in the given order. */
-export async function encodePkcs12(privateKeys: CryptoKey[], certificates: pki.Certificate[], passphrase = TEST_PASSPHRASE) {
+export async function encodePkcs12(
+  privateKeys: CryptoKey[],
+  certificates: pki.Certificate[],
+  passphrase = TEST_PASSPHRASE,
+) {
   const password = Uint8Array.from(new TextEncoder().encode(passphrase)).buffer;
   const safeBags: pki.SafeBag[] = certificates.map(
-    (parsedValue) => new pki.SafeBag({ bagId: '1.2.840.113549.1.12.10.1.3', bagValue: new pki.CertBag({ parsedValue }) }),
+    (parsedValue) =>
+      new pki.SafeBag({ bagId: '1.2.840.113549.1.12.10.1.3', bagValue: new pki.CertBag({ parsedValue }) }),
   );
   for (const privateKey of privateKeys) {
     const parsedValue = pki.PrivateKeyInfo.fromBER(await crypto.subtle.exportKey('pkcs8', privateKey));
     const bagValue = new pki.PKCS8ShroudedKeyBag({ parsedValue });
     const contentEncryptionAlgorithm = { name: 'AES-CBC', length: 256, iv: new Uint8Array(16) };
-    await bagValue.makeInternalValues({ password, contentEncryptionAlgorithm, hmacHashAlgorithm: 'SHA-256', iterationCount: 10 });
+    await bagValue.makeInternalValues({
+      password,
+      contentEncryptionAlgorithm,
+      hmacHashAlgorithm: 'SHA-256',
+      iterationCount: 10,
+    });
     safeBags.push(new pki.SafeBag({ bagId: '1.2.840.113549.1.12.10.1.2', bagValue }));
   }
   const safeContents = [{ privacyMode: 0, value: new pki.SafeContents({ safeBags }) }];
   const authenticatedSafe = new pki.AuthenticatedSafe({ parsedValue: { safeContents } });
   await authenticatedSafe.makeInternalValues({ safeContents: [{}] });
   const container = new pki.PFX({ parsedValue: { integrityMode: 0, authenticatedSafe } });
-  await container.makeInternalValues({ password, iterations: 10, pbkdf2HashAlgorithm: 'SHA-256', hmacHashAlgorithm: 'SHA-256' });
+  await container.makeInternalValues({
+    password,
+    iterations: 10,
+    pbkdf2HashAlgorithm: 'SHA-256',
+    hmacHashAlgorithm: 'SHA-256',
+  });
   return new Uint8Array(container.toSchema().toBER());
 }
 
@@ -79,5 +94,8 @@ export async function createChainedCertificateFile(issuerCount: number, options?
     chain.push(await createIdentity({ name: `Issuer ${index + 1}`, issuer: chain.at(-1) }));
   }
   const signer = await createIdentity({ ...options, issuer: chain.at(-1) });
-  return encodePkcs12([signer.privateKey], [...chain, signer].map(({ certificate }) => certificate));
+  return encodePkcs12(
+    [signer.privateKey],
+    [...chain, signer].map(({ certificate }) => certificate),
+  );
 }

@@ -13,8 +13,14 @@ import { createTestEngine } from './testEngine';
 export const DRAWN_GRAPHIC: DrawnGraphic = {
   kind: 'drawn',
   strokes: [
-    [{ x: 0, y: 0, t: 0 }, { x: 0, y: 94, t: 10 }],
-    [{ x: 0, y: 94, t: 20 }, { x: 194, y: 94, t: 30 }],
+    [
+      { x: 0, y: 0, t: 0 },
+      { x: 0, y: 94, t: 10 },
+    ],
+    [
+      { x: 0, y: 94, t: 20 },
+      { x: 194, y: 94, t: 30 },
+    ],
   ],
 };
 

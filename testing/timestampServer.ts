@@ -15,7 +15,11 @@ export function createAuthority() {
 }
 
 /** Grants an RFC 3161 request. `overrides` replaces fields of the signed statement. */
-export async function grantTimestamp(request: Uint8Array, overrides: Partial<pki.ITSTInfo> = {}, authority?: TestIdentity) {
+export async function grantTimestamp(
+  request: Uint8Array,
+  overrides: Partial<pki.ITSTInfo> = {},
+  authority?: TestIdentity,
+) {
   const { certificate, privateKey } = authority ?? (await createAuthority());
   const { messageImprint, nonce } = pki.TimeStampReq.fromBER(new Uint8Array(request));
   const fields = { version: 1, policy: '1.2.3.4', serialNumber: new Integer({ value: 1 }), genTime: new Date() };
@@ -28,7 +32,10 @@ export async function grantTimestamp(request: Uint8Array, overrides: Partial<pki
     certificates: [certificate],
   });
   await signedData.sign(privateKey, 0, 'SHA-256');
-  const timeStampToken = new pki.ContentInfo({ contentType: pki.ContentInfo.SIGNED_DATA, content: signedData.toSchema() });
+  const timeStampToken = new pki.ContentInfo({
+    contentType: pki.ContentInfo.SIGNED_DATA,
+    content: signedData.toSchema(),
+  });
   const status = new pki.PKIStatusInfo({ status: pki.PKIStatus.granted });
   return new Uint8Array(new pki.TimeStampResp({ status, timeStampToken }).toSchema().toBER());
 }

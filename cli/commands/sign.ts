@@ -73,7 +73,12 @@ function createSigningContext({ engine, signal }: CliContext): SignFileContext {
 }
 
 /** Without a certificate the token cannot go inside the file that it covers, so it is written beside it. */
-async function writeProof(pdfPath: string, tokenBase64: string, { overwrite }: SignOptions, { engine }: CliContext): Promise<string> {
+async function writeProof(
+  pdfPath: string,
+  tokenBase64: string,
+  { overwrite }: SignOptions,
+  { engine }: CliContext,
+): Promise<string> {
   const target = { inputPath: pdfPath, suffix: '', extension: 'tsr' };
   const { outputPath } = await writeOutput(target, { overwrite }, (outputUri) =>
     engine.run('security.writeTimestampProof', { tokenBase64, outputUri }),
@@ -82,7 +87,8 @@ async function writeProof(pdfPath: string, tokenBase64: string, { overwrite }: S
 }
 
 async function signInput(inputPath: string, options: SignOptions, context: CliContext): Promise<void> {
-  const certificate = options.certificate === undefined ? undefined : await openCertificate(options.certificate, context);
+  const certificate =
+    options.certificate === undefined ? undefined : await openCertificate(options.certificate, context);
   const request = {
     graphic: selectGraphic(options, certificate),
     pageIndex: options.page === undefined ? undefined : options.page - 1,
@@ -114,9 +120,17 @@ export const registerSignCommand: RegisterCommands = (program, context) => {
     .description('sign a PDF with a typed name, an image or a certificate')
     .argument('<input>', 'PDF file')
     .option('--text <name>', "name to write (default: the certificate's subject)", parseSignatureText)
-    .addOption(new Option('--font <name>', 'handwriting font').choices(HANDWRITING_FONT_FAMILIES).default(HANDWRITING_FONT_FAMILIES[0]))
+    .addOption(
+      new Option('--font <name>', 'handwriting font')
+        .choices(HANDWRITING_FONT_FAMILIES)
+        .default(HANDWRITING_FONT_FAMILIES[0]),
+    )
     .addOption(new Option('--image <file>', 'image of a signature').conflicts('text'))
-    .option('--page <number>', 'page (default: that of the first empty signature field, or the last)', createIntegerParser({ min: 1, max: MAX_PAGE_COUNT }))
+    .option(
+      '--page <number>',
+      'page (default: that of the first empty signature field, or the last)',
+      createIntegerParser({ min: 1, max: MAX_PAGE_COUNT }),
+    )
     .option('--rect <x,y,w,h>', 'area for the signature, in points from the top left of the page', parseRect)
     .option('--certificate <file>', '.p12 or .pfx file for a digital signature')
     .option('--timestamp-url <url>', 'RFC 3161 time server', parseTimestampUrl, DEFAULT_TIMESTAMP_URL)

@@ -3,6 +3,7 @@ import { multiplyMatrices, transformRect, type Point, type Rect } from '@/domain
 import { listFormFields } from '@/engine/pdf/formFields';
 import { getArray, getDictionary, getNumber, getText } from '@/engine/pdf/objects';
 import { getPageGeometry } from '@/engine/pdf/pageGeometry';
+import { drawFormOverPage } from '@/engine/pdf/pageOverlay';
 import { createFlateStream } from '@/engine/pdf/streams';
 import { createTextString } from '@/engine/pdf/syntax/strings';
 import { formatNumbers } from '@/engine/pdf/writer/formatNumbers';
@@ -44,13 +45,22 @@ export function createAppearance(page: PDFPage, artwork: Artwork, rect: Rect, fr
   };
 }
 
+/** Makes the signature part of the page, where no viewer hides it or offers to move it. */
+export function drawAppearance(page: PDFPage, { formRef, origin }: Appearance): void {
+  drawFormOverPage(page.node, formRef, [1, 0, 0, 1, origin.x, origin.y]);
+}
+
 /** Replaces the array, which another dictionary may share. pdf-lib's `addAnnot` would also rewrite /Contents. */
 function appendElement(dictionary: PDFDict, key: string, element: PDFObject): void {
   const elements = getArray(dictionary, key)?.asArray() ?? [];
   dictionary.set(PDFName.of(key), dictionary.context.obj([...elements, element]));
 }
 
-function addAnnotation(page: PDFPage, { formRef, box }: Appearance, entries: Record<string, PDFObject | string | number>): PDFRef {
+function addAnnotation(
+  page: PDFPage,
+  { formRef, box }: Appearance,
+  entries: Record<string, PDFObject | string | number>,
+): PDFRef {
   const { context } = page.doc;
   const corners = [box.x, box.y, box.x + box.width, box.y + box.height];
   const annotation = context.obj({ Type: 'Annot', Rect: corners, P: page.ref, AP: { N: formRef }, ...entries });
@@ -61,7 +71,11 @@ function addAnnotation(page: PDFPage, { formRef, box }: Appearance, entries: Rec
 
 /** Viewers accept an annotation after a digital signature, but not a change to the page's content. */
 export function addSignatureStamp(page: PDFPage, appearance: Appearance): void {
-  addAnnotation(page, appearance, { Subtype: 'Stamp', Name: 'Signature', F: PRINT_FLAG | READ_ONLY_FLAG | LOCKED_FLAG });
+  addAnnotation(page, appearance, {
+    Subtype: 'Stamp',
+    Name: 'Signature',
+    F: PRINT_FLAG | READ_ONLY_FLAG | LOCKED_FLAG,
+  });
 }
 
 /** Returns the document's form, created if necessary, and flags it as signed. */

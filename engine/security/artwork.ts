@@ -25,7 +25,9 @@ export interface Artwork {
 const FONT_SIZE = 48;
 /** Keeps anti-aliased edges inside the clipping box. */
 const TEXT_PADDING = 3;
-const INK_COMPONENTS = formatNumbers([1, 3, 5].map((index) => parseInt(SIGNATURE_INK_COLOR.slice(index, index + 2), 16) / 255));
+const INK_COMPONENTS = formatNumbers(
+  [1, 3, 5].map((index) => parseInt(SIGNATURE_INK_COLOR.slice(index, index + 2), 16) / 255),
+);
 const INK_OPERATORS = `${INK_COMPONENTS} rg ${INK_COMPONENTS} RG`;
 
 function createEmptyGraphicError(): SlimleafError {
@@ -33,7 +35,11 @@ function createEmptyGraphicError(): SlimleafError {
 }
 
 function formatStroke(stroke: Stroke): string {
-  const formatPoints = (points: Point[]): string => formatNumbers(points.flatMap(({ x, y }) => [x, y]), 2);
+  const formatPoints = (points: Point[]): string =>
+    formatNumbers(
+      points.flatMap(({ x, y }) => [x, y]),
+      2,
+    );
   const curves = getStrokeCurves(stroke).map((curve) => `${formatPoints(curve)} c\n`);
   return `${formatPoints([stroke[0]])} m\n${curves.join('')}S\n`;
 }
@@ -75,7 +81,11 @@ async function createImageArtwork(context: PDFContext, graphic: ImageGraphic, ho
   };
 }
 
-export async function createArtwork(context: PDFContext, graphic: SignatureGraphic, host: EngineHost): Promise<Artwork> {
+export async function createArtwork(
+  context: PDFContext,
+  graphic: SignatureGraphic,
+  host: EngineHost,
+): Promise<Artwork> {
   switch (graphic.kind) {
     case 'drawn':
       return createDrawnArtwork(context, graphic);

@@ -38,7 +38,12 @@ describe.each(['without', 'with'])('placement %s a certificate', (mode) => {
     const { bytes } = await signBytes(await document.save(), mode === 'with' ? { certificateFile } : {});
 
     const bitmap = await renderPdfPage(bytes, { widthPixels: 500 });
-    const edgeMidpoints = [[103, 300], [200, 347], [297, 300], [200, 253]];
+    const edgeMidpoints = [
+      [103, 300],
+      [200, 347],
+      [297, 300],
+      [200, 253],
+    ];
     expect(edgeMidpoints.map(([x, y]) => isInkPixel(bitmap, x, y))).toEqual([true, true, false, false]);
   });
 });
@@ -76,13 +81,17 @@ describe('appearance', () => {
   });
 
   it('draws a stroke of one point as a dot', async () => {
-    const { bytes } = await signBytes(await createTextPdf(), { graphic: { kind: 'drawn', strokes: [[{ x: 5, y: 5, t: 0 }]] } });
+    const { bytes } = await signBytes(await createTextPdf(), {
+      graphic: { kind: 'drawn', strokes: [[{ x: 5, y: 5, t: 0 }]] },
+    });
 
     expect(isInkPixel(await renderPdfPage(bytes), 200, 300)).toBe(true);
   });
 
   it.each(HANDWRITING_FONT_FAMILIES)('fills the width of its rectangle with text in %s', async (font) => {
-    const { bytes } = await signBytes(await createTextPdf(), { graphic: { kind: 'typed', text: 'Jeff Quigley', font } });
+    const { bytes } = await signBytes(await createTextPdf(), {
+      graphic: { kind: 'typed', text: 'Jeff Quigley', font },
+    });
 
     const bounds = findInkBounds(await renderPdfPage(bytes));
     expect(bounds?.width).toBeGreaterThan(SIGNATURE_RECT.width - 12);
@@ -145,7 +154,10 @@ describe('certificate signing', () => {
   });
 
   it('keeps a protected file protected', async () => {
-    const { bytes } = await signBytes(await encryptPdf(await createTextPdf(), 'abcd'), { certificateFile, password: 'abcd' });
+    const { bytes } = await signBytes(await encryptPdf(await createTextPdf(), 'abcd'), {
+      certificateFile,
+      password: 'abcd',
+    });
 
     await expect(readPageTexts(bytes)).rejects.toMatchObject({ code: 'passwordRequired' });
     expect(await getIntegrities(bytes, 'abcd')).toEqual(['unchanged']);
@@ -155,7 +167,9 @@ describe('certificate signing', () => {
     ['certificateExpired', [-10, -1]],
     ['certificateNotYetValid', [1, 10]],
   ] as [string, [number, number]][])('fails with %s outside the validity period', async (code, validityDays) => {
-    const signing = signBytes(await createTextPdf(), { certificateFile: await createCertificateFile({ validityDays }) });
+    const signing = signBytes(await createTextPdf(), {
+      certificateFile: await createCertificateFile({ validityDays }),
+    });
 
     await expect(signing).rejects.toMatchObject({ code });
   });
@@ -194,7 +208,12 @@ describe('a certified file', () => {
 
     const signing = signBytes(input, { rect, certificateFile: hasCertificate ? certificateFile : undefined });
 
-    expect(await signing.then(() => 'signed', ({ code }) => code)).toBe(expectedOutcome);
+    expect(
+      await signing.then(
+        () => 'signed',
+        ({ code }) => code,
+      ),
+    ).toBe(expectedOutcome);
   });
 
   it('loses a certification that forbids signing only with consent', async () => {

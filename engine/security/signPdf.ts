@@ -10,7 +10,13 @@ import { hasDigitalSignature } from '@/engine/pdf/signatures';
 import { loadPdf, writePdf } from '@/engine/pdf/storage';
 import { concatBytes } from '@/engine/runtime/bytes';
 import type { EngineHost } from '@/engine/runtime/host';
-import { addSignatureField, addSignatureStamp, createAppearance, drawAppearance, setWidgetAppearance } from './appearance';
+import {
+  addSignatureField,
+  addSignatureStamp,
+  createAppearance,
+  drawAppearance,
+  setWidgetAppearance,
+} from './appearance';
 import { createArtwork, type Artwork } from './artwork';
 import type { IncrementalUpdate } from './incrementalUpdate';
 import { getCertificateInfo } from './pki/certificates';

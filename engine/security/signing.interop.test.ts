@@ -50,11 +50,14 @@ describe('certificate files from OpenSSL', () => {
     await expect(openCredential(file, 'pässwörd 密码')).resolves.toMatchObject({ isKeyEncrypted: true });
   });
 
-  it.each(['-legacy', '-nomac', '-legacy -nomac'])('reject a wrong passphrase with options %s', async (exportOptions) => {
-    const file = await exportOpensslPkcs12(directory, P256, exportOptions);
+  it.each(['-legacy', '-nomac', '-legacy -nomac'])(
+    'reject a wrong passphrase with options %s',
+    async (exportOptions) => {
+      const file = await exportOpensslPkcs12(directory, P256, exportOptions);
 
-    await expect(openCredential(file, 'wrong')).rejects.toMatchObject({ code: 'wrongPassphrase' });
-  });
+      await expect(openCredential(file, 'wrong')).rejects.toMatchObject({ code: 'wrongPassphrase' });
+    },
+  );
 
   it.each([
     ['ed25519', AES],
@@ -83,7 +86,11 @@ describe('pdfsig', () => {
     '--object-streams=generate --encrypt user owner 256 --',
   ])('accepts two signers of a file written by qpdf %s', async (options) => {
     const inputPath = directory.getPath('input.pdf');
-    await runCommand('qpdf', [...options.split(' '), directory.writeFile('plain.pdf', await createTextPdf()), inputPath]);
+    await runCommand('qpdf', [
+      ...options.split(' '),
+      directory.writeFile('plain.pdf', await createTextPdf()),
+      inputPath,
+    ]);
     const request = { certificateFile: await createCertificateFile(), password: 'user' };
 
     const first = await signBytes(readFileSync(inputPath), request);
@@ -110,9 +117,17 @@ describe('a time server run by openssl ts', () => {
     const { certificatePath, bytes, application } = await signWithAuthority(undefined, keyOptions);
     const host = new MemoryHost();
 
-    await createTestEngine(host).run('security.writeTimestampProof', { tokenBase64: application.tsaTokenBase64!, outputUri: 'proof' });
+    await createTestEngine(host).run('security.writeTimestampProof', {
+      tokenBase64: application.tsaTokenBase64!,
+      outputUri: 'proof',
+    });
 
-    const fileArgs = ['-data', directory.writeFile('signed.pdf', bytes), '-in', directory.writeFile('proof.tsr', await host.readFile('proof'))];
+    const fileArgs = [
+      '-data',
+      directory.writeFile('signed.pdf', bytes),
+      '-in',
+      directory.writeFile('proof.tsr', await host.readFile('proof')),
+    ];
     expect(await runOpenssl('ts', '-verify', '-CAfile', certificatePath, ...fileArgs)).toContain('Verification: OK');
   });
 
@@ -120,9 +135,17 @@ describe('a time server run by openssl ts', () => {
     const { certificatePath, bytes } = await signWithAuthority(await createCertificateFile());
 
     const [field] = listSignedFields((await parsePdf(bytes)).document);
-    const [{ signature, unsignedAttrs }] = decodeSignedData(getBytes(getDictionary(field, 'V'), 'Contents')!).signerInfos;
+    const [{ signature, unsignedAttrs }] = decodeSignedData(
+      getBytes(getDictionary(field, 'V'), 'Contents')!,
+    ).signerInfos;
     const tokenPath = directory.writeFile('token.der', new Uint8Array(unsignedAttrs!.attributes[0].values[0].toBER()));
-    const fileArgs = ['-data', directory.writeFile('value.bin', signature.valueBlock.valueHexView), '-token_in', '-in', tokenPath];
+    const fileArgs = [
+      '-data',
+      directory.writeFile('value.bin', signature.valueBlock.valueHexView),
+      '-token_in',
+      '-in',
+      tokenPath,
+    ];
     expect(await runOpenssl('ts', '-verify', '-CAfile', certificatePath, ...fileArgs)).toContain('Verification: OK');
   });
 

@@ -40,7 +40,9 @@ describe('verifySignatures', () => {
   });
 
   it('reports a signature that it cannot decode as unchecked', async () => {
-    expect(await verifyBytes(await addSignatureField(await createTextPdf()))).toMatchObject([{ integrity: 'unchecked' }]);
+    expect(await verifyBytes(await addSignatureField(await createTextPdf()))).toMatchObject([
+      { integrity: 'unchecked' },
+    ]);
   });
 
   it('ignores an embedded token that covers another signature', async () => {

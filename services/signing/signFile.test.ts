@@ -16,7 +16,11 @@ const UNVERIFIED = { timeVerified: false, tsaTokenBase64: null };
 
 type CreateResponse = NonNullable<Parameters<typeof startServer>[0]>;
 
-async function signWithServer(createResponse?: CreateResponse, certificateFile?: Uint8Array, context?: Partial<SignFileContext>) {
+async function signWithServer(
+  createResponse?: CreateResponse,
+  certificateFile?: Uint8Array,
+  context?: Partial<SignFileContext>,
+) {
   const { url, requests } = await startServer(createResponse);
   return { requests, ...(await signBytes(await createTextPdf(), { serverUrl: url, certificateFile }, context)) };
 }
@@ -78,10 +82,24 @@ describe('with the HTTP client', () => {
     ['an HTML page', async () => Buffer.from('<html>Sign in to this network</html>')],
     ['a truncated token', async (body) => (await grantTimestamp(body)).subarray(0, 300)],
     ['an oversized token', grantLargeTimestamp(MAX_TIMESTAMP_TOKEN_BYTES)],
-    ['a rejection', async () => new Uint8Array(new TimeStampResp({ status: new PKIStatusInfo({ status: PKIStatus.rejection }) }).toSchema().toBER())],
+    [
+      'a rejection',
+      async () =>
+        new Uint8Array(
+          new TimeStampResp({ status: new PKIStatusInfo({ status: PKIStatus.rejection }) }).toSchema().toBER(),
+        ),
+    ],
     ['another nonce', (body) => grantTimestamp(body, { nonce: new Integer({ value: 7 }) })],
-    ['another hash', async (body) => grantTimestamp(body, { messageImprint: await MessageImprint.create('SHA-256', Uint8Array.of(1)) })],
-    ['a signature by another key', async (body) => grantTimestamp(body, {}, { ...(await createAuthority()), privateKey: (await createIdentity()).privateKey })],
+    [
+      'another hash',
+      async (body) =>
+        grantTimestamp(body, { messageImprint: await MessageImprint.create('SHA-256', Uint8Array.of(1)) }),
+    ],
+    [
+      'a signature by another key',
+      async (body) =>
+        grantTimestamp(body, {}, { ...(await createAuthority()), privateKey: (await createIdentity()).privateKey }),
+    ],
     ['a certificate that is not for timestamps', async (body) => grantTimestamp(body, {}, await createIdentity())],
     ["a time outside the certificate's validity", (body) => grantTimestamp(body, { genTime: new Date(2001, 0) })],
   ])('falls back to device time, without a retry, on %s', async (_, createResponse) => {
@@ -92,7 +110,10 @@ describe('with the HTTP client', () => {
   });
 
   it('still makes a valid certificate signature when the server is unreachable', async () => {
-    const timestampClient = createHttpTimestampClient({ ...WEB_CRYPTO, fetch: () => Promise.reject(new TypeError('offline')) });
+    const timestampClient = createHttpTimestampClient({
+      ...WEB_CRYPTO,
+      fetch: () => Promise.reject(new TypeError('offline')),
+    });
 
     const { bytes } = await signWithServer(undefined, await createCertificateFile(), { timestampClient });
 
@@ -105,7 +126,8 @@ describe('with the fake client', () => {
 
   async function signWithFake(mode: FakeTimestampClient['mode'], context?: Partial<SignFileContext>) {
     const timestampClient = new FakeTimestampClient(mode);
-    return (await signBytes(await createTextPdf(), { serverUrl: 'http://localhost/' }, { timestampClient, ...context })).application;
+    return (await signBytes(await createTextPdf(), { serverUrl: 'http://localhost/' }, { timestampClient, ...context }))
+      .application;
   }
 
   it('stores the fixed token', async () => {
@@ -132,7 +154,10 @@ describe('with the fake client', () => {
   it('stops waiting when it is cancelled', async () => {
     const controller = new AbortController();
 
-    const signing = signWithFake('hang', { signal: controller.signal, onTimestampStart: () => setImmediate(() => controller.abort()) });
+    const signing = signWithFake('hang', {
+      signal: controller.signal,
+      onTimestampStart: () => setImmediate(() => controller.abort()),
+    });
 
     await expect(signing).rejects.toMatchObject({ code: 'cancelled' });
   });

@@ -29,7 +29,11 @@ export interface SignedFile {
   application: Omit<SignatureApplication, 'documentId' | 'signatureId' | 'certificateId'>;
 }
 
-async function findTimestamp(signed: SignPdfResult, serverUrl: string, context: SignFileContext): Promise<Timestamp | null> {
+async function findTimestamp(
+  signed: SignPdfResult,
+  serverUrl: string,
+  context: SignFileContext,
+): Promise<Timestamp | null> {
   const { engine, timestampClient, signal } = context;
   context.onTimestampStart?.();
   try {
@@ -41,7 +45,11 @@ async function findTimestamp(signed: SignPdfResult, serverUrl: string, context: 
   }
 }
 
-function createApplication(signed: SignPdfResult, deviceTime: string, timestamp: Timestamp | null): SignedFile['application'] {
+function createApplication(
+  signed: SignPdfResult,
+  deviceTime: string,
+  timestamp: Timestamp | null,
+): SignedFile['application'] {
   const { pageIndex, rect, signerName, summary, timestampSubject } = signed;
   return {
     page: pageIndex + 1,

@@ -21,15 +21,23 @@ describe('openCredential', () => {
   });
 
   it('skips a key that is only for encryption', async () => {
-    const encryption = await createIdentity({ name: 'Encryption', extensions: [createKeyUsage(KEY_ENCIPHERMENT_USAGE)] });
+    const encryption = await createIdentity({
+      name: 'Encryption',
+      extensions: [createKeyUsage(KEY_ENCIPHERMENT_USAGE)],
+    });
     const signing = await createIdentity({ name: 'Signing' });
-    const file = await encodePkcs12([encryption.privateKey, signing.privateKey], [encryption.certificate, signing.certificate]);
+    const file = await encodePkcs12(
+      [encryption.privateKey, signing.privateKey],
+      [encryption.certificate, signing.certificate],
+    );
 
     expect(await readSubject(file)).toBe('Signing');
   });
 
   it('rejects a wrong passphrase', async () => {
-    await expect(readSubject(await createCertificateFile(), 'wrong')).rejects.toMatchObject({ code: 'wrongPassphrase' });
+    await expect(readSubject(await createCertificateFile(), 'wrong')).rejects.toMatchObject({
+      code: 'wrongPassphrase',
+    });
   });
 
   it('rejects a file without a private key', async () => {

@@ -14,6 +14,8 @@ export type StrokeCurve = [firstControl: Point, secondControl: Point, end: Point
 export const STROKE_WIDTH = 3;
 /** A pad drops a point this close to the previous one: less keeps a mouse's pixel steps, more flattens small loops. */
 export const MIN_POINT_DISTANCE = 3;
+/** PDFium draws nothing for a curve of zero length. */
+const DOT_LENGTH = 0.5;
 
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
@@ -29,9 +31,9 @@ function getControlPoint(previous: Point, point: Point, next: Point): Point {
   return { x: point.x + (next.x - previous.x) * weight, y: point.y + (next.y - previous.y) * weight };
 }
 
-/** Returns a smooth path from `stroke[0]` through every point. One point gives a curve of zero length: a dot. */
+/** Returns a smooth path from `stroke[0]` through every point. One point gives a dot. */
 export function getStrokeCurves(stroke: Stroke): StrokeCurve[] {
-  const points = stroke.length === 1 ? [stroke[0], stroke[0]] : stroke;
+  const points = stroke.length === 1 ? [stroke[0], { ...stroke[0], x: stroke[0].x + DOT_LENGTH }] : stroke;
   return points.slice(1).map((end, index) => {
     const start = points[index];
     return [

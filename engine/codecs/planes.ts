@@ -23,6 +23,14 @@ export function getBounds({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };
 }
 
+/** Calls `mapValue` once for each of the 256 values, not for each sample. */
+export function mapSamples(samples: Uint8Array, mapValue: (value: number) => number): Uint8Array {
+  const table = Uint8Array.from({ length: 256 }, (_, value) => mapValue(value));
+  const mapped = new Uint8Array(samples.length);
+  for (let index = 0; index < samples.length; index++) mapped[index] = table[samples[index]];
+  return mapped;
+}
+
 /** `samples` holds `planeCount` interleaved bytes for each pixel. */
 export function splitPlanes(samples: Uint8Array, { width, height }: Size, planeCount: number): Plane[] {
   if (planeCount === 1) return [{ width, height, channelCount: 1, data: samples }];
@@ -48,15 +56,16 @@ export function interleavePlanes(planes: Plane[]): Bitmap {
   return bitmap;
 }
 
-/** Converts the first three planes and keeps any other. */
-export function convertRgbToYcc(planes: Plane[]): Plane[] {
+/** Converts RGB to YCbCr, or CMYK to YCCK, which inverts the first three components and keeps the fourth. */
+export function convertToYcc(planes: Plane[]): Plane[] {
+  const inversion = planes.length === 4 ? 0xff : 0;
   const [red, green, blue] = planes.map(({ data }) => data);
   const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
   const [luma, blueChroma, redChroma] = converted.map(({ data }) => data);
   for (let index = 0; index < luma.length; index++) {
-    const r = red[index];
-    const g = green[index];
-    const b = blue[index];
+    const r = red[index] ^ inversion;
+    const g = green[index] ^ inversion;
+    const b = blue[index] ^ inversion;
     luma[index] = (19595 * r + 38470 * g + 7471 * b + HALF) >> FRACTION_BITS;
     blueChroma[index] = (32768 * b - 11059 * r - 21709 * g + CHROMA_OFFSET) >> FRACTION_BITS;
     redChroma[index] = (32768 * r - 27439 * g - 5329 * b + CHROMA_OFFSET) >> FRACTION_BITS;
@@ -64,15 +73,15 @@ export function convertRgbToYcc(planes: Plane[]): Plane[] {
   return [...converted, ...planes.slice(3)];
 }
 
-/** Converts the first three planes and keeps any other. */
-export function convertYccToRgb(planes: Plane[]): Plane[] {
+export function convertFromYcc(planes: Plane[]): Plane[] {
+  const [inversion, sign] = planes.length === 4 ? [0xff, -1] : [0, 1];
   const [luma, blueChroma, redChroma] = planes.map(({ data }) => data);
   const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
   const [red, green, blue] = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
   for (let index = 0; index < luma.length; index++) {
-    const y = (luma[index] << FRACTION_BITS) + HALF;
-    const cb = blueChroma[index] - 128;
-    const cr = redChroma[index] - 128;
+    const y = ((luma[index] ^ inversion) << FRACTION_BITS) + HALF;
+    const cb = Math.imul(blueChroma[index] - 128, sign);
+    const cr = Math.imul(redChroma[index] - 128, sign);
     red[index] = (y + 91881 * cr) >> FRACTION_BITS;
     green[index] = (y - 22554 * cb - 46802 * cr) >> FRACTION_BITS;
     blue[index] = (y + 116130 * cb) >> FRACTION_BITS;
@@ -83,5 +92,5 @@ export function convertYccToRgb(planes: Plane[]): Plane[] {
 /** Returns one plane for each colour component, never luma and chroma. */
 export function readComponents(image: PlanarImage, size: Size = image, region = getBounds(image)): Plane[] {
   const planes = Array.from({ length: image.planeCount }, (_, index) => image.readPlane(index, size, region));
-  return image.isYcc ? convertYccToRgb(planes) : planes;
+  return image.isYcc ? convertFromYcc(planes) : planes;
 }

@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertRgbToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
 import { resamplePlane } from '@/engine/codecs/resample';
 import { ZIGZAG_POSITIONS } from './frame';
 import { quantizePlane } from './quantization';
@@ -31,7 +31,7 @@ function subsampleChroma(plane: Plane): Plane {
 /** Alpha is ignored. */
 export function encodeJpeg(bitmap: Bitmap, options: JpegOptions): Uint8Array {
   const planes = splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3);
-  const [luma, ...chroma] = planes.length === 1 ? planes : convertRgbToYcc(planes);
+  const [luma, ...chroma] = planes.length === 1 ? planes : convertToYcc(planes);
   const quantizationSteps = createSteps(options);
   const components = [luma, ...chroma.map(subsampleChroma)].map((plane, index) => {
     const sampling = index === 0 && chroma.length > 0 ? 2 : 1;

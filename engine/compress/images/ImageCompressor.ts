@@ -1,0 +1,108 @@
+import type { Rect } from '@/domain/geometry';
+import type { AssetLoader } from '@/engine/runtime/host';
+import { getCropRegion, getImageGeometry, isWorthLoss, type ImageGeometry, type ImagePlacement, type ImageSettings } from './imageSettings';
+import type { CompressedImage, Encoding, ImageEstimate, ImageInput } from './imageTaskTypes';
+import { getEncodingBytes, openStreamEncoder, type StreamEncoder } from './streamEncoder';
+
+interface Candidate {
+  encoding: Encoding | null;
+  sizeBytes: number;
+  isLossy: boolean;
+}
+
+/** An estimate from a sample is at most about this much above the real size. */
+const ESTIMATE_MARGIN = 1.3;
+
+function sumValues(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+function estimateKeptBytes(encoder: StreamEncoder): number {
+  return Math.min(encoder.input.sourceBytes, encoder.estimateLosslessBytes());
+}
+
+function selectLossless(encoder: StreamEncoder, isThorough: boolean): Candidate {
+  const { sourceBytes } = encoder.input;
+  const encoding = encoder.encodeLosslessly(isThorough);
+  const sizeBytes = Math.min(getEncodingBytes(encoding), sourceBytes);
+  return { encoding: sizeBytes < sourceBytes ? encoding : null, sizeBytes, isLossy: false };
+}
+
+/** Chooses, for an image and its soft mask, between the original stream, a lossless encoding and a lossy one. */
+export class ImageCompressor {
+  private readonly cropRegion: Rect | null;
+  /** The streams of a group are all lossy or all lossless, because they must cover the same region or pixels. */
+  private readonly groups: StreamEncoder[][];
+
+  private constructor(
+    private readonly input: ImageInput,
+    encoders: StreamEncoder[],
+  ) {
+    const { image, placement, hasMatte } = input;
+    const canCrop = placement && !encoders.some((encoder) => encoder.isBilevel);
+    this.cropRegion = canCrop ? getCropRegion(image.source, placement) : null;
+    this.groups = this.cropRegion || hasMatte ? [encoders] : encoders.map((encoder) => [encoder]);
+  }
+
+  /** Throws if a stream cannot be decoded. */
+  static async openImage(input: ImageInput, assets: AssetLoader): Promise<ImageCompressor> {
+    const image = await openStreamEncoder(input.image, assets);
+    const softMask = input.softMask && (await openStreamEncoder(input.softMask, assets));
+    const isOpaque = !softMask || (!softMask.input.source.decodeRanges && softMask.isWhite());
+    return new ImageCompressor(input, isOpaque ? [image] : [image, softMask]);
+  }
+
+  async compressImage(settings: ImageSettings | null): Promise<CompressedImage> {
+    const candidates: Candidate[] = [];
+    for (const group of this.groups) candidates.push(...(await this.selectCandidates(group, settings)));
+    const [image, softMask] = candidates;
+    return {
+      image: image.encoding,
+      softMask: softMask ? softMask.encoding : this.input.softMask && 'opaque',
+      cropRegion: image.isLossy ? this.cropRegion : null,
+      sizeBytes: sumValues(candidates.map(({ sizeBytes }) => sizeBytes)),
+      isLossy: candidates.some(({ isLossy }) => isLossy),
+    };
+  }
+
+  /** Every estimate reuses the pixels or DCT coefficients that were decoded once. */
+  async estimateSizes(settingsList: ImageSettings[]): Promise<ImageEstimate> {
+    const { placement } = this.input;
+    const encoders = this.groups.flat();
+    const keptSizes = encoders.map(estimateKeptBytes);
+    const lossyBytes: number[] = [];
+    for (const settings of settingsList) {
+      let total = 0;
+      for (const [index, encoder] of encoders.entries()) {
+        const bytes = placement ? await encoder.estimateLossyBytes(this.getGeometry(encoder, placement, settings), settings) : Infinity;
+        const canBeKept = bytes === Infinity || !this.groups[0].includes(encoder);
+        total += canBeKept ? Math.min(bytes, keptSizes[index]) : bytes;
+      }
+      lossyBytes.push(total);
+    }
+    return { losslessBytes: sumValues(keptSizes), lossyBytes };
+  }
+
+  private getGeometry({ input, isBilevel }: StreamEncoder, placement: ImagePlacement, settings: ImageSettings): ImageGeometry {
+    const { width, height } = input.source;
+    return getImageGeometry({ width, height, isBilevel }, placement, this.cropRegion, settings);
+  }
+
+  private async selectCandidates(group: StreamEncoder[], settings: ImageSettings | null): Promise<Candidate[]> {
+    const { placement } = this.input;
+    if (!settings || !placement) return group.map((encoder) => selectLossless(encoder, !settings));
+    const lossy: Candidate[] = [];
+    for (const encoder of group) {
+      const encoding = await encoder.encodeLossily(this.getGeometry(encoder, placement, settings), settings);
+      lossy.push({ encoding, sizeBytes: getEncodingBytes(encoding), isLossy: true });
+    }
+    const lossyBytes = sumValues(lossy.map(({ sizeBytes }) => sizeBytes));
+    const isMadeGrey = settings.grayscale && lossyBytes < Infinity && !lossy[0].encoding?.keepsColorSpace;
+    const isClearlySmaller = (): boolean =>
+      isWorthLoss(lossyBytes, sumValues(group.map(({ input }) => input.sourceBytes)), settings) &&
+      isWorthLoss(lossyBytes * ESTIMATE_MARGIN, sumValues(group.map((encoder) => encoder.estimateLosslessBytes())), settings);
+    if (isMadeGrey || isClearlySmaller()) return lossy;
+    const lossless = group.map((encoder) => selectLossless(encoder, false));
+    return isWorthLoss(lossyBytes, sumValues(lossless.map(({ sizeBytes }) => sizeBytes)), settings) ? lossy : lossless;
+  }
+}

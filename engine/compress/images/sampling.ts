@@ -1,0 +1,46 @@
+// Size estimates encode evenly spaced strips of an image instead of all of it.
+import type { Rect, Size } from '@/domain/geometry';
+import type { PlanarImage, Plane } from '@/engine/codecs/planes';
+import { concatBytes } from '@/engine/runtime/bytes';
+
+/** One row of JPEG blocks with subsampled chroma, so that no block spans two strips. */
+const STRIP_HEIGHT = 16;
+const SAMPLED_FRACTION = 1 / 14;
+const MIN_STRIP_COUNT = 5;
+/** Fractional multiples of the golden ratio vary the spacing, so that strips do not all fall between lines of text. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+/** Returns the first row of each strip, or null if the image is too small to sample. */
+function getStripRows(height: number): number[] | null {
+  const rowCount = Math.floor(height / STRIP_HEIGHT);
+  const stripCount = Math.max(MIN_STRIP_COUNT, Math.round(rowCount * SAMPLED_FRACTION));
+  if (stripCount >= rowCount) return null;
+  return Array.from({ length: stripCount }, (_, index) => {
+    const position = (index + (((index + 1) * GOLDEN_RATIO) % 1)) / stripCount;
+    return STRIP_HEIGHT * Math.floor(position * rowCount);
+  });
+}
+
+export function getSampledHeight(height: number): number {
+  return STRIP_HEIGHT * (getStripRows(height)?.length ?? height / STRIP_HEIGHT);
+}
+
+/** `data` has `height` rows of equal length. */
+export function sampleRows(data: Uint8Array, height: number): { data: Uint8Array; height: number } {
+  const rowLength = data.length / height;
+  const strips = getStripRows(height)?.map((row) => data.subarray(row * rowLength, (row + STRIP_HEIGHT) * rowLength));
+  return { data: strips ? concatBytes(strips) : data, height: getSampledHeight(height) };
+}
+
+/** Reading the result at `getSampledHeight(height)` gives strips of what reading `image` at `height` would give. */
+export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
+  const rows = getStripRows(height);
+  if (!rows) return image;
+  const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
+    const stripSize = { width: size.width, height: size.height / rows.length };
+    const scale = region.height / height;
+    const strips = rows.map((row) => image.readPlane(planeIndex, stripSize, { ...region, y: region.y + row * scale, height: STRIP_HEIGHT * scale }));
+    return { width: size.width, height: size.height, channelCount: 1, data: concatBytes(strips.map(({ data }) => data)) };
+  };
+  return { ...image, readPlane };
+}

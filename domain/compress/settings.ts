@@ -1,5 +1,6 @@
+import { SlimleafError } from '@/domain/errors';
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
-import type { NumberRange } from '@/domain/numbers';
+import { isInRange, type NumberRange } from '@/domain/numbers';
 
 export const NAMED_PRESETS = ['lossless', 'print', 'standard', 'screen', 'micro'] as const;
 export type NamedPreset = (typeof NAMED_PRESETS)[number];
@@ -42,4 +43,15 @@ export function getCustomSettings(dpi: number, jpegQuality: number): Compression
 export function getTargetSettings(targetMegabytes: number): CompressionSettings {
   const targetBytes = Math.round(targetMegabytes * BYTES_PER_MEGABYTE);
   return { ...getPresetSettings('print'), preset: 'custom', targetBytes };
+}
+
+export function assertCompressionSettings({ dpi, jpegQuality, targetBytes }: CompressionSettings): void {
+  const assertInRange = (name: string, value: number, range: NumberRange): void => {
+    if (isInRange(value, range)) return;
+    throw new SlimleafError('invalidRequest', `${name} ${value} is not between ${range.min} and ${range.max}`);
+  };
+  assertInRange('dpi', dpi, DPI_RANGE);
+  assertInRange('jpegQuality', jpegQuality, JPEG_QUALITY_RANGE);
+  if (targetBytes !== null)
+    assertInRange('target size in MB', targetBytes / BYTES_PER_MEGABYTE, TARGET_MEGABYTES_RANGE);
 }

@@ -57,6 +57,8 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
 export function encodeJpeg(bitmap: Bitmap, options: JpegOptions): Uint8Array {
   if (bitmap.channelCount === 1) return encodeJpegPlanes([bitmap], false, options);
   const planes = convertToYcc(splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3));
-  const chroma = [1, 2].map((index) => readSubsampledPlane(createPlanarImage(planes), index, bitmap, getBounds(bitmap)));
+  const chroma = [1, 2].map((index) =>
+    readSubsampledPlane(createPlanarImage(planes), index, bitmap, getBounds(bitmap)),
+  );
   return encodeJpegPlanes([planes[0], ...chroma], true, options);
 }

@@ -75,7 +75,7 @@ export function writeAcBand(writer: ScanWriter, blocks: BlockGrid, band: Band): 
 }
 
 /** Finds, on a sample of the blocks, the division into scans that takes the fewest bytes. */
-export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): Band[] {
+export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): { bands: Band[]; estimatedBytes: number } {
   const sample = blocks.sampleRows(Math.min(blocks.rowCount, Math.ceil(blocks.blockCount / SAMPLE_BLOCK_COUNT)));
   const measureBands = (bands: Band[]): number =>
     bands.reduce((total, band) => {
@@ -90,13 +90,16 @@ export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): Band[] {
   });
 
   const refinements: Band[] = [];
+  let refinementBytes = 0;
   let firstBands = [createBand(1, LAST_INDEX, 0)];
   let firstBytes = measureBands(firstBands);
   while (refinements.length < MAX_SHIFT) {
     const refinement = createBand(1, LAST_INDEX, refinements.length, true);
     const shiftedBands = [createBand(1, LAST_INDEX, refinements.length + 1)];
     const shiftedBytes = measureBands(shiftedBands);
-    if (shiftedBytes + measureBands([refinement]) >= firstBytes) break;
+    const addedBytes = measureBands([refinement]);
+    if (shiftedBytes + addedBytes >= firstBytes) break;
+    refinementBytes += addedBytes;
     refinements.unshift(refinement);
     [firstBands, firstBytes] = [shiftedBands, shiftedBytes];
   }
@@ -108,5 +111,5 @@ export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): Band[] {
     const bytes = measureBands(bands);
     if (bytes < firstBytes) [firstBands, firstBytes] = [bands, bytes];
   }
-  return [...firstBands, ...refinements];
+  return { bands: [...firstBands, ...refinements], estimatedBytes: firstBytes + refinementBytes };
 }

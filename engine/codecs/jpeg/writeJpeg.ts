@@ -1,4 +1,4 @@
-import { concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
+import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
 import { MARKERS, type JpegFrame } from './frame';
 import { selectAcBands, writeAcBand } from './progressiveEncoder';
 import { getScanOrder, type Band } from './scan';
@@ -65,7 +65,7 @@ function createDcSegments(writer: ScanWriter, frame: JpegFrame): Uint8Array[] {
 export function writeJpeg(frame: JpegFrame): Uint8Array {
   const writer = new ScanWriter();
   const acSegments = frame.components.flatMap(({ id, blocks }) =>
-    selectAcBands(writer, blocks).flatMap((band) => {
+    selectAcBands(writer, blocks).bands.flatMap((band) => {
       writeAcBand(writer, blocks, band);
       return createScanSegments(writer.finishScan(1), [[id, 0]], band);
     }),
@@ -77,4 +77,14 @@ export function writeJpeg(frame: JpegFrame): Uint8Array {
     ...acSegments,
     Uint8Array.of(MARKER_PREFIX, MARKERS.endOfImage),
   ]);
+}
+
+/** Estimates the length of `writeJpeg(frame)` from a sample of the AC coefficients. */
+export function estimateJpegLength(frame: JpegFrame): number {
+  const writer = new ScanWriter();
+  const exactLength = getTotalLength([...createHeaderSegments(frame), ...createDcSegments(writer, frame)]);
+  return frame.components.reduce(
+    (total, { blocks }) => total + selectAcBands(writer, blocks).estimatedBytes,
+    exactLength,
+  );
 }

@@ -1,6 +1,14 @@
+import { sumBy } from '@/domain/compress/sums';
 import type { Rect } from '@/domain/geometry';
 import type { AssetLoader } from '@/engine/runtime/host';
-import { getCropRegion, getImageGeometry, isWorthLoss, type ImageGeometry, type ImagePlacement, type ImageSettings } from './imageSettings';
+import {
+  getCropRegion,
+  getImageGeometry,
+  isWorthLoss,
+  type ImageGeometry,
+  type ImagePlacement,
+  type ImageSettings,
+} from './imageSettings';
 import type { CompressedImage, Encoding, ImageEstimate, ImageInput } from './imageTaskTypes';
 import { getEncodingBytes, openStreamEncoder, type StreamEncoder } from './streamEncoder';
 
@@ -12,10 +20,6 @@ interface Candidate {
 
 /** An estimate from a sample is at most about this much above the real size. */
 const ESTIMATE_MARGIN = 1.3;
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function estimateKeptBytes(encoder: StreamEncoder): number {
   return Math.min(encoder.input.sourceBytes, encoder.estimateLosslessBytes());
@@ -60,7 +64,7 @@ export class ImageCompressor {
       image: image.encoding,
       softMask: softMask ? softMask.encoding : this.input.softMask && 'opaque',
       cropRegion: image.isLossy ? this.cropRegion : null,
-      sizeBytes: sumValues(candidates.map(({ sizeBytes }) => sizeBytes)),
+      sizeBytes: sumBy(candidates, ({ sizeBytes }) => sizeBytes),
       isLossy: candidates.some(({ isLossy }) => isLossy),
     };
   }
@@ -74,16 +78,22 @@ export class ImageCompressor {
     for (const settings of settingsList) {
       let total = 0;
       for (const [index, encoder] of encoders.entries()) {
-        const bytes = placement ? await encoder.estimateLossyBytes(this.getGeometry(encoder, placement, settings), settings) : Infinity;
+        const bytes = placement
+          ? await encoder.estimateLossyBytes(this.getGeometry(encoder, placement, settings), settings)
+          : Infinity;
         const canBeKept = bytes === Infinity || !this.groups[0].includes(encoder);
         total += canBeKept ? Math.min(bytes, keptSizes[index]) : bytes;
       }
       lossyBytes.push(total);
     }
-    return { losslessBytes: sumValues(keptSizes), lossyBytes };
+    return { losslessBytes: sumBy(keptSizes, (bytes) => bytes), lossyBytes };
   }
 
-  private getGeometry({ input, isBilevel }: StreamEncoder, placement: ImagePlacement, settings: ImageSettings): ImageGeometry {
+  private getGeometry(
+    { input, isBilevel }: StreamEncoder,
+    placement: ImagePlacement,
+    settings: ImageSettings,
+  ): ImageGeometry {
     const { width, height } = input.source;
     return getImageGeometry({ width, height, isBilevel }, placement, this.cropRegion, settings);
   }
@@ -96,13 +106,27 @@ export class ImageCompressor {
       const encoding = await encoder.encodeLossily(this.getGeometry(encoder, placement, settings), settings);
       lossy.push({ encoding, sizeBytes: getEncodingBytes(encoding), isLossy: true });
     }
-    const lossyBytes = sumValues(lossy.map(({ sizeBytes }) => sizeBytes));
+    const lossyBytes = sumBy(lossy, ({ sizeBytes }) => sizeBytes);
     const isMadeGrey = settings.grayscale && lossyBytes < Infinity && !lossy[0].encoding?.keepsColorSpace;
     const isClearlySmaller = (): boolean =>
-      isWorthLoss(lossyBytes, sumValues(group.map(({ input }) => input.sourceBytes)), settings) &&
-      isWorthLoss(lossyBytes * ESTIMATE_MARGIN, sumValues(group.map((encoder) => encoder.estimateLosslessBytes())), settings);
+      isWorthLoss(
+        lossyBytes,
+        sumBy(group, ({ input }) => input.sourceBytes),
+        settings,
+      ) &&
+      isWorthLoss(
+        lossyBytes * ESTIMATE_MARGIN,
+        sumBy(group, (encoder) => encoder.estimateLosslessBytes()),
+        settings,
+      );
     if (isMadeGrey || isClearlySmaller()) return lossy;
     const lossless = group.map((encoder) => selectLossless(encoder, false));
-    return isWorthLoss(lossyBytes, sumValues(lossless.map(({ sizeBytes }) => sizeBytes)), settings) ? lossy : lossless;
+    return isWorthLoss(
+      lossyBytes,
+      sumBy(lossless, ({ sizeBytes }) => sizeBytes),
+      settings,
+    )
+      ? lossy
+      : lossless;
   }
 }

@@ -59,7 +59,9 @@ class ImageJobLister {
 
   listJobs(): ImageJob[] {
     const images = [...this.images.values()];
-    const pictureJobs = images.flatMap((image) => (this.maskOwners.has(image.ref) ? [] : (this.createPictureJob(image) ?? [])));
+    const pictureJobs = images.flatMap((image) =>
+      this.maskOwners.has(image.ref) ? [] : (this.createPictureJob(image) ?? []),
+    );
     const attachedMasks = new Set(pictureJobs.map((job) => job.softMask));
     const otherMasks = images.filter((image) => this.maskOwners.has(image.ref) && !attachedMasks.has(image));
     return [...pictureJobs, ...otherMasks.flatMap((mask) => this.createMaskJob(mask) ?? [])];
@@ -119,12 +121,17 @@ class ImageJobLister {
   }
 }
 
-function getPlacement({ drawnSize, solePageSize, visibleRegion: region }: ImageUsage, canCrop: boolean): ImagePlacement {
+function getPlacement(
+  { drawnSize, solePageSize, visibleRegion: region }: ImageUsage,
+  canCrop: boolean,
+): ImagePlacement {
   const visibleRegion = canCrop && region ? { ...region, y: 1 - region.y - region.height } : null;
   return { drawnSize, solePageSize, visibleRegion };
 }
 
 /** Largest first, so that no worker is left with a long task after the others have finished. */
 export function listImageJobs(document: PDFDocument, usages: Map<PDFRef, ImageUsage>): ImageJob[] {
-  return new ImageJobLister(document, usages).listJobs().sort((first, second) => second.sourceBytes - first.sourceBytes);
+  return new ImageJobLister(document, usages)
+    .listJobs()
+    .sort((first, second) => second.sourceBytes - first.sourceBytes);
 }

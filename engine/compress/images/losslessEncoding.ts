@@ -2,7 +2,12 @@ import type { Bitmap } from '@/engine/codecs/bitmap';
 import { encodeFlate } from '@/engine/codecs/flate';
 import { estimateJpegLength, writeJpeg } from '@/engine/codecs/jpeg/writeJpeg';
 import { MAX_PALETTE_COLOR_COUNT, indexColors } from '@/engine/codecs/png/palette';
-import { createJpegImage, getDeviceColorSpace, getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
+import {
+  createJpegImage,
+  getDeviceColorSpace,
+  getEncodedLength,
+  type EncodedImage,
+} from '@/engine/images/encodedImage';
 import { encodeDirectImage, encodeFlateImage, encodeIndexedImage } from '@/engine/images/flateImage';
 import { unpackSamples, type ContinuousImage } from '@/engine/images/pdf/decodeImage';
 import type { Encoding, StreamInput } from './imageTaskTypes';
@@ -24,7 +29,8 @@ function encodeSamples(samples: Uint8Array, { source, constraint }: StreamInput,
   if (palette && canRemap) {
     const indices = unpackSamples(samples, source);
     const colorCount = palette.length / componentCount;
-    if (indices.every((index) => index < colorCount)) return encodeIndexedImage({ width, height, channelCount, palette, indices }, level);
+    if (indices.every((index) => index < colorCount))
+      return encodeIndexedImage({ width, height, channelCount, palette, indices }, level);
   }
   if (palette || bitsPerComponent !== 8) {
     const colorSpace = getDeviceColorSpace(componentCount);

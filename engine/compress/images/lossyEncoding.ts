@@ -1,6 +1,14 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { MAX_JPEG_LENGTH, encodeJpegPlanes, readSubsampledPlane } from '@/engine/codecs/jpeg/encodeJpeg';
-import { convertToYcc, getBounds, interleavePlanes, mapSamples, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import {
+  convertToYcc,
+  getBounds,
+  interleavePlanes,
+  mapSamples,
+  readComponents,
+  type PlanarImage,
+  type Plane,
+} from '@/engine/codecs/planes';
 import { quantizeColors } from '@/engine/codecs/png/quantizeColors';
 import { createPlanarImage } from '@/engine/codecs/resample';
 import { createJpegImage, getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
@@ -39,7 +47,11 @@ function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality }: LossyOptions
 function encodeComponentsAsJpeg(components: Plane[], options: LossyOptions): EncodedImage {
   if (components.length === 1 || !options.canUseYcc) return encodeAsJpeg(components, false, options);
   const image = createPlanarImage(convertToYcc(components));
-  return encodeAsJpeg(readYccPlanes(image, { size: image, region: getBounds(image) }, options.canReduceToGrey), true, options);
+  return encodeAsJpeg(
+    readYccPlanes(image, { size: image, region: getBounds(image) }, options.canReduceToGrey),
+    true,
+    options,
+  );
 }
 
 function encodeWithFewerColors(bitmap: Bitmap, { quality, canUsePalette }: LossyOptions): EncodedImage | null {
@@ -54,9 +66,12 @@ function encodeWithFewerColors(bitmap: Bitmap, { quality, canUsePalette }: Lossy
 export function encodeComponents(components: Plane[], options: LossyOptions): EncodedImage {
   const [{ width, height }] = components;
   if (options.canCollapse && components.every(isUniformPlane)) {
-    return encodeDirectImage(interleavePlanes(components.map((plane) => ({ ...plane, width: 1, height: 1, data: plane.data.slice(0, 1) }))));
+    return encodeDirectImage(
+      interleavePlanes(components.map((plane) => ({ ...plane, width: 1, height: 1, data: plane.data.slice(0, 1) }))),
+    );
   }
-  if (components.length === 2 || Math.max(width, height) > MAX_JPEG_LENGTH) return encodeDirectImage(interleavePlanes(components));
+  if (components.length === 2 || Math.max(width, height) > MAX_JPEG_LENGTH)
+    return encodeDirectImage(interleavePlanes(components));
   const jpeg = encodeComponentsAsJpeg(components, options);
   const canQuantize = components.length === 1 || (components.length === 3 && options.canUsePalette);
   if (!options.canBeGraphic || !canQuantize || !isGraphicPlane(components[0])) return jpeg;

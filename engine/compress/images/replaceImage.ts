@@ -23,8 +23,15 @@ function copyEntries(source: PDFDict, target: PDFDict, keys: string[]): void {
 function createWrapperForm(context: PDFContext, layers: PDFStream[], { x, y, width, height }: Rect): PDFStream {
   const matrix = [width, 0, 0, height, x, 1 - y - height].map((value) => Number(value.toFixed(MATRIX_FRACTION_DIGITS)));
   const resources = Object.fromEntries(layers.map((layer, index) => [`I${index}`, context.register(layer)]));
-  const content = `${matrix.join(' ')} cm${Object.keys(resources).map((name) => `/${name} Do`).join('')}`;
-  return context.stream(content, { Type: 'XObject', Subtype: 'Form', BBox: [-1, -1, 2, 2], Resources: { XObject: resources } });
+  const content = `${matrix.join(' ')} cm${Object.keys(resources)
+    .map((name) => `/${name} Do`)
+    .join('')}`;
+  return context.stream(content, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [-1, -1, 2, 2],
+    Resources: { XObject: resources },
+  });
 }
 
 function createReplacement(original: PDFStream, encoding: Encoding, cropRegion: Rect | null): PDFStream {
@@ -51,5 +58,8 @@ export function replaceImage({ image, softMask }: ImageJob, result: CompressedIm
   const original = result.softMask === 'opaque' ? removeSoftMask(image.stream) : image.stream;
   context.assign(image.ref, result.image ? createReplacement(original, result.image, result.cropRegion) : original);
   if (!softMask || result.softMask === 'opaque') return;
-  context.assign(softMask.ref, result.softMask ? createReplacement(softMask.stream, result.softMask, null) : softMask.stream);
+  context.assign(
+    softMask.ref,
+    result.softMask ? createReplacement(softMask.stream, result.softMask, null) : softMask.stream,
+  );
 }

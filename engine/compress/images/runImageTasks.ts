@@ -12,26 +12,50 @@ const COMPRESSED_MEMORY_FACTOR = 12;
 
 function estimateMemoryBytes({ input }: ImageJob): number {
   return [input.image, ...(input.softMask ? [input.softMask] : [])].reduce((total, { source }) => {
-    const decodedBytes = (source.width * source.height * source.colorSpace.componentCount * source.bitsPerComponent) / 8;
-    return total + decodedBytes * MEMORY_FACTORS[source.filter ?? 'FlateDecode'] + source.data.length * COMPRESSED_MEMORY_FACTOR;
+    const decodedBytes =
+      (source.width * source.height * source.colorSpace.componentCount * source.bitsPerComponent) / 8;
+    return (
+      total +
+      decodedBytes * MEMORY_FACTORS[source.filter ?? 'FlateDecode'] +
+      source.data.length * COMPRESSED_MEMORY_FACTOR
+    );
   }, 0);
 }
 
 /** Stream data is a view of the whole file, all of which a structured clone would copy. */
 function createTaskInput<Options extends object>({ input }: ImageJob, options: Options): ImageInput & Options {
-  const copyData = (stream: StreamInput): StreamInput => ({ ...stream, source: { ...stream.source, data: stream.source.data.slice() } });
+  const copyData = (stream: StreamInput): StreamInput => ({
+    ...stream,
+    source: { ...stream.source, data: stream.source.data.slice() },
+  });
   const image = copyData(input.image);
   const softMask = input.softMask && copyData(input.softMask);
   const views = [image.source.data, ...(softMask ? [softMask.source.data] : [])];
   return markTransferable({ ...input, ...options, image, softMask }, views);
 }
 
-export async function compressImage(pool: WorkerPool, job: ImageJob, settings: ImageSettings | null): Promise<CompressedImage> {
-  const result = await pool.runTask(compressImageTask, () => createTaskInput(job, { settings }), estimateMemoryBytes(job));
+export async function compressImage(
+  pool: WorkerPool,
+  job: ImageJob,
+  settings: ImageSettings | null,
+): Promise<CompressedImage> {
+  const result = await pool.runTask(
+    compressImageTask,
+    () => createTaskInput(job, { settings }),
+    estimateMemoryBytes(job),
+  );
   return result ?? { image: null, softMask: null, cropRegion: null, sizeBytes: job.sourceBytes, isLossy: false };
 }
 
-export async function estimateImage(pool: WorkerPool, job: ImageJob, settingsList: ImageSettings[]): Promise<ImageEstimate> {
-  const estimate = await pool.runTask(estimateImageTask, () => createTaskInput(job, { settingsList }), estimateMemoryBytes(job));
+export async function estimateImage(
+  pool: WorkerPool,
+  job: ImageJob,
+  settingsList: ImageSettings[],
+): Promise<ImageEstimate> {
+  const estimate = await pool.runTask(
+    estimateImageTask,
+    () => createTaskInput(job, { settingsList }),
+    estimateMemoryBytes(job),
+  );
   return estimate ?? { losslessBytes: job.sourceBytes, lossyBytes: settingsList.map(() => job.sourceBytes) };
 }

@@ -39,8 +39,15 @@ export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
   const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
     const stripSize = { width: size.width, height: size.height / rows.length };
     const scale = region.height / height;
-    const strips = rows.map((row) => image.readPlane(planeIndex, stripSize, { ...region, y: region.y + row * scale, height: STRIP_HEIGHT * scale }));
-    return { width: size.width, height: size.height, channelCount: 1, data: concatBytes(strips.map(({ data }) => data)) };
+    const strips = rows.map((row) =>
+      image.readPlane(planeIndex, stripSize, { ...region, y: region.y + row * scale, height: STRIP_HEIGHT * scale }),
+    );
+    return {
+      width: size.width,
+      height: size.height,
+      channelCount: 1,
+      data: concatBytes(strips.map(({ data }) => data)),
+    };
   };
   return { ...image, readPlane };
 }

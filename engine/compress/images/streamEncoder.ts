@@ -46,7 +46,8 @@ function createBilevelEncoder(bitmap: BilevelBitmap, input: StreamInput): Stream
     encodeLosslessly: () => (input.constraint === 'samples' ? null : encodeBilevel(bitmap, source, bitmap)),
     estimateLosslessBytes: () => estimateBytes(bitmap.width, bitmap.height),
     encodeLossily: async (geometry) => (isResampled(geometry) ? encodeBilevel(bitmap, source, geometry.size) : null),
-    estimateLossyBytes: async (geometry) => isResampled(geometry) ? estimateBytes(geometry.size.width, geometry.size.height) : Infinity,
+    estimateLossyBytes: async (geometry) =>
+      isResampled(geometry) ? estimateBytes(geometry.size.width, geometry.size.height) : Infinity,
   };
 }
 
@@ -94,7 +95,11 @@ class ContinuousEncoder implements StreamEncoder {
     return (this.planarImage ??= openPlanes(this.decoded, this.input.source));
   }
 
-  private async encodeRegion(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): Promise<Encoding | null> {
+  private async encodeRegion(
+    image: PlanarImage,
+    geometry: ImageGeometry,
+    settings: ImageSettings,
+  ): Promise<Encoding | null> {
     const { source, constraint } = this.input;
     const { model, isDevice, palette, componentCount } = source.colorSpace;
     const decodeRanges = palette ? undefined : source.decodeRanges;
@@ -123,12 +128,17 @@ class ContinuousEncoder implements StreamEncoder {
       canReduceToGrey: model === 'rgb' && isDevice && !decodeRanges && constraint === 'none',
       canUsePalette: !decodeRanges && constraint !== 'direct',
     });
-    return { layers: [{ ...layer, decodeRanges }], keepsColorSpace: layer.colorSpace === getDeviceColorSpace(componentCount) };
+    return {
+      layers: [{ ...layer, decodeRanges }],
+      keepsColorSpace: layer.colorSpace === getDeviceColorSpace(componentCount),
+    };
   }
 }
 
 /** Throws if the stream cannot be decoded. */
 export async function openStreamEncoder(input: StreamInput, assets: AssetLoader): Promise<StreamEncoder> {
   const decoded = await decodeImage(input.source, assets);
-  return decoded.kind === 'bilevel' ? createBilevelEncoder(decoded.bitmap, input) : new ContinuousEncoder(decoded, input, assets);
+  return decoded.kind === 'bilevel'
+    ? createBilevelEncoder(decoded.bitmap, input)
+    : new ContinuousEncoder(decoded, input, assets);
 }

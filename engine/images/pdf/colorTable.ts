@@ -23,7 +23,11 @@ let cachedTable: { key: Uint8Array; table: ColorTable } | null = null;
 function createGridSamples(gridLength: number, componentCount: number): Uint8Array {
   const samples = new Uint8Array(gridLength ** componentCount * componentCount);
   for (let offset = 0, point = 0; offset < samples.length; point++) {
-    for (let component = 0, rest = point; component < componentCount; component++, rest = Math.floor(rest / gridLength)) {
+    for (
+      let component = 0, rest = point;
+      component < componentCount;
+      component++, rest = Math.floor(rest / gridLength)
+    ) {
       samples[offset++] = ((rest % gridLength) * 255) / (gridLength - 1);
     }
   }
@@ -44,7 +48,8 @@ export async function loadColorTable(source: ImageSource, assets: AssetLoader): 
   const size = { width: gridLength, height: gridLength ** (componentCount - 1) };
   const { decodeWithPdfium } = await import('./pdfiumDecoder');
   const bitmap = await decodeWithPdfium({ ...size, entries, data, dependencies }, assets);
-  const colors = bitmap.channelCount === 3 ? bitmap.data : Uint8Array.from([...bitmap.data].flatMap((grey) => [grey, grey, grey]));
+  const colors =
+    bitmap.channelCount === 3 ? bitmap.data : Uint8Array.from([...bitmap.data].flatMap((grey) => [grey, grey, grey]));
   cachedTable = { key, table: { gridLength, colors } };
   return cachedTable.table;
 }
@@ -75,7 +80,8 @@ export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable
       const key = keys[data[index]];
       offset += offsets[data[index]];
       let position = component;
-      for (; position > 0 && sortedKeys[position - 1] < key; position--) sortedKeys[position] = sortedKeys[position - 1];
+      for (; position > 0 && sortedKeys[position - 1] < key; position--)
+        sortedKeys[position] = sortedKeys[position - 1];
       sortedKeys[position] = key;
     }
     let red = 1 << (WEIGHT_BITS - 1);

@@ -66,7 +66,8 @@ async function decodeFaxImage(source: ImageSource, assets: AssetLoader): Promise
 /** PDFium returns only displayed colours. Declaring a device colour space makes those the components themselves. */
 async function decodeJpeg2000Image(source: ImageSource, assets: AssetLoader): Promise<DecodedImage> {
   const { model, componentCount, palette } = source.colorSpace;
-  if (palette || source.decodeRanges || source.isStencil) throw new Error('viewers disagree on remapped JPEG 2000 samples');
+  if (palette || source.decodeRanges || source.isStencil)
+    throw new Error('viewers disagree on remapped JPEG 2000 samples');
   const isConverted = model !== 'grey' && model !== 'rgb';
   const deviceColorSpace = model === 'grey' ? '/DeviceGray' : '/DeviceRGB';
   const bitmap = await decodeFilter(source, isConverted ? source.syntax.colorSpace : deviceColorSpace, assets);
@@ -114,7 +115,8 @@ function readSamplePlanes(samples: Uint8Array, source: ImageSource): Plane[] {
     return splitPlanes(scaled, source, componentCount);
   }
   const [start, end] = source.decodeRanges ?? [0, maxValue];
-  const getIndex = (value: number): number => Math.min(Math.round(start + ((end - start) * value) / maxValue), palette.length / componentCount - 1);
+  const getIndex = (value: number): number =>
+    Math.min(Math.round(start + ((end - start) * value) / maxValue), palette.length / componentCount - 1);
   return Array.from({ length: componentCount }, (_, component) => {
     const data = mapSamples(values, (value) => palette[getIndex(value) * componentCount + component]);
     return { width, height, channelCount: 1, data };

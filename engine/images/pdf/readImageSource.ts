@@ -16,14 +16,17 @@ import {
   type SourceColorSpace,
 } from './imageSource';
 
-const COMPONENT_COUNTS = new Map(Object.entries({ DeviceGray: 1, CalGray: 1, Separation: 1, DeviceRGB: 3, CalRGB: 3, Lab: 3, DeviceCMYK: 4 }));
+const COMPONENT_COUNTS = new Map(
+  Object.entries({ DeviceGray: 1, CalGray: 1, Separation: 1, DeviceRGB: 3, CalRGB: 3, Lab: 3, DeviceCMYK: 4 }),
+);
 const OTHER_FAMILIES = ['Lab', 'Separation', 'DeviceN'];
 const MODELS_BY_COMPONENT_COUNT: Record<number, ColorModel> = { 1: 'grey', 2: 'other', 3: 'rgb', 4: 'cmyk' };
 const BIT_DEPTHS = [1, 2, 4, 8, 16];
 
 /** Returns the family name and the parameters of a colour space. */
 function splitColorSpace(colorSpace: PDFObject | undefined): [string, ...(PDFObject | undefined)[]] {
-  const [family, ...parameters] = colorSpace instanceof PDFArray ? colorSpace.asArray().map((_, index) => colorSpace.lookup(index)) : [colorSpace];
+  const [family, ...parameters] =
+    colorSpace instanceof PDFArray ? colorSpace.asArray().map((_, index) => colorSpace.lookup(index)) : [colorSpace];
   return [family instanceof PDFName ? family.decodeText() : '', ...parameters];
 }
 
@@ -59,7 +62,11 @@ function readColorSpace(colorSpace: PDFObject | undefined): SourceColorSpace {
   return { ...base, palette: readPalette(table, (Math.min(255, Number(maxIndex)) + 1) * base.componentCount) };
 }
 
-function formatSyntax(context: PDFContext, colorSpace: PDFObject = PDFNull, filterParameters: PDFObject = PDFNull): ImageSyntax {
+function formatSyntax(
+  context: PDFContext,
+  colorSpace: PDFObject = PDFNull,
+  filterParameters: PDFObject = PDFNull,
+): ImageSyntax {
   const outputRefs = new Map<PDFRef, PDFRef>();
   const renumberLeaf = (leaf: PDFObject): PDFObject => {
     if (!(leaf instanceof PDFRef)) return leaf;
@@ -73,7 +80,9 @@ function formatSyntax(context: PDFContext, colorSpace: PDFObject = PDFNull, filt
     dependencies: [],
   };
   for (const [ref, outputRef] of outputRefs) {
-    syntax.dependencies.push(concatBytes(formatIndirectObject(outputRef, context.lookup(ref) ?? PDFNull, null, renumberLeaf)));
+    syntax.dependencies.push(
+      concatBytes(formatIndirectObject(outputRef, context.lookup(ref) ?? PDFNull, null, renumberLeaf)),
+    );
   }
   return syntax;
 }
@@ -87,7 +96,10 @@ function readDecodeRanges({ dict }: PDFStream, defaultMax: number): number[] | u
 export function readImageSource(stream: PDFStream): ImageSource {
   const { dict } = stream;
   const [width, height] = [getNumber(dict, 'Width') ?? 0, getNumber(dict, 'Height') ?? 0];
-  if (![width, height].every((length) => Number.isInteger(length) && length > 0) || width * height > MAX_IMAGE_PIXEL_COUNT) {
+  if (
+    ![width, height].every((length) => Number.isInteger(length) && length > 0) ||
+    width * height > MAX_IMAGE_PIXEL_COUNT
+  ) {
     throw new Error(`image size ${width} x ${height} is not supported`);
   }
   if (getNumber(dict, 'SMaskInData')) throw new Error('an opacity channel inside the image data is not supported');
@@ -99,7 +111,11 @@ export function readImageSource(stream: PDFStream): ImageSource {
   const colorTransform = getNumber(parameters, 'ColorTransform');
   if (filter === 'DCTDecode' && colorTransform !== undefined) {
     const header = readJpegHeader(data);
-    if (header.adobeTransform === null && header.components.length >= 3 && hasYccTransform(header) !== Boolean(colorTransform)) {
+    if (
+      header.adobeTransform === null &&
+      header.components.length >= 3 &&
+      hasYccTransform(header) !== Boolean(colorTransform)
+    ) {
       throw new Error(`ColorTransform ${colorTransform} contradicts the JPEG header`);
     }
   }

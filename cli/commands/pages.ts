@@ -3,8 +3,7 @@ import type { CliContext, RegisterCommands } from '@/cli/context';
 import { addRewriteOptions, parseRect, type RewriteOptions } from '@/cli/options';
 import { runRewrite } from '@/cli/rewrite';
 import { normalizeRotation, type Rect } from '@/domain/geometry';
-import type { Edit } from '@/domain/pages/edits';
-import { parsePageIndexes, parsePageOrder } from '@/domain/pages/pageRanges';
+import { ALL_PAGES, type RequestedEdit } from '@/domain/pages/pageSelection';
 import { registerMergeCommand } from './merge';
 import { registerSplitCommand } from './split';
 
@@ -12,7 +11,6 @@ interface PageOptions extends RewriteOptions {
   pages: string;
 }
 
-const ALL_PAGES = '1-';
 const PAGES_DESCRIPTION = 'page numbers, such as 2,5-7 or 8-';
 
 function addPageCommand(program: Command, name: string, description: string): Command {
@@ -26,30 +24,28 @@ function createOptionalPagesOption(): Option {
 function createEditAction<Options extends RewriteOptions>(
   { engine, signal }: CliContext,
   suffix: string,
-  createEdit: (options: Options, pageCount: number) => Edit,
+  createEdit: (options: Options) => RequestedEdit,
 ): (inputPath: string, options: Options) => Promise<void> {
   return (inputPath, options) =>
-    runRewrite({ inputPath, suffix }, options, async (request) => {
-      const { pageCount } = await engine.run('view.inspectPdf', { source: request.source }, { signal });
-      return engine.run('pages.applyEdits', { ...request, edits: [createEdit(options, pageCount)] }, { signal });
-    });
+    runRewrite({ inputPath, suffix }, options, (request) =>
+      engine.run('pages.applyEdits', { ...request, edits: [createEdit(options)] }, { signal }),
+    );
 }
 
-function createDeleteEdit({ pages }: PageOptions, pageCount: number): Edit {
-  return { type: 'delete', pageIndexes: parsePageIndexes(pages, pageCount), payload: null };
+function createDeleteEdit({ pages }: PageOptions): RequestedEdit {
+  return { type: 'delete', pageList: pages, payload: null };
 }
 
-function createReorderEdit({ order }: RewriteOptions & { order: string }, pageCount: number): Edit {
-  return { type: 'reorder', pageIndexes: parsePageOrder(order, pageCount), payload: { targetIndex: 0 } };
+function createReorderEdit({ order }: RewriteOptions & { order: string }): RequestedEdit {
+  return { type: 'reorder', pageList: order, payload: { targetIndex: 0 } };
 }
 
-function createRotateEdit({ pages, degrees }: PageOptions & { degrees: string }, pageCount: number): Edit {
-  const payload = { degrees: normalizeRotation(Number(degrees)) };
-  return { type: 'rotate', pageIndexes: parsePageIndexes(pages, pageCount), payload };
+function createRotateEdit({ pages, degrees }: PageOptions & { degrees: string }): RequestedEdit {
+  return { type: 'rotate', pageList: pages, payload: { degrees: normalizeRotation(Number(degrees)) } };
 }
 
-function createCropEdit({ pages, rect }: PageOptions & { rect: Rect }, pageCount: number): Edit {
-  return { type: 'crop', pageIndexes: parsePageIndexes(pages, pageCount), payload: { rect, unit: 'point' } };
+function createCropEdit({ pages, rect }: PageOptions & { rect: Rect }): RequestedEdit {
+  return { type: 'crop', pageList: pages, payload: { rect, unit: 'point' } };
 }
 
 export const registerPageCommands: RegisterCommands = (program, context) => {
@@ -60,11 +56,9 @@ export const registerPageCommands: RegisterCommands = (program, context) => {
   addPageCommand(program, 'extract-pages', 'copy pages into a new PDF')
     .requiredOption('--pages <list>', PAGES_DESCRIPTION)
     .action((inputPath: string, options: PageOptions) =>
-      runRewrite({ inputPath, suffix: '-extracted' }, options, async (request) => {
-        const { pageCount } = await engine.run('view.inspectPdf', { source: request.source }, { signal });
-        const pageIndexes = parsePageIndexes(options.pages, pageCount);
-        return engine.run('pages.extractPages', { ...request, edits: [], pageIndexes }, { signal });
-      }),
+      runRewrite({ inputPath, suffix: '-extracted' }, options, (request) =>
+        engine.run('pages.extractPages', { ...request, edits: [], pageList: options.pages }, { signal }),
+      ),
     );
 
   addPageCommand(program, 'delete-pages', 'remove pages and everything on them')

@@ -1,7 +1,7 @@
 import type { CountProgress } from '@/domain/operations';
 import type { PdfSource, PdfSummary, RewriteRequest } from '@/domain/pdf';
-import type { Edit } from './edits';
 import type { PageRange } from './pageRanges';
+import type { PageSelection, RequestedEdit } from './pageSelection';
 import type { SplitRule } from './splitRule';
 
 export type PagesErrorCode =
@@ -16,13 +16,11 @@ export type PagesErrorCode =
   | 'notProtected';
 
 export interface ApplyEditsRequest extends RewriteRequest {
-  edits: Edit[];
+  edits: RequestedEdit[];
 }
 
-export interface ExtractPagesRequest extends ApplyEditsRequest {
-  /** Indexes into the pages after `edits`, in output order. */
-  pageIndexes: number[];
-}
+/** The selection is of the pages after `edits`, in output order. */
+export type ExtractPagesRequest = ApplyEditsRequest & PageSelection;
 
 export interface SplitRequest extends Omit<ApplyEditsRequest, 'outputUri'> {
   /** Applies to the pages after `edits`. */

@@ -2,6 +2,7 @@ import { PDFNumber, type PDFDict } from 'pdf-lib';
 import { intersectRects, normalizeRotation, transformRect, type Rect } from '@/domain/geometry';
 import { createEditedPages, type EditedPage } from '@/domain/pages/editedPage';
 import type { ApplyEditsRequest } from '@/domain/pages/operations';
+import { resolveEdit } from '@/domain/pages/pageSelection';
 import { reduceEdits } from '@/domain/pages/reduceEdits';
 import { getDictionary } from '@/engine/pdf/objects';
 import { getBox, getPageGeometry } from '@/engine/pdf/pageGeometry';
@@ -49,7 +50,8 @@ export async function loadEditedSource(request: EditRequest, context: OperationC
     deleteEntries(getDictionary(document.catalog, 'AcroForm'), ['XFA']);
   }
   const nodes = document.getPages().map((page) => page.node);
-  const pages = reduceEdits(createEditedPages(nodes.map((node) => getPageGeometry(node).displaySize)), request.edits);
+  let pages = createEditedPages(nodes.map((node) => getPageGeometry(node).displaySize));
+  for (const edit of request.edits) pages = reduceEdits(pages, [resolveEdit(edit, pages.length)]);
   pages.forEach((page) => applyGeometry(nodes[page.sourceIndex], page));
   return { file, pages };
 }

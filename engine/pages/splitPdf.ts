@@ -2,6 +2,7 @@ import { SlimleafError, throwIfCancelled } from '@/domain/errors';
 import type { CountProgress } from '@/domain/operations';
 import type { ExtractPagesRequest, SplitPart, SplitRequest } from '@/domain/pages/operations';
 import { assertPageIndex, listPageIndexes } from '@/domain/pages/pageRanges';
+import { resolvePageSelection } from '@/domain/pages/pageSelection';
 import { getSplitRanges } from '@/domain/pages/splitRule';
 import type { PdfSummary } from '@/domain/pdf';
 import { savePdf } from '@/engine/pdf/storage';
@@ -12,11 +13,12 @@ import { assertNoDynamicForm } from './dynamicForm';
 import { PageSelector } from './PageSelector';
 
 export async function extractPages(request: ExtractPagesRequest, context: OperationContext): Promise<PdfSummary> {
-  if (request.pageIndexes.length === 0) throw new SlimleafError('invalidRequest', 'pageIndexes is empty');
   const { file, pages } = await loadEditedSource(request, context);
   assertNoDynamicForm(file.document);
-  request.pageIndexes.forEach((pageIndex) => assertPageIndex(pageIndex, pages.length));
-  const sourceIndexes = [...new Set(request.pageIndexes)].map((pageIndex) => pages[pageIndex].sourceIndex);
+  const pageIndexes = resolvePageSelection(request, pages.length);
+  if (pageIndexes.length === 0) throw new SlimleafError('invalidRequest', 'pageIndexes is empty');
+  pageIndexes.forEach((pageIndex) => assertPageIndex(pageIndex, pages.length));
+  const sourceIndexes = [...new Set(pageIndexes)].map((pageIndex) => pages[pageIndex].sourceIndex);
   return savePdf(
     context.host,
     request.outputUri,

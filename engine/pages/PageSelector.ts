@@ -1,10 +1,13 @@
+import { removeFromMetadata } from '@/engine/pdf/conformance';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
 import { removeUnusedResources } from '@/engine/pdf/unusedResources';
 import { copyContent } from './content/copyContent';
 import { attachContent, detachContent, type SourceContent } from './content/DocumentContent';
 import { PageDependencies } from './content/PageDependencies';
-import { removePagePreviews } from './content/pagePreviews';
 import { hasSharedResources, unshareFormResources } from './content/sharedResources';
+
+/** InDesign and Illustrator store JPEG previews of pages in the XMP metadata. */
+const PAGE_PREVIEW_PATTERN = /<((?:xmp|xap):(?:Thumbnails|PageInfo))>[^]*?<\/\1>/g;
 
 /** Makes documents from the pages of one file, which it takes apart once and reuses for every selection. */
 export class PageSelector {
@@ -29,7 +32,7 @@ export class PageSelector {
       this.hasSharedResources ??= hasSharedResources(this.content.dictionaries);
       const isKept = this.dependencies.createFilter(pageIndexes);
       attachContent(document, copyContent(this.content, document.context, pageIndexes, isKept));
-      removePagePreviews(document);
+      removeFromMetadata(document, PAGE_PREVIEW_PATTERN);
       if (this.hasSharedResources) {
         unshareFormResources(document.catalog);
         // This parses every content stream, which takes longer than all the other steps together.

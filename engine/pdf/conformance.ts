@@ -22,10 +22,16 @@ export function getPdfaPart(document: PDFDocument): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
+export function removeFromMetadata(document: PDFDocument, pattern: RegExp): void {
+  const metadata = readMetadata(document);
+  const remainder = metadata.replace(pattern, '');
+  if (remainder === metadata) return;
+  const { catalog, context } = document;
+  const stream = context.stream(encodeLatin1(remainder), { Type: 'Metadata', Subtype: 'XML' });
+  catalog.set(PDFName.of('Metadata'), context.register(stream));
+}
+
 /** Call this after a change that can break PDF/A conformance. The other metadata stays. */
 export function removePdfaClaim(document: PDFDocument): void {
-  if (getPdfaPart(document) === undefined) return;
-  const { catalog, context } = document;
-  const metadata = encodeLatin1(readMetadata(document).replace(CLAIM_PATTERN, ''));
-  catalog.set(PDFName.of('Metadata'), context.register(context.stream(metadata, { Type: 'Metadata', Subtype: 'XML' })));
+  removeFromMetadata(document, CLAIM_PATTERN);
 }

@@ -13,7 +13,9 @@ export type ConvertErrorCode =
 export type Omission =
   | 'charts'
   | 'embeddedObjects'
+  | 'equations'
   | 'externalResources'
+  | 'formulaResults'
   | 'layout'
   | 'media'
   | 'missingGlyphs'

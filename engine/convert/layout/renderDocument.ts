@@ -1,0 +1,121 @@
+import type { PDFArray, PDFPage } from 'pdf-lib';
+import { SlimleafError, throwIfCancelled } from '@/domain/errors';
+import type { Rect } from '@/domain/geometry';
+import { assertPageCount } from '@/domain/limits';
+import type { ConversionContext } from '@/engine/convert/converter';
+import { addLink, createDestination } from '@/engine/convert/links';
+import { writeOutline } from '@/engine/convert/outline';
+import { FontEmbedder } from '@/engine/fonts/FontEmbedder';
+import type { PdfFile } from '@/engine/pdf/PdfFile';
+import { yieldToEventLoop } from '@/engine/runtime/WorkerPool';
+import { layOutBlocks } from './blockLayout';
+import { Canvas, type Item } from './Canvas';
+import { getContentSize, type Block, type FlowDocument, type Section, type TextSpan } from './model';
+import { paintPage } from './paintPage';
+import { TextShaper } from './TextShaper';
+
+interface PageLayout {
+  section: Section;
+  items: Item[];
+}
+
+interface Navigation {
+  destinations: Map<string, PDFArray>;
+  links: { page: PDFPage; rect: Rect; target: string }[];
+}
+
+export function* listSpans(blocks: Block[]): Generator<TextSpan> {
+  for (const block of blocks) {
+    if (block.kind === 'paragraph') yield* block.inlines.filter((inline) => inline.kind === 'text');
+    if (block.kind === 'box' && block.marker) yield block.marker.span;
+    if ('blocks' in block) yield* listSpans(block.blocks);
+    if (block.kind !== 'table') continue;
+    for (const { cells } of block.rows) yield* listSpans(cells.flatMap((cell) => cell.blocks));
+  }
+}
+
+function listAllBlocks({ blocks, createHeader, createFooter }: Section): Block[] {
+  return blocks.concat(createHeader?.(1, 1) ?? [], createFooter?.(1, 1) ?? []);
+}
+
+function layOutSection(section: Section, shaper: TextShaper): PageLayout[] {
+  const { width, height } = getContentSize(section);
+  const canvas = new Canvas(shaper, height);
+  layOutBlocks(section.blocks, canvas, { x: 0, width }, 0);
+  return canvas.splitIntoPages().map((items) => ({ section, items }));
+}
+
+/** Centres the header in the top margin and the footer in the bottom margin. */
+function layOutMargins(section: Section, pageNumber: number, pageCount: number, shaper: TextShaper): Item[] {
+  const { width, height } = getContentSize(section);
+  const canvas = new Canvas(shaper, height);
+  const addBand = (blocks: Block[], top: number, bandHeight: number): void => {
+    const scratch = canvas.createScratch();
+    const contentHeight = layOutBlocks(blocks, scratch, { x: 0, width }, 0);
+    canvas.addItems(scratch.items, 0, top + Math.max(0, bandHeight - contentHeight) / 2);
+  };
+  addBand(section.createHeader?.(pageNumber, pageCount) ?? [], -section.margin.top, section.margin.top);
+  addBand(section.createFooter?.(pageNumber, pageCount) ?? [], height, section.margin.bottom);
+  return canvas.items;
+}
+
+function collectNavigation(page: PDFPage, { section, items }: PageLayout, { destinations, links }: Navigation): void {
+  const { left, top } = section.margin;
+  for (const item of items) {
+    if (item.kind === 'anchor' && !destinations.has(item.name)) {
+      destinations.set(item.name, createDestination(page, top + item.y));
+    }
+    const target = item.kind === 'text' ? item.style.link : item.kind === 'image' && item.link;
+    if (target) links.push({ page, target, rect: { ...item, x: left + item.x, y: top + item.y } });
+  }
+}
+
+function writeNavigation({ document }: PdfFile, { bookmarks = [] }: FlowDocument, navigation: Navigation): void {
+  for (const { page, rect, target } of navigation.links) {
+    const resolvedTarget = target.startsWith('#') ? navigation.destinations.get(target.slice(1))?.clone() : target;
+    if (resolvedTarget) addLink(page, rect, resolvedTarget);
+  }
+  const resolvedBookmarks = bookmarks.flatMap(({ title, level, anchorName }) => {
+    const destination = navigation.destinations.get(anchorName)?.clone();
+    return destination && title ? { title, level, destination } : [];
+  });
+  writeOutline(document, resolvedBookmarks);
+}
+
+function hasContent({ items }: PageLayout): boolean {
+  return items.some((item) => item.kind === 'image' || (item.kind === 'text' && item.text.trim() !== ''));
+}
+
+/**
+ * Adds the pages of a document to `file`, which holds its images, and returns `file`.
+ * Pass `loadedShaper` if the fonts were already loaded to measure its text.
+ */
+export async function renderDocument(
+  file: PdfFile,
+  flowDocument: FlowDocument,
+  context: ConversionContext,
+  loadedShaper?: TextShaper,
+): Promise<PdfFile> {
+  const { sections, title } = flowDocument;
+  const shaper = loadedShaper ?? (await TextShaper.loadFonts(context.host, listSpans(sections.flatMap(listAllBlocks))));
+  const pages = sections.flatMap((section) => layOutSection(section, shaper)).filter(hasContent);
+  if (pages.length === 0) throw new SlimleafError('emptyDocument', 'the document has no text or images to convert');
+  assertPageCount(pages.length);
+
+  const embedder = new FontEmbedder(file.document.context);
+  const navigation: Navigation = { destinations: new Map(), links: [] };
+  for (const [pageIndex, { section, items: contentItems }] of pages.entries()) {
+    await yieldToEventLoop();
+    throwIfCancelled(context.signal);
+    const page = file.document.addPage([section.size.width, section.size.height]);
+    const items = contentItems.splice(0).concat(layOutMargins(section, pageIndex + 1, pages.length, shaper));
+    const origin = { x: section.margin.left, y: section.margin.top };
+    if (paintPage(page, items, origin, shaper, embedder).hasMissingGlyphs) context.omissions.add('missingGlyphs');
+    collectNavigation(page, { section, items }, navigation);
+    context.reportProgress({ completedCount: pageIndex + 1, totalCount: pages.length });
+  }
+  writeNavigation(file, flowDocument, navigation);
+  if (title) file.document.setTitle(title);
+  await embedder.writeFonts(context.host);
+  return file;
+}

@@ -1,0 +1,96 @@
+import { clampNumber } from '@/domain/numbers';
+import { Archive } from '@/engine/convert/archive';
+import type { Converter } from '@/engine/convert/converter';
+import { layOutBlocks } from '@/engine/convert/layout/blockLayout';
+import { Canvas } from '@/engine/convert/layout/Canvas';
+import {
+  createTextSpan,
+  getContentSize,
+  type PageSetup,
+  type Section,
+  type Table,
+  type TextSpan,
+} from '@/engine/convert/layout/model';
+import { renderDocument } from '@/engine/convert/layout/renderDocument';
+import { TextShaper } from '@/engine/convert/layout/TextShaper';
+import { sumWidths } from '@/engine/convert/layout/words';
+import { MIN_SCALE, chooseOrientation, splitIntoBands } from '@/engine/convert/sheets/pageFitting';
+import { createPdf } from '@/engine/pdf/PdfFile';
+import { CellGrid } from './CellGrid';
+import type { CellRange } from './cellRange';
+import { createSheetTable } from './createSheetTable';
+import { findRepeatedRows, getPrintedGrid } from './printedGrid';
+import { MARGIN_FONT, createMarginBlocks } from './printSettings';
+import { readWorkbook, type Sheet } from './readWorkbook';
+import { widenColumns } from './textOverflow';
+
+/** The room past the last column that overflowing text gets even on a full page. */
+const MIN_TRAILING_WIDTH = 60;
+/** "Fit to one page" is followed down to this scale. */
+const MIN_FITTED_SCALE = 0.3;
+
+function* listSheetSpans(sheets: Sheet[]): Generator<TextSpan> {
+  for (const { name, rows, drawings, print } of sheets) {
+    const shapeTexts = drawings.map(({ content }) => (typeof content === 'string' ? content : ''));
+    const marginText = [print.header, print.footer, ...shapeTexts].join('');
+    if (marginText) yield createTextSpan(marginText + name, MARGIN_FONT);
+    for (const { cells } of rows.values()) yield* cells.flatMap((cell) => cell?.spans ?? []);
+  }
+}
+
+function fitOnOnePage(table: Table, setup: PageSetup, shaper: TextShaper): Table {
+  const pageHeight = getContentSize(setup).height;
+  const height = layOutBlocks(
+    [table],
+    new Canvas(shaper, pageHeight, false),
+    { x: 0, width: Number.MAX_SAFE_INTEGER },
+    0,
+  );
+  const scale = Math.min(1, pageHeight / (height + 1));
+  return scale >= MIN_FITTED_SCALE ? { ...table, maxScale: scale } : table;
+}
+
+function createSections(sheet: Sheet, area: CellRange, digitWidth: number, shaper: TextShaper): Section[] {
+  const { name, print } = sheet;
+  const printedGrid = getPrintedGrid(sheet, area);
+  const { rowIndexes, columnIndexes } = printedGrid;
+  if (columnIndexes.length === 0) return [];
+  const columns = columnIndexes.map((index) => ({ index, width: sheet.columnWidths[index] * digitWidth }));
+  const overflowWidth = widenColumns(new CellGrid(sheet, rowIndexes, columns), shaper);
+  const setup = print.fitsOnOnePage
+    ? print.pageSetup
+    : chooseOrientation(print.pageSetup, sumWidths(columns) * print.scale);
+  const freeWidth = getContentSize(setup).width / print.scale - sumWidths(columns);
+  // A column that the sheet lacks holds the text that runs past its last one.
+  columns.push({ index: Infinity, width: clampNumber(freeWidth, MIN_TRAILING_WIDTH, overflowWidth) });
+
+  const repeatedRows = findRepeatedRows(sheet, printedGrid);
+  const minScale = print.fitsOnOnePage ? MIN_FITTED_SCALE : MIN_SCALE * print.scale;
+  return splitIntoBands(columns, setup, minScale).map((band) => {
+    const table = createSheetTable(new CellGrid(sheet, rowIndexes, band), repeatedRows);
+    return {
+      ...setup,
+      blocks: [{ kind: 'anchor', name }, print.fitsOnOnePage ? fitOnOnePage(table, setup, shaper) : table],
+      createHeader: (pageNumber, pageCount) => createMarginBlocks(print.header, name, pageNumber, pageCount),
+      createFooter: (pageNumber, pageCount) => createMarginBlocks(print.footer, name, pageNumber, pageCount),
+    };
+  });
+}
+
+export const convertXlsx: Converter = async (bytes, context) => {
+  const file = await createPdf();
+  const { sheets, styles } = await readWorkbook({
+    archive: new Archive(bytes),
+    pdfContext: file.document.context,
+    context,
+    frames: new Map(),
+  });
+  const digit = createTextSpan('0', styles.getFormat(0).font);
+  const shaper = await TextShaper.loadFonts(context.host, [digit, ...listSheetSpans(sheets)]);
+  const digitWidth = shaper.measureText(digit.text, digit.style);
+  const sections = sheets.flatMap((sheet) =>
+    sheet.printAreas.flatMap((area) => createSections(sheet, area, digitWidth, shaper)),
+  );
+  const bookmarks = sheets.length > 1 ? sheets.map(({ name }) => ({ title: name, level: 1, anchorName: name })) : [];
+  return renderDocument(file, { sections, bookmarks }, context, shaper);
+};

@@ -1,0 +1,79 @@
+import { getQuadArea, type Quad } from '@/domain/scan/quad';
+import { createHomography, projectPoint } from '@/engine/scan/homography';
+import { estimatePagePose } from '@/engine/scan/pagePose';
+import { getMean, saturateValue } from '@/engine/scan/statistics';
+import type { EdgeMap } from './edgeMap';
+import { measureSide, type SideEvidence } from './sideEvidence';
+import { FEATURE_WEIGHTS, SCORE_BIAS, type PageFeatures } from './weights';
+
+const GRID_SIZE = 12;
+const MIN_PRINT_INK = 0.04;
+const HALF_CHROMA = 80;
+const HALF_SKEW = 0.1;
+const MAX_LIGHTNESS = 400;
+/** Legal paper is 1.65 times as long as it is wide. */
+const MAX_COMMON_ELONGATION = Math.log(1.65);
+
+function listInteriorPixels({ width, height }: EdgeMap, quad: Quad): number[] {
+  const homography = createHomography(quad);
+  const pixelIndexes: number[] = [];
+  for (let row = 0; row < GRID_SIZE; row++) {
+    for (let column = 0; column < GRID_SIZE; column++) {
+      const { x, y } = projectPoint(homography, (column + 0.5) / GRID_SIZE, (row + 0.5) / GRID_SIZE);
+      if (x >= 0 && y >= 0 && x < width && y < height) pixelIndexes.push(Math.floor(y) * width + Math.floor(x));
+    }
+  }
+  return pixelIndexes;
+}
+
+export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
+  const sides = quad.flatMap((corner, index) => measureSide(edges, corner, quad[(index + 1) % 4]) ?? []);
+  const getSideMean = (name: keyof SideEvidence): number => getMean(sides.map((side) => side[name]));
+  const getSideMinimum = (name: keyof SideEvidence): number => Math.min(1, ...sides.map((side) => side[name]));
+  const getSideMaximum = (name: keyof SideEvidence): number => Math.max(0, ...sides.map((side) => side[name]));
+  const interior = listInteriorPixels(edges, quad);
+  const getInteriorMean = (getValue: (index: number) => number): number => getMean(interior.map(getValue));
+  const [lightness, redness, yellowness] = edges.channels;
+  const { aspectRatio, skew } = estimatePagePose(quad, edges);
+  const centerX = getMean(quad.map(({ x }) => x / edges.width));
+  const centerY = getMean(quad.map(({ y }) => y / edges.height));
+  return {
+    straightSupport: getSideMean('straightSupport'),
+    curvedSupport: getSideMean('curvedSupport'),
+    minCurvedSupport: getSideMinimum('curvedSupport'),
+    coverage: getSideMean('coverage'),
+    minCoverage: getSideMinimum('coverage'),
+    overshoot: getSideMean('overshoot'),
+    lighterInside: getSideMean('lighterInside'),
+    minLighterInside: getSideMinimum('lighterInside'),
+    bluerInside: getSideMean('bluerInside'),
+    stepConsistency: getSideMean('stepConsistency'),
+    minStepConsistency: getSideMinimum('stepConsistency'),
+    marginInk: getSideMean('marginInk'),
+    maxMarginInk: getSideMaximum('marginInk'),
+    outsideInkRange: getSideMaximum('outsideInk') - getSideMinimum('outsideInk'),
+    borderSideCount: quad.length - sides.length,
+    size: Math.sqrt(getQuadArea(quad) / (edges.width * edges.height)),
+    centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
+    skew: saturateValue(skew, HALF_SKEW),
+    elongation: Math.max(0, Math.abs(Math.log(aspectRatio)) - MAX_COMMON_ELONGATION),
+    paperRatioError: saturateValue(Math.max(0, Math.abs(Math.abs(Math.log(aspectRatio)) - 0.305) - 0.05), 0.08),
+    interiorLightness: getInteriorMean((index) => lightness[index]) / MAX_LIGHTNESS,
+    interiorChroma: saturateValue(
+      getInteriorMean((index) => Math.abs(redness[index]) + Math.abs(yellowness[index])),
+      HALF_CHROMA,
+    ),
+    interiorPrint: saturateValue(
+      getInteriorMean((index) => Number(edges.ink[index] > MIN_PRINT_INK)),
+      0.1,
+    ),
+    interiorEdges: getInteriorMean((index) => edges.strength[index]) * 4,
+  };
+}
+
+/** Returns the log odds that `quad` outlines a page, against the image having no page. */
+export function scorePage(edges: EdgeMap, quad: Quad): number {
+  const features = measureFeatures(edges, quad);
+  const names = Object.keys(FEATURE_WEIGHTS) as (keyof PageFeatures)[];
+  return names.reduce((score, name) => score + FEATURE_WEIGHTS[name] * features[name], SCORE_BIAS);
+}

@@ -1,0 +1,89 @@
+import type { Point } from '@/domain/geometry';
+import { getDistance } from '@/domain/scan/quad';
+import { saturateValue } from '@/engine/scan/statistics';
+import { getEdgeSupport, getPixelIndex, type EdgeMap } from './edgeMap';
+import { createLine, getLinePoint, type Line } from './lines';
+
+const SAMPLE_COUNT = 24;
+/** Distances from the side, in pixels of the edge map. */
+const STRAIGHT_RADIUS = 1;
+const CURVED_RADIUS = 5;
+const COLOR_DISTANCE = 3.5;
+const OUTSIDE_INK_DISTANCES = [6, 11, 16];
+const OVERSHOOT_DISTANCES = [5, 8, 11, 14, 17];
+const HALF_CONTRAST = 8;
+const HALF_INK = 0.08;
+
+/** Means along one side of a candidate outline. The signed ones compare the inside with the outside. */
+export interface SideEvidence {
+  straightSupport: number;
+  /** Also counts the edge of a page that curls away from the side. */
+  curvedSupport: number;
+  /** The fraction of the side that has an edge of any strength. */
+  coverage: number;
+  /** Edge support past the corners, where the edge of a real page stops. */
+  overshoot: number;
+  /** Signed: paper is usually lighter than its surroundings. */
+  lighterInside: number;
+  /** Signed: optical brighteners make paper bluer than most desks. */
+  bluerInside: number;
+  /** High when the colour changes in the same way all along the side. */
+  stepConsistency: number;
+  marginInk: number;
+  outsideInk: number;
+}
+
+function measureOvershoot(edges: EdgeMap, line: Line, length: number): number {
+  let sum = 0;
+  for (const distance of OVERSHOOT_DISTANCES) {
+    sum += getEdgeSupport(edges, getLinePoint(line, -distance), line.normal, STRAIGHT_RADIUS);
+    sum += getEdgeSupport(edges, getLinePoint(line, length + distance), line.normal, STRAIGHT_RADIUS);
+  }
+  return sum / (2 * OVERSHOOT_DISTANCES.length);
+}
+
+function measureOutsideInk(edges: EdgeMap, point: Point, normal: Point): number {
+  let sum = 0;
+  for (const distance of OUTSIDE_INK_DISTANCES) {
+    const index = getPixelIndex(edges, point, normal, distance);
+    if (index >= 0) sum += saturateValue(edges.ink[index], HALF_INK);
+  }
+  return sum / OUTSIDE_INK_DISTANCES.length;
+}
+
+/** `start` and `end` run clockwise around the outline. Returns null for a side on the border of the image. */
+export function measureSide(edges: EdgeMap, start: Point, end: Point): SideEvidence | null {
+  const line = createLine(start, end);
+  const length = getDistance(start, end);
+  const [lightness, redness, yellowness] = edges.channels;
+  const sums = { straight: 0, curved: 0, covered: 0, lighter: 0, redder: 0, bluer: 0, marginInk: 0, outsideInk: 0 };
+  let count = 0;
+  for (let sampleIndex = 0; sampleIndex < SAMPLE_COUNT; sampleIndex++) {
+    const point = getLinePoint(line, (length * (sampleIndex + 0.5)) / SAMPLE_COUNT);
+    const inside = getPixelIndex(edges, point, line.normal, -COLOR_DISTANCE);
+    const outside = getPixelIndex(edges, point, line.normal, COLOR_DISTANCE);
+    if (inside < 0 || outside < 0) continue;
+    const support = getEdgeSupport(edges, point, line.normal, STRAIGHT_RADIUS);
+    count++;
+    sums.straight += support;
+    sums.covered += Math.sign(support);
+    sums.curved += getEdgeSupport(edges, point, line.normal, CURVED_RADIUS);
+    sums.lighter += saturateValue(lightness[inside] - lightness[outside], HALF_CONTRAST);
+    sums.redder += saturateValue(redness[inside] - redness[outside], HALF_CONTRAST);
+    sums.bluer += saturateValue(yellowness[outside] - yellowness[inside], HALF_CONTRAST);
+    sums.marginInk += saturateValue(edges.ink[inside], HALF_INK);
+    sums.outsideInk += measureOutsideInk(edges, point, line.normal);
+  }
+  if (count < SAMPLE_COUNT / 4) return null;
+  return {
+    straightSupport: sums.straight / count,
+    curvedSupport: sums.curved / count,
+    coverage: sums.covered / count,
+    overshoot: measureOvershoot(edges, line, length),
+    lighterInside: sums.lighter / count,
+    bluerInside: sums.bluer / count,
+    stepConsistency: Math.max(Math.abs(sums.lighter), Math.abs(sums.redder), Math.abs(sums.bluer)) / count,
+    marginInk: sums.marginInk / count,
+    outsideInk: sums.outsideInk / count,
+  };
+}

@@ -1,7 +1,7 @@
 import { throwIfCancelled } from '@/domain/errors';
 import { Archive } from '@/engine/convert/archive';
 import { createDocumentError, type Converter } from '@/engine/convert/converter';
-import { WEB_ENCODINGS, decodeText } from '@/engine/convert/decodeText';
+import { decodeMarkup } from '@/engine/convert/decodeText';
 import { HtmlResources } from '@/engine/convert/html/HtmlResources';
 import { readHtml } from '@/engine/convert/html/readHtml';
 import { createEdges, type PageSetup } from '@/engine/convert/layout/model';
@@ -25,7 +25,7 @@ export const convertEpub: Converter = async (bytes, context) => {
     throwIfCancelled(context.signal);
     const chapterBytes = archive.readEntry(path);
     if (!chapterBytes) throw createDocumentError(`chapter "${path}" is missing`);
-    const root = parseXhtml(decodeText(chapterBytes, WEB_ENCODINGS));
+    const root = parseXhtml(decodeMarkup(chapterBytes));
     chapters.push(await readHtml({ root, path, resources, defaultFamily: 'Tinos' }, context));
   }
   const sections = chapters.map(({ blocks }) => ({ ...BOOK_PAGE_SETUP, blocks }));

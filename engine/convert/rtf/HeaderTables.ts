@@ -1,5 +1,5 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { colord } from 'colord';
-import { decode, encodingExists } from 'iconv-lite/web';
 import { DEFAULT_FONT_FAMILY, type FontFamily } from '@/domain/fonts';
 import type { Color } from '@/engine/convert/layout/model';
 import { findSubstituteFamily } from '@/engine/fonts/substituteFamily';
@@ -24,6 +24,19 @@ const CODE_PAGES: Record<number, number | undefined> = {
   222: 874,
   238: 1250,
 };
+
+const ENCODING_LABELS: Record<number, string | undefined> = {
+  932: 'shift_jis',
+  936: 'gbk',
+  949: 'euc-kr',
+  950: 'big5',
+  10000: 'macintosh',
+  65001: 'utf-8',
+};
+
+function getEncodingLabel(codePage = 0): string {
+  return ENCODING_LABELS[codePage] ?? normalizeEncoding(`windows-${codePage}`) ?? 'windows-1252';
+}
 
 /** The font and colour tables, to which the body refers by index. */
 export class HeaderTables {
@@ -52,8 +65,7 @@ export class HeaderTables {
     const { charset = 0 } = this.fonts.get(fontIndex) ?? {};
     // The bullets of the Symbol and Wingdings fonts.
     if (charset === SYMBOL_CHARSET) return data.replace(/[\xa7\xb7\xd8]/g, '•');
-    const encoding = `cp${CODE_PAGES[charset] ?? this.defaultCodePage}`;
-    return decode(encodeLatin1(data), encodingExists(encoding) ? encoding : 'cp1252');
+    return legacyHookDecode(encodeLatin1(data), getEncodingLabel(CODE_PAGES[charset] ?? this.defaultCodePage));
   }
 
   private readFonts(table: RtfGroup | undefined): void {

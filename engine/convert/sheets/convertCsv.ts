@@ -1,5 +1,6 @@
 import { DEFAULT_FONT_FAMILY } from '@/domain/fonts';
 import { assertPageCount } from '@/domain/limits';
+import { clampNumber } from '@/domain/numbers';
 import type { Converter } from '@/engine/convert/converter';
 import { decodeText } from '@/engine/convert/decodeText';
 import { interpolateWidths, measureParagraph, sumNumbers, type WidthRange } from '@/engine/convert/layout/columnWidths';
@@ -38,8 +39,8 @@ const BODY_CELL: CellStyle = {
 };
 const HEADER_CELL: CellStyle = { ...BODY_CELL, verticalAlignment: 'bottom', backgroundColor: '#e9edf2' };
 const MEASURED_ROW_COUNT = 300;
-/** Longer text wraps rather than making the whole table smaller. */
-const COMFORTABLE_WIDTH = 150;
+/** Times the square root of a column's mean text width, this gives the width that keeps wrapped rows evenly high. */
+const WRAP_WIDTH_FACTOR = 7;
 /** No page holds more rows, even at the smallest scale. */
 const MAX_ROWS_PER_PAGE = 60;
 
@@ -61,7 +62,8 @@ function measureColumn(rows: string[][], index: number, shaper: TextShaper): Csv
   );
   const values = sample.slice(1, -1);
   const alignment = values.filter(isNumberText).length > values.length / 2 ? 'right' : undefined;
-  return [{ index, alignment, min: Math.max(min, Math.min(max, COMFORTABLE_WIDTH)), max }];
+  const wrapWidth = WRAP_WIDTH_FACTOR * Math.sqrt(sumNumbers(ranges.map((range) => range.max)) / ranges.length);
+  return [{ index, alignment, min: clampNumber(wrapWidth, min, max), max }];
 }
 
 function createTable(rows: string[][], hasHeader: boolean, columns: (CsvColumn & { width: number })[]): Table {

@@ -23,22 +23,11 @@ interface SubsetExports {
   hb_subset_or_fail(face: number, input: number): number;
 }
 
-export interface SubsetOptions {
-  /** Tags of tables to copy unchanged. */
-  copiedTables?: string[];
-  retainsGlyphNames?: boolean;
-  /** Inlines CFF subroutines, which usually deflates better. */
-  inlinesSubroutines?: boolean;
-}
-
 const MEMORY_MODE_WRITABLE = 2;
 const SET_GLYPH_INDEX = 0;
-const SET_NO_SUBSET_TABLE_TAG = 2;
 const SET_DROP_TABLE_TAG = 3;
 const FLAG_RETAIN_GLYPH_IDS = 0x2;
-const FLAG_DESUBROUTINIZE = 0x4;
 const FLAG_NOTDEF_OUTLINE = 0x40;
-const FLAG_GLYPH_NAMES = 0x80;
 /** Text in a PDF is already shaped, so viewers read none of these. */
 const LAYOUT_TABLES = ['GSUB', 'GPOS', 'GDEF', 'BASE', 'MATH', 'STAT', 'hdmx', 'VDMX'];
 
@@ -55,7 +44,7 @@ function encodeTag(tag: string): number {
   return new DataView(encodeLatin1(tag).buffer).getUint32(0);
 }
 
-function createInput(harfbuzz: SubsetExports, glyphIds: Iterable<number>, options: SubsetOptions): number {
+function createInput(harfbuzz: SubsetExports, glyphIds: Iterable<number>): number {
   const input = harfbuzz.hb_subset_input_create_or_fail();
   const addValues = (setType: number, values: Iterable<number>): void => {
     const set = harfbuzz.hb_subset_input_set(input, setType);
@@ -63,10 +52,7 @@ function createInput(harfbuzz: SubsetExports, glyphIds: Iterable<number>, option
   };
   addValues(SET_GLYPH_INDEX, glyphIds);
   addValues(SET_DROP_TABLE_TAG, LAYOUT_TABLES.map(encodeTag));
-  addValues(SET_NO_SUBSET_TABLE_TAG, (options.copiedTables ?? []).map(encodeTag));
-  const optionalFlags =
-    (options.retainsGlyphNames ? FLAG_GLYPH_NAMES : 0) | (options.inlinesSubroutines ? FLAG_DESUBROUTINIZE : 0);
-  harfbuzz.hb_subset_input_set_flags(input, FLAG_RETAIN_GLYPH_IDS | FLAG_NOTDEF_OUTLINE | optionalFlags);
+  harfbuzz.hb_subset_input_set_flags(input, FLAG_RETAIN_GLYPH_IDS | FLAG_NOTDEF_OUTLINE);
   return input;
 }
 
@@ -100,11 +86,10 @@ export async function subsetFont(
   assets: AssetLoader,
   fontBytes: Uint8Array,
   glyphIds: Iterable<number>,
-  options: SubsetOptions = {},
 ): Promise<Uint8Array | null> {
   try {
     const harfbuzz = await (instance ??= createInstance(assets));
-    return runSubset(harfbuzz, fontBytes, createInput(harfbuzz, glyphIds, options));
+    return runSubset(harfbuzz, fontBytes, createInput(harfbuzz, glyphIds));
   } catch (error) {
     // The heap is in an unknown state, so the next call gets a new one.
     instance = null;

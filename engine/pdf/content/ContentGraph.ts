@@ -19,6 +19,8 @@ export class ContentGraph {
   readonly fonts = new Map<PDFDict, SelectedFont>();
   /** The dictionaries whose /Resources entry belongs to a node. */
   readonly resourceOwners = new Set<PDFDict>();
+  /** Used resources that are not followed: shading patterns, and fonts set through graphics state parameters. */
+  readonly unscannedDictionaries = new Set<PDFDict>();
   private readonly nodesByOwner = new Map<PDFDict, Map<PDFDict | undefined, ContentNode>>();
   private scannedNodeCount = 0;
   private scannedByteCount = 0;

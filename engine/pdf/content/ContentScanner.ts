@@ -1,6 +1,6 @@
-import { PDFDict, PDFNumber, PDFRef, PDFStream, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFRef, PDFStream, type PDFObject } from 'pdf-lib';
 import { IDENTITY_MATRIX, intersectRects, multiplyMatrices } from '@/domain/geometry';
-import { getDictionary, getElements, getName, getStream } from '@/engine/pdf/objects';
+import { getDictionaries, getDictionary, getName, getStream } from '@/engine/pdf/objects';
 import { Token } from '@/engine/pdf/syntax/Lexer';
 import type { ContentGraph } from './ContentGraph';
 import { UNBOUNDED_BOX, type ContentNode, type ResourceCategory } from './ContentNode';
@@ -12,9 +12,10 @@ import {
   type GraphicsState,
   type SelectedFont,
 } from './graphicsState';
-import { getNameOperand, isStringOperand, readStringOperand } from './operands';
+import { getNameOperand } from './nameOperand';
 import type { OperatorReader } from './OperatorReader';
 import { PathBounds } from './PathBounds';
+import { isStringOperand, readStringOperand } from './stringOperand';
 
 const INVISIBLE_TEXT_MODE = 3;
 
@@ -160,6 +161,7 @@ export class ContentScanner {
     const { graph, node, reader } = this;
     if (reader.operandTokens[reader.operandCount - 1] !== Token.Name) return;
     const pattern = graph.context.lookup(this.recordResource('Pattern'));
+    if (pattern instanceof PDFDict) graph.unscannedDictionaries.add(pattern);
     if (!(pattern instanceof PDFStream)) return;
     const placement = { ...getPlacement(this.state), matrix: getMatrix(pattern.dict) };
     node.children.push({ ...placement, node: graph.getNode(pattern, node.resources), isRepeated: true });
@@ -170,11 +172,9 @@ export class ContentScanner {
     const parameters = graph.context.lookup(this.recordResource('ExtGState'));
     if (!(parameters instanceof PDFDict)) return;
     applyCompositingParameters(state, parameters);
-    const [font, fontSize] = getElements(parameters, 'Font');
-    if (fontSize instanceof PDFNumber) {
-      // PDFium ignores this entry and goes on with the previous font, so the codes of neither font are certain.
-      node.inheritsFont = true;
-      Object.assign(state, { font: graph.getFont(font), fontSize: fontSize.asNumber() });
+    for (const font of getDictionaries(parameters, 'Font')) {
+      // PDFium ignores this entry, so the text that follows still counts toward the previous font.
+      graph.unscannedDictionaries.add(font);
     }
     const maskGroup = getStream(getDictionary(parameters, 'SMask'), 'G');
     if (!maskGroup) return;

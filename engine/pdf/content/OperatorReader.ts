@@ -7,7 +7,8 @@ const OPERATORS =
   'b B b* B* BDC BI BMC BT BX c cm CS cs d d0 d1 Do DP EMC ET EX f F f* G g gs h i ID j J K k l m M MP n q Q re RG rg ' +
   'ri s S SC sc SCN scn sh T* Tc Td TD Tf Tj TJ TL Tm Tr Ts Tw Tz v w W W* y \' "';
 const MAX_OPERATOR_LENGTH = 3;
-const OPERAND_KEYWORDS = new Set(['true', 'false', 'null']);
+/** Includes numbers such as `0.00-10`, which Google Slides writes for values near 0. */
+const OPERAND_KEYWORD_PATTERN = /^(?:true|false|null|-?0\.0+-\d+)$/;
 
 function packKeyword(bytes: Uint8Array, start = 0, end = bytes.length): number {
   let key = 0;
@@ -30,7 +31,7 @@ const OPERATORS_BY_KEY = new Map(
 export class OperatorReader {
   operandCount = 0;
   readonly operandTokens: Token[] = [];
-  /** Valid where the token is a number. */
+  /** 0 where the token is not a number. */
   readonly operandNumbers: number[] = [];
   readonly operandStarts: number[] = [];
   readonly operandEnds: number[] = [];
@@ -75,7 +76,9 @@ export class OperatorReader {
   /** Throws unless the operands are exactly `count` numbers. The result is valid until the next operator. */
   getNumbers(count: number): readonly number[] {
     let isValid = this.operandCount === count;
-    for (let index = 0; isValid && index < count; index++) isValid = this.operandTokens[index] === Token.Number;
+    for (let index = 0; isValid && index < count; index++) {
+      isValid = this.operandTokens[index] === Token.Number || this.operandTokens[index] === Token.Keyword;
+    }
     if (!isValid) throw createDamageError(`expected ${count} numbers before offset ${this.operatorStart}`);
     return this.operandNumbers;
   }
@@ -89,14 +92,14 @@ export class OperatorReader {
     const { tokenStart, position } = this.lexer;
     const isShort = position - tokenStart <= MAX_OPERATOR_LENGTH;
     const operator = isShort ? OPERATORS_BY_KEY.get(packKeyword(this.bytes, tokenStart, position)) : undefined;
-    if (operator !== undefined || OPERAND_KEYWORDS.has(this.lexer.getTokenText())) return operator;
+    if (operator !== undefined || OPERAND_KEYWORD_PATTERN.test(this.lexer.getTokenText())) return operator;
     throw createDamageError(`unknown content operator at offset ${tokenStart}`);
   }
 
   private addOperand(token: Token): void {
     const index = this.operandCount++;
     this.operandTokens[index] = token;
-    this.operandNumbers[index] = this.lexer.numberValue;
+    this.operandNumbers[index] = token === Token.Number ? this.lexer.numberValue : 0;
     this.operandStarts[index] = this.lexer.tokenStart;
     this.operandEnds[index] = this.lexer.position;
   }

@@ -1,12 +1,8 @@
 import { PDFStream, type PDFDict } from 'pdf-lib';
 import { IDENTITY_MATRIX, type Matrix } from '@/domain/geometry';
-import { MAX_EXPANDED_BYTES, assertFileSize } from '@/domain/limits';
 import { getDictionary, getElements, getNumbers } from '@/engine/pdf/objects';
 import { decodeStream } from '@/engine/pdf/streams';
-import { LINE_FEED } from '@/engine/pdf/syntax/Lexer';
-import { concatBytes } from '@/engine/runtime/bytes';
-
-const STREAM_SEPARATOR = Uint8Array.of(LINE_FEED);
+import { joinContentParts } from './joinContentParts';
 
 export function listPageStreams(page: PDFDict): PDFStream[] {
   return getElements(page, 'Contents').filter((element) => element instanceof PDFStream);
@@ -26,15 +22,7 @@ export function listAppearanceStreams(annotation: PDFDict): PDFStream[] {
 
 /** Decodes and joins the streams of one page. Throws on corrupt data and past MAX_EXPANDED_BYTES. */
 export function decodeContent(streams: PDFStream[]): Uint8Array {
-  if (streams.length === 1) return decodeStream(streams[0]);
-  let totalLength = 0;
-  const parts = streams.flatMap((stream) => {
-    const part = decodeStream(stream);
-    totalLength += part.length;
-    assertFileSize(totalLength, MAX_EXPANDED_BYTES);
-    return [part, STREAM_SEPARATOR];
-  });
-  return concatBytes(parts);
+  return joinContentParts(streams, decodeStream);
 }
 
 export function getMatrix(dictionary: PDFDict, key = 'Matrix'): Matrix {

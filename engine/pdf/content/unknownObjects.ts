@@ -51,6 +51,7 @@ function listUnknownRoots(document: PDFDocument, graph: ContentGraph, pages: Pag
   const editableAppearances = pages.flatMap((page) => page.appearances).filter(({ isEditable }) => isEditable);
   return [
     document.catalog,
+    ...graph.unscannedDictionaries,
     ...unscannedNodes.map((node) => node.resources),
     ...listFontDefinitions(collectAncestors(graph, fontInheritingNodes)),
     ...listFontDefinitions(collectNodes(editableAppearances.map(({ node }) => node))),

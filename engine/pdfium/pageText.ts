@@ -1,4 +1,12 @@
-import { transformPoint, transformRect, uniteRects, type Matrix, type Rect, type Rotation } from '@/domain/geometry';
+import {
+  transformPoint,
+  transformRect,
+  uniteRects,
+  type Matrix,
+  type Rect,
+  type Rotation,
+  type Size,
+} from '@/domain/geometry';
 import { getHeap, withMemory, type Pdfium } from './pdfium';
 import type { PdfiumDocument } from './PdfiumDocument';
 import { groupLines, type TextLine, type TextStyle, type TextWord } from './textLines';
@@ -129,7 +137,11 @@ function isAdjacent({ rect, style }: TextWord, next: Rect): boolean {
   return Math.max(gapX, gapY) < MAX_GAP_IN_WORD * Math.max(style.fontSize, Math.min(rect.width, rect.height));
 }
 
-/** Returns a page's lines in the order in which its content draws them. A scan without a text layer has none. */
+function isOnPage({ x, y, width, height }: Rect, pageSize: Size): boolean {
+  return x + width >= 0 && y + height >= 0 && x <= pageSize.width && y <= pageSize.height;
+}
+
+/** Returns a page's lines in the order in which its content draws them, without the words that a crop hides. */
 export function readPageLines(document: PdfiumDocument, pageIndex: number): TextLine[] {
   const { pdfium } = document;
   return document.withPage(pageIndex, (page) =>
@@ -137,7 +149,9 @@ export function readPageLines(document: PdfiumDocument, pageIndex: number): Text
       const toDisplay = getUserToDisplayMatrix(document, page, scratch);
       const textPage = pdfium.FPDFText_LoadPage(page);
       try {
-        return groupLines(new WordReader(pdfium, textPage, toDisplay, scratch).readWords());
+        const words = new WordReader(pdfium, textPage, toDisplay, scratch).readWords();
+        const pageSize = document.getPageSize(page);
+        return groupLines(words.filter(({ rect }) => isOnPage(rect, pageSize)));
       } finally {
         pdfium.FPDFText_ClosePage(textPage);
       }

@@ -68,6 +68,6 @@ export function groupLines(words: TextWord[]): TextLine[] {
   return lines;
 }
 
-export function joinWords(words: TextWord[]): string {
+export function joinWords(words: Pick<TextWord, 'text' | 'hasSpaceBefore'>[]): string {
   return words.map(({ text, hasSpaceBefore }, index) => (index > 0 && hasSpaceBefore ? ` ${text}` : text)).join('');
 }

@@ -1,0 +1,4 @@
+import type { AnyTask } from '@/engine/runtime/task';
+import { encodeImageTask } from './images/encodeImageTask';
+
+export const tasks: AnyTask[] = [encodeImageTask];

@@ -20,6 +20,38 @@ const nodeOptions = {
   sandboxInjectedGlobals: ['Math'],
 };
 
+const TRANSFORMED_PHONE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  ...esModuleDirectories,
+];
+
+function createPhoneProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', '**/platform/phone/**/*.test.ts', '!**/*.interop.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phoneSetup.tsx'],
+    transform: {
+      '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+      '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PHONE_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -28,6 +60,8 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts', '!**/*.interop.test.ts', '!**/platform/phone/**'],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
     { ...nodeOptions, displayName: 'interop', testMatch: ['**/*.interop.test.ts'] },
   ],
 };

@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { signatureApplicationSchema } from './security/signatureApplication';
 
-const signingTimeSchema = z.object({
-  signedAt: z.iso.datetime(),
-  timeVerified: z.boolean(),
-  tsaTokenBase64: z.string().nullable(),
-});
+export const MAX_DOCUMENT_NAME_LENGTH = 200;
 
 const documentVersionSchema = z.object({
   /** Relative to the library directory. */
@@ -17,8 +14,8 @@ const documentVersionSchema = z.object({
   requiresPassword: z.boolean(),
   hasDigitalSignature: z.boolean(),
   modifiedAt: z.iso.datetime(),
-  /** Set when signing in this app produced the version. */
-  signingTime: signingTimeSchema.nullable(),
+  /** The signings in this app that still apply to the version's bytes. */
+  signatureApplications: z.array(signatureApplicationSchema),
 });
 
 export const libraryDocumentSchema = documentVersionSchema.extend({
@@ -30,7 +27,6 @@ export const libraryDocumentSchema = documentVersionSchema.extend({
   previousVersion: documentVersionSchema.nullable(),
 });
 
-export type SigningTime = z.infer<typeof signingTimeSchema>;
 export type DocumentVersion = z.infer<typeof documentVersionSchema>;
 export type LibraryDocument = z.infer<typeof libraryDocumentSchema>;
 export type DocumentSource = LibraryDocument['source'];

@@ -1,3 +1,5 @@
+import { BYTES_PER_MEGABYTE, MAX_DESKTOP_FILE_BYTES } from './limits';
+
 /** The resources that a host grants to the engine. */
 export interface EngineLimits {
   maxFileBytes: number;
@@ -6,3 +8,9 @@ export interface EngineLimits {
   /** Bounds the working memory of the tasks that run at one time. */
   memoryBudgetBytes: number;
 }
+
+export const DESKTOP_ENGINE_LIMITS: EngineLimits = {
+  maxFileBytes: MAX_DESKTOP_FILE_BYTES,
+  workerCount: 8,
+  memoryBudgetBytes: 400 * BYTES_PER_MEGABYTE,
+};

@@ -1,4 +1,5 @@
 // What the engine page and the app say to each other. Every message is JSON text.
+import { fromByteArray } from 'base64-js';
 import type { EngineLimits } from './engineLimits';
 
 /** A multiple of 3, so that a chunk's base64 has no padding: 1 MiB of text. */
@@ -24,3 +25,8 @@ export type EngineAppMethods = FileTransferMethods & {
   /** Reads from a gzip-compressed module bundle, WebAssembly module or font that ships with the app. */
   readAssetChunk(request: { name: string; position: number }): FileChunk;
 };
+
+/** Returns the chunk at `position` of a file that is in memory. */
+export function sliceChunk(bytes: Uint8Array, position: number): FileChunk {
+  return { base64: fromByteArray(bytes.subarray(position, position + CHUNK_BYTES)), sizeBytes: bytes.length };
+}

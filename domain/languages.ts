@@ -19,7 +19,7 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 export const DEFAULT_LANGUAGE: Language = 'en';
 
-function haveSameLanguage(firstTag: string, secondTag: string): boolean {
+export function haveSameLanguage(firstTag: string, secondTag: string): boolean {
   return firstTag.split('-')[0] === secondTag.split('-')[0];
 }
 

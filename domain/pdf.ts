@@ -1,3 +1,5 @@
+export const PDF_MIME_TYPE = 'application/pdf';
+
 /** A PDF that an operation reads. In the Node host, `uri` is a file path. */
 export interface PdfSource {
   uri: string;

@@ -4,6 +4,7 @@ import { joinUri, type FileStore } from './device/FileStore';
 /** Holds one subdirectory per launch, so that clearing old files cannot race with a file that launched the app. */
 const DIRECTORY_NAME = 'temporary';
 const LAUNCH_ID = createId();
+const SHARED_DIRECTORY_NAME = 'shared';
 
 /** Locations for results that are not in the library yet. Whatever a killed app leaves there is deleted at next launch. */
 export class TemporaryFiles {
@@ -20,6 +21,15 @@ export class TemporaryFiles {
 
   createFileUri(extension = 'pdf'): string {
     return `${this.createDirectoryUri()}.${extension}`;
+  }
+
+  /** For the copy of a file that the share sheet hands to another app. */
+  createSharedCopyUri(name: string): string {
+    return joinUri(this.directoryUri, LAUNCH_ID, SHARED_DIRECTORY_NAME, createId(), name);
+  }
+
+  discardSharedCopies(): Promise<void> {
+    return this.discardEntry(joinUri(this.directoryUri, LAUNCH_ID, SHARED_DIRECTORY_NAME));
   }
 
   /** Never rejects: a failed clean-up must not hide the outcome of the work before it. */

@@ -36,6 +36,8 @@ export class PdfiumDocument {
   readonly handle: number;
   readonly pageCount: number;
   private readonly filePointer: number;
+  private readonly formInfo: number;
+  private readonly formHandle: number;
 
   constructor(
     readonly pdfium: Pdfium,
@@ -54,9 +56,13 @@ export class PdfiumDocument {
       throw createLoadError(errorCode, password);
     }
     this.pageCount = pdfium.FPDF_GetPageCount(this.handle);
+    this.formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+    this.formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(this.handle, this.formInfo);
   }
 
   close(): void {
+    this.pdfium.PDFiumExt_ExitFormFillEnvironment(this.formHandle);
+    this.pdfium.PDFiumExt_CloseFormFillInfo(this.formInfo);
     this.pdfium.FPDF_CloseDocument(this.handle);
     freeMemory(this.pdfium, this.filePointer);
   }
@@ -107,6 +113,10 @@ export class PdfiumDocument {
       const [pageWidth, pageHeight] = [toPixels(pageSize.width), toPixels(pageSize.height)];
       const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
       pdfium.FPDF_RenderPageBitmap(bitmap, page, left, top, pageWidth, pageHeight, 0, flags);
+      // This build draws form fields, signatures among them, only through the form environment.
+      pdfium.FORM_OnAfterLoadPage(page, this.formHandle);
+      pdfium.FPDF_FFLDraw(this.formHandle, bitmap, page, left, top, pageWidth, pageHeight, 0, flags);
+      pdfium.FORM_OnBeforeClosePage(page, this.formHandle);
       const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
       return { width, height, channelCount: 4, data: getHeap(pdfium).slice(pointer, pointer + width * height * 4) };
     } finally {

@@ -6,6 +6,7 @@ import type { Entitlements } from './Entitlements';
 import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { HardwareKeyboard } from './HardwareKeyboard';
+import type { ImageDecoder } from './ImageDecoder';
 import type { IncomingFiles } from './IncomingFiles';
 import type { KeyValueStore } from './KeyValueStore';
 import type { SecretStore } from './SecretStore';
@@ -19,6 +20,7 @@ export interface DeviceServices extends AutomationDeviceServices, ScanningDevice
   filePicker: FilePicker;
   shareTarget: ShareTarget;
   incomingFiles: IncomingFiles;
+  imageDecoder: ImageDecoder;
   engineTransport: EngineTransport;
   entitlements: Entitlements;
   /** Absent on a touch device. */

@@ -1,11 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import {
-  getCurrentVersion,
-  type DocumentSource,
-  type DocumentVersion,
-  type LibraryDocument,
-  type SigningTime,
-} from '@/domain/document';
+import { getCurrentVersion, type DocumentSource, type DocumentVersion, type LibraryDocument } from '@/domain/document';
 import { SlimleafError } from '@/domain/errors';
 import { findUnusedStem } from '@/domain/fileNames';
 import { createId } from '@/domain/ids';
@@ -20,7 +14,7 @@ import { reconcileLibrary, type LibraryContents } from './reconcileLibrary';
 /** A temporary file that the engine has written or inspected. `password` is the one that opens it, if it needs one. */
 export interface FinishedPdf extends PdfSource {
   summary: PdfSummary;
-  signingTime?: SigningTime;
+  signatureApplications?: DocumentVersion['signatureApplications'];
 }
 
 /**
@@ -142,7 +136,7 @@ export class DocumentLibrary {
   }
 
   private async commitVersion(
-    { uri, password, summary, signingTime }: FinishedPdf,
+    { uri, password, summary, signatureApplications = [] }: FinishedPdf,
     identity: Omit<LibraryDocument, keyof DocumentVersion>,
   ): Promise<LibraryDocument> {
     const { sizeBytes, pageCount, isEncrypted, hasDigitalSignature } = summary;
@@ -156,7 +150,7 @@ export class DocumentLibrary {
       requiresPassword: isEncrypted && Boolean(password),
       hasDigitalSignature,
       modifiedAt: new Date().toISOString(),
-      signingTime: signingTime ?? null,
+      signatureApplications,
     };
     try {
       await this.index.writeDocument(document);

@@ -18,7 +18,7 @@ async function rebuildVersion(files: LibraryFiles, { fileName }: VersionFile): P
     requiresPassword: false,
     hasDigitalSignature: false,
     modifiedAt: new Date(info?.modifiedAtMs ?? Date.now()).toISOString(),
-    signingTime: null,
+    signatureApplications: [],
   };
 }
 

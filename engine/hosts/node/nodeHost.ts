@@ -1,20 +1,18 @@
 import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import type { EngineLimits } from '@/domain/engineLimits';
-import { BYTES_PER_MEGABYTE, MAX_DESKTOP_FILE_BYTES, assertFileSize } from '@/domain/limits';
+import { DESKTOP_ENGINE_LIMITS, type EngineLimits } from '@/domain/engineLimits';
+import { assertFileSize } from '@/domain/limits';
 import type { AssetName } from '@/engine/assets';
 import { regroupChunks } from '@/engine/runtime/bytes';
 import type { EngineHost } from '@/engine/runtime/host';
 import { accessFile } from './fileErrors';
 
-const MAX_WORKER_COUNT = 8;
 const WRITE_CHUNK_BYTES = 1 << 20;
 
 export const NODE_LIMITS: EngineLimits = {
-  maxFileBytes: MAX_DESKTOP_FILE_BYTES,
-  workerCount: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-  memoryBudgetBytes: 400 * BYTES_PER_MEGABYTE,
+  ...DESKTOP_ENGINE_LIMITS,
+  workerCount: Math.min(availableParallelism(), DESKTOP_ENGINE_LIMITS.workerCount),
 };
 
 /** A Buffer's `slice` shares memory where a Uint8Array's copies, so the engine is never given a Buffer. */

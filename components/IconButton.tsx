@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII, applyOpacity, type ColorName } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { AppIcon } from './AppIcon';
+import { TouchArea, type TouchAreaProps } from './TouchArea';
+
+export interface IconButtonProps extends Omit<TouchAreaProps, 'children'> {
+  icon: LucideIcon;
+  /** Read by screen readers. */
+  label: string;
+  variant?: 'plain' | 'muted' | 'onGradient';
+  color?: ColorName;
+}
+
+export function IconButton({ icon, label, variant = 'plain', color, style, ...props }: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <TouchArea aria-label={label} style={[styles.target, style]} {...props}>
+      <View style={[styles.plain, styles[variant]]}>
+        <AppIcon icon={icon} color={variant === 'onGradient' ? 'contentOnGradient' : color} />
+      </View>
+    </TouchArea>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2, borderRadius: RADII.field },
+  plain: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  muted: { borderRadius: RADII.round, backgroundColor: colors.surfaceMuted },
+  onGradient: { borderRadius: RADII.field, backgroundColor: applyOpacity(colors.contentOnGradient, 0.18) },
+}));

@@ -1,0 +1,107 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
+import { LIGHT_THEME, RADII, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+import { AppText } from './AppText';
+import { Logo } from './art/Logo';
+import { BrandGradient } from './BrandGradient';
+import { FileName } from './FileName';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { TouchArea, type TouchAreaProps } from './TouchArea';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Keeps the title on one line, with an ellipsis in the middle. */
+  isTitleFileName?: boolean;
+  subtitle?: string;
+  /** Shows a back chevron. A header with neither this nor `onClose` is a tab's, with a larger title. */
+  onBack?: () => void;
+  onClose?: () => void;
+  leading?: ReactNode;
+  /** `onGradient` icon buttons, and at most one HeaderAction. */
+  trailing?: ReactNode;
+  /** Shown under the title row, such as a search field or totals. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  const { title, isTitleFileName, subtitle, onBack, onClose, leading, trailing, children } = props;
+  const { t } = useTranslation();
+  const { gutter, isWide } = useLayout();
+  const isTab = !onBack && !onClose;
+  const textProps = { color: 'contentOnGradient', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+  return (
+    <View style={[styles.card, { marginHorizontal: gutter, marginTop: isWide ? SPACING.lg : SPACING.sm }]}>
+      <BrandGradient />
+      {(isTab || Boolean(children)) && (
+        <View style={styles.watermark}>
+          <Logo size={176} color="black" />
+        </View>
+      )}
+      <Row gap="sm" style={isTab && styles.tabRow}>
+        {onBack && <IconButton icon={ChevronLeft} label={t('actions.back')} variant="onGradient" onPress={onBack} />}
+        {onClose && <IconButton icon={X} label={t('actions.close')} variant="onGradient" onPress={onClose} />}
+        {leading}
+        <Column isFlexible>
+          {isTitleFileName ? (
+            <FileName name={title} role="heading" variant="headline" {...textProps} />
+          ) : (
+            <AppText role="heading" variant={isTab ? 'title' : 'headline'} numberOfLines={2} {...textProps}>
+              {title}
+            </AppText>
+          )}
+          {subtitle !== undefined && (
+            <AppText variant="footnote" numberOfLines={2} {...textProps}>
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {Boolean(trailing) && <Row gap="xs">{trailing}</Row>}
+      </Row>
+      {Boolean(children) && <View style={styles.extension}>{children}</View>}
+    </View>
+  );
+}
+
+interface HeaderActionProps extends Pick<TouchAreaProps, 'onPress' | 'disabled'> {
+  label: string;
+  isBusy?: boolean;
+}
+
+/** A header's one white button. */
+export function HeaderAction({ label, isBusy, ...props }: HeaderActionProps): ReactElement {
+  return (
+    <TouchArea aria-label={label} aria-busy={isBusy} hitSlop={2} style={styles.action} {...props}>
+      {isBusy ? (
+        <ActivityIndicator color={LIGHT_THEME.colors.brandSolid} />
+      ) : (
+        <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.actionLabel}>
+          {label}
+        </AppText>
+      )}
+    </TouchArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 64, justifyContent: 'center', padding: 10, borderRadius: RADII.card, overflow: 'hidden' },
+  watermark: { position: 'absolute', top: -30, right: -16, opacity: 0.09 },
+  tabRow: { minHeight: 52, paddingLeft: 6 },
+  extension: { marginTop: SPACING.sm, padding: 2 },
+  action: {
+    minWidth: 64,
+    minHeight: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: 2,
+    paddingHorizontal: 14,
+    borderRadius: RADII.field,
+    backgroundColor: LIGHT_THEME.colors.surfaceRaised,
+  },
+  actionLabel: { color: LIGHT_THEME.colors.brandSolid, fontWeight: '700' },
+});

@@ -1,0 +1,4 @@
+import type { FileStore } from '@/services/device/FileStore';
+import type { AutomationDeviceServices } from '@/services/automation/deviceServices';
+
+export const createStandInAutomationServices = (_fileStore: FileStore): AutomationDeviceServices => ({});

@@ -1,0 +1,42 @@
+import { desktopImageDecoder } from '@/platform/desktop/desktopImageDecoder';
+import { createDomFilePicker } from '@/platform/desktop/domFilePicker';
+import { createDomKeyboard } from '@/platform/desktop/domKeyboard';
+import { iframeTransport } from '@/platform/desktop/iframeTransport';
+import { PointerSignaturePad } from '@/platform/desktop/signing/PointerSignaturePad';
+import { PHONE_ENGINE_LIMITS } from '@/platform/phone/enginePageSettings';
+import type { DeviceServices } from '@/services/device/DeviceServices';
+import { createStandInAutomationServices } from './automation/services';
+import { createStandInCameraServices } from './camera/services';
+import { devSettings, registerModes } from './devSettings';
+import { createFakeServices } from './fakeServices';
+import { BrowserFileStore } from './standIns/BrowserFileStore';
+import { createDownloadShareTarget } from './standIns/downloadShareTarget';
+import { ENGINE_MODES, FaultyTransport } from './standIns/FaultyTransport';
+import { STORAGE_MODES } from './standIns/MemoryFileStore';
+import { createKeyValueStandIn, createSecretStandIn } from './standIns/recordStores';
+
+/** The phone's services as a browser can provide them. */
+export async function createBrowserServices(): Promise<DeviceServices> {
+  const fileStore = registerModes('storage', STORAGE_MODES, new BrowserFileStore());
+  await fileStore.restoreFiles();
+  const transport = new FaultyTransport({ ...iframeTransport, limits: PHONE_ENGINE_LIMITS });
+  const services: DeviceServices = {
+    fileStore,
+    keyValueStore: createKeyValueStandIn(localStorage),
+    secretStore: createSecretStandIn(sessionStorage),
+    filePicker: createDomFilePicker(fileStore),
+    shareTarget: createDownloadShareTarget(fileStore),
+    incomingFiles: { subscribe: () => () => undefined },
+    imageDecoder: desktopImageDecoder,
+    engineTransport: registerModes('engine', ENGINE_MODES, transport),
+    hardwareKeyboard: matchMedia('(pointer: fine)').matches ? createDomKeyboard() : undefined,
+    SignaturePad: PointerSignaturePad,
+    ...createFakeServices(),
+    ...createStandInCameraServices(fileStore),
+    ...createStandInAutomationServices(fileStore),
+  };
+  new URLSearchParams(location.search).forEach((mode, name) => devSettings.get(name)?.setMode(mode));
+  // The browser tests switch modes and inspect storage through this.
+  Object.assign(window, { slimleafDev: { devSettings, fileStore } });
+  return services;
+}

@@ -1,1 +1,0 @@
-export { IMAGE_FILE_ASSETS as CODEC_ASSETS } from '@/engine/images/assets';

@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { createRef, type RefObject } from 'react';
+import type { WebView } from 'react-native-webview';
+import { createStore } from 'zustand/vanilla';
+import type { FileChunk } from '@/domain/engineProtocol';
+import { createId } from '@/domain/ids';
+import { ENGINE_ASSET_MODULES } from '@/generated/engine/assets';
+import type { EnginePage, EnginePageListener, EngineTransport } from '@/services/device/EngineTransport';
+import type { FileStore } from '@/services/device/FileStore';
+import { PHONE_ENGINE_LIMITS } from './enginePageSettings';
+
+interface OpenPage {
+  /** A WebView whose process has died cannot be reused on Android, so each page gets its own. */
+  key: string;
+  webViewRef: RefObject<WebView | null>;
+  listener: EnginePageListener;
+}
+
+/** Hosts the engine page in the hidden WebView that EngineWebView renders from `store`. */
+export class WebViewTransport implements EngineTransport {
+  readonly limits = PHONE_ENGINE_LIMITS;
+  readonly store = createStore<{ page: OpenPage | null }>(() => ({ page: null }));
+
+  constructor(private readonly fileStore: FileStore) {}
+
+  openPage(listener: EnginePageListener): EnginePage {
+    const page: OpenPage = { key: createId(), webViewRef: createRef(), listener };
+    this.store.setState({ page });
+    return {
+      postMessage: (text) => page.webViewRef.current?.postMessage(text),
+      close: () => this.store.setState((state) => (state.page === page ? { page: null } : state)),
+    };
+  }
+
+  async readAssetChunk(name: string, position: number): Promise<FileChunk> {
+    // In a release build nothing is downloaded: this resolves to a file in the app bundle, or to a cached copy of it.
+    const asset = await Asset.fromModule(ENGINE_ASSET_MODULES[name]).downloadAsync();
+    return this.fileStore.readChunk(asset.localUri ?? asset.uri, position);
+  }
+}

@@ -1,0 +1,4 @@
+import type { FileStore } from '@/services/device/FileStore';
+import type { ScanningDeviceServices } from '@/services/scanning/deviceServices';
+
+export const createPhoneCameraServices = (_fileStore: FileStore): ScanningDeviceServices => ({});

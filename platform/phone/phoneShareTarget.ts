@@ -1,0 +1,44 @@
+import { File, type Directory } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { findUnusedFileName } from '@/domain/fileNames';
+import { joinUri, type FileStore } from '@/services/device/FileStore';
+import type { OutgoingFile, ShareTarget } from '@/services/device/ShareTarget';
+import { TemporaryFiles } from '@/services/TemporaryFiles';
+import { attemptWrite } from './attemptWrite';
+import { pickDirectory } from './externalFiles';
+
+export function createPhoneShareTarget(fileStore: FileStore): ShareTarget {
+  const temporaryFiles = new TemporaryFiles(fileStore);
+
+  /** Always creates a new file: on Android, writing over a longer one can leave its last bytes. */
+  async function copyToDirectory({ uri, name }: OutgoingFile, directory: Directory): Promise<void> {
+    const stagingDirectoryUri = temporaryFiles.createDirectoryUri();
+    const stagedFile = new File(joinUri(stagingDirectoryUri, name));
+    try {
+      await fileStore.copyFile(uri, stagedFile.uri);
+      await attemptWrite(stagedFile.size, () => stagedFile.copy(directory));
+    } finally {
+      await temporaryFiles.discardEntry(stagingDirectoryUri);
+    }
+  }
+
+  return {
+    async shareFile({ uri, name, mimeType }) {
+      // An Android app may read the file long after the sheet has closed, so the copy outlives this call.
+      const copyUri = temporaryFiles.createSharedCopyUri(name);
+      await fileStore.copyFile(uri, copyUri);
+      await shareAsync(copyUri, { mimeType, dialogTitle: name });
+    },
+    async saveFiles(files) {
+      const directory = await pickDirectory();
+      if (!directory) return false;
+      const usedNames = directory.list().map((entry) => entry.name);
+      for (const file of files) {
+        const name = findUnusedFileName(file.name, usedNames);
+        await copyToDirectory({ ...file, name }, directory);
+        usedNames.push(name);
+      }
+      return true;
+    },
+  };
+}

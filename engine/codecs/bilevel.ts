@@ -3,6 +3,9 @@ import type { BilevelBitmap, Bitmap } from './bitmap';
 import { convertToGrey, createBitmap } from './channels';
 
 const MID_GREY = 128;
+const DITHER_SAMPLE_ROW_STEP = 7;
+const MAX_DITHER_PERIOD = 5;
+const MIN_DITHER_RUN_FRACTION = 0.3;
 
 export function getBilevelRowLength(width: number): number {
   return (width + 7) >> 3;
@@ -63,4 +66,19 @@ export function findRunEdges({ width, data }: BilevelBitmap, y: number, edges: I
   }
   if (edgeCount & 1) edges[edgeCount++] = width;
   return edgeCount;
+}
+
+/** True if many black runs are closer together than the strokes of text can be. */
+export function isDithered(bitmap: BilevelBitmap): boolean {
+  const edges = new Int32Array(bitmap.width + 1);
+  let runCount = 0;
+  let closeRunCount = 0;
+  for (let y = 0; y < bitmap.height; y += DITHER_SAMPLE_ROW_STEP) {
+    const edgeCount = findRunEdges(bitmap, y, edges);
+    runCount += edgeCount / 2;
+    for (let index = 2; index < edgeCount; index += 2) {
+      if (edges[index] - edges[index - 2] <= MAX_DITHER_PERIOD) closeRunCount++;
+    }
+  }
+  return closeRunCount > runCount * MIN_DITHER_RUN_FRACTION;
 }

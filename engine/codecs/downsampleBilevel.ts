@@ -1,5 +1,5 @@
 import type { Size } from '@/domain/geometry';
-import { createBilevelBitmap, findRunEdges, getBilevelRowLength } from './bilevel';
+import { createBilevelBitmap, findRunEdges, getBilevelRowLength, isDithered } from './bilevel';
 import type { BilevelBitmap } from './bitmap';
 
 const HALF_COVERAGE = 0.5;
@@ -7,9 +7,6 @@ const HALF_COVERAGE = 0.5;
 const TIE_MARGIN = 0.01;
 const MIN_HAIRLINE_SOURCE_PIXELS = 0.75;
 const MIN_SOLID_SIDE_COVERAGE = 2.5;
-const DITHER_SAMPLE_ROW_STEP = 7;
-const MAX_DITHER_PERIOD = 5;
-const MIN_DITHER_RUN_FRACTION = 0.3;
 
 /** Returns the black fraction of each pixel of output row `y`, from index 1, with a white pixel at each end. */
 function measureRowCoverage(bitmap: BilevelBitmap, size: Size, y: number, edges: Int32Array): Float32Array {
@@ -42,19 +39,6 @@ function isBesideStroke(aboveRow: Float32Array, row: Float32Array, belowRow: Flo
     aboveRow[x + 2] + row[x + 2] + belowRow[x + 2],
   );
   return maxSideCoverage > MIN_SOLID_SIDE_COVERAGE;
-}
-
-function isDithered(bitmap: BilevelBitmap, edges: Int32Array): boolean {
-  let runCount = 0;
-  let closeRunCount = 0;
-  for (let y = 0; y < bitmap.height; y += DITHER_SAMPLE_ROW_STEP) {
-    const edgeCount = findRunEdges(bitmap, y, edges);
-    runCount += edgeCount / 2;
-    for (let index = 2; index < edgeCount; index += 2) {
-      if (edges[index] - edges[index - 2] <= MAX_DITHER_PERIOD) closeRunCount++;
-    }
-  }
-  return closeRunCount > runCount * MIN_DITHER_RUN_FRACTION;
 }
 
 function resolveTie(left: number, right: number, above: number, below: number): boolean {
@@ -91,7 +75,7 @@ function isPixelBlack(
  */
 export function downsampleBilevel(bitmap: BilevelBitmap, size: Size): BilevelBitmap {
   const edges = new Int32Array(bitmap.width + 1);
-  if ((size.width === bitmap.width && size.height === bitmap.height) || isDithered(bitmap, edges)) return bitmap;
+  if ((size.width === bitmap.width && size.height === bitmap.height) || isDithered(bitmap)) return bitmap;
   const output = createBilevelBitmap(size);
   const rowLength = getBilevelRowLength(size.width);
   const hairlineWidth = Math.min(size.width / bitmap.width, size.height / bitmap.height) * MIN_HAIRLINE_SOURCE_PIXELS;

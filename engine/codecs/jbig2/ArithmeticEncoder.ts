@@ -31,6 +31,7 @@ const CARRY_BIT = 0x8000000;
 const INITIAL_CAPACITY = 1 << 14;
 
 export class ArithmeticEncoder {
+  private readonly states: Uint8Array;
   private interval = MIN_INTERVAL;
   private code = 0;
   private freeBitCount = 12;
@@ -38,9 +39,12 @@ export class ArithmeticEncoder {
   private bytes = new Uint8Array(INITIAL_CAPACITY);
   private lastOffset = 0;
 
-  /** `states` holds one zero-initialized state for each context. */
-  encodeBit(states: Uint8Array, context: number, bit: number): void {
-    const state = states[context];
+  constructor(contextCount: number) {
+    this.states = new Uint8Array(contextCount);
+  }
+
+  encodeBit(context: number, bit: number): void {
+    const state = this.states[context];
     const probability = PROBABILITY[state];
     const interval = this.interval - probability;
     const isMps = (state & 1) === bit;
@@ -49,16 +53,16 @@ export class ArithmeticEncoder {
       this.code += probability;
       return;
     }
-    states[context] = isMps ? STATE_AFTER_MPS[state] : STATE_AFTER_LPS[state];
+    this.states[context] = isMps ? STATE_AFTER_MPS[state] : STATE_AFTER_LPS[state];
     // The MPS takes the larger of the two subintervals.
     if (isMps === interval >= probability) this.renormalizeInterval(interval, this.code + probability);
     else this.renormalizeInterval(probability, this.code);
   }
 
   /** Equals `count` calls of encodeBit, with one step for all the bits between two renormalizations. */
-  encodeRun(states: Uint8Array, context: number, bit: number, count: number): void {
+  encodeRun(context: number, bit: number, count: number): void {
     for (let remaining = count; remaining > 0; remaining--) {
-      const state = states[context];
+      const state = this.states[context];
       if ((state & 1) === bit) {
         const probability = PROBABILITY[state];
         const skippedCount = Math.min(remaining - 1, ((this.interval - MIN_INTERVAL) / probability) | 0);
@@ -66,7 +70,7 @@ export class ArithmeticEncoder {
         this.code += skippedCount * probability;
         remaining -= skippedCount;
       }
-      this.encodeBit(states, context, bit);
+      this.encodeBit(context, bit);
     }
   }
 

@@ -2,17 +2,9 @@
 import type { Point } from '@/domain/geometry';
 import { getBilevelRowLength } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap } from '@/engine/codecs/bitmap';
-import type { ArithmeticEncoder } from './ArithmeticEncoder';
+import { ArithmeticEncoder } from './ArithmeticEncoder';
 
-export const GENERIC_CONTEXT_COUNT = 1 << 16;
-
-/** Offsets from the coded pixel. Decoders have a faster path for these four. */
-export const NOMINAL_ADAPTIVE_PIXELS: readonly Point[] = [
-  { x: 3, y: -1 },
-  { x: -3, y: -1 },
-  { x: 2, y: -2 },
-  { x: -2, y: -2 },
-];
+const CONTEXT_COUNT = 1 << 16;
 
 /** Moves bit N of a byte to bit 4N, so that four bytes interleave into one nibble for each pixel. */
 const SPREAD_BITS = Int32Array.from({ length: 256 }, (_, byte) => parseInt(byte.toString(2), 16));
@@ -39,26 +31,39 @@ export function padBitmap({ width, height, data }: BilevelBitmap, marginPixels: 
 }
 
 /** Returns the eight pixels that start `bitOffset` bits from the byte at `offset`. */
-function readEightPixels(data: Uint8Array, offset: number, bitOffset: number): number {
+export function readEightPixels(data: Uint8Array, offset: number, bitOffset: number): number {
   const start = offset + (bitOffset >> 3);
   return (((data[start] << 8) | data[start + 1]) >> (8 - (bitOffset & 7))) & 0xff;
 }
 
+/** Records, for each byte column, the first row whose contexts no black pixel of `row` can reach. */
+function markBlackBytes(row: Uint8Array, whiteFromRows: Int32Array, y: number, marginPixels: number): void {
+  const marginBytes = getBilevelRowLength(marginPixels);
+  for (let column = 0; column < whiteFromRows.length; column++) {
+    if (row[column] === 0) continue;
+    for (let index = Math.max(0, column - marginBytes); index <= column + marginBytes; index++) {
+      whiteFromRows[index] = y + marginPixels + 1;
+    }
+  }
+}
+
 /** Context numbers differ from the standard's, which only typical prediction would observe. */
-export function encodeGenericRegion(
-  encoder: ArithmeticEncoder,
-  states: Uint8Array,
-  bitmap: BilevelBitmap,
-  adaptivePixels: readonly Point[],
-): void {
+export function encodeGenericRegion(bitmap: BilevelBitmap, adaptivePixels: readonly Point[]): Uint8Array {
+  const encoder = new ArithmeticEncoder(CONTEXT_COUNT);
   const { width, height } = bitmap;
   const marginPixels = Math.max(2, ...adaptivePixels.flatMap(({ x, y }) => [Math.abs(x), -y]));
   const { data, stride, origin } = padBitmap(bitmap, marginPixels);
   const [first, second, third, fourth] = adaptivePixels.map(({ x, y }) => y * stride * 8 + x);
+  const whiteFromRows = new Int32Array(stride);
   let whiteRunLength = 0;
   for (let y = 0; y < height; y++) {
+    markBlackBytes(data.subarray(origin + y * stride), whiteFromRows, y, marginPixels);
     for (let x = 0, offset = origin + y * stride; x < width; x += 8, offset++) {
       const pixelCount = Math.min(8, width - x);
+      if (whiteFromRows[x >> 3] <= y) {
+        whiteRunLength += pixelCount;
+        continue;
+      }
       const above = offset - stride;
       const top = above - stride;
       // Each window holds the pixels of its row that the contexts of these eight pixels read.
@@ -74,7 +79,7 @@ export function encodeGenericRegion(
         whiteRunLength += pixelCount;
         continue;
       }
-      if (whiteRunLength > 0) encoder.encodeRun(states, 0, 0, whiteRunLength);
+      if (whiteRunLength > 0) encoder.encodeRun(0, 0, whiteRunLength);
       whiteRunLength = 0;
       for (let shift = 7; shift >= 8 - pixelCount; shift--) {
         const context =
@@ -82,9 +87,10 @@ export function encodeGenericRegion(
           (((aboveWindow >> shift) & 31) << 8) |
           (((rowWindow >> (shift + 1)) & 15) << 4) |
           ((adaptiveNibbles >> (shift * 4)) & 15);
-        encoder.encodeBit(states, context, (rowWindow >> shift) & 1);
+        encoder.encodeBit(context, (rowWindow >> shift) & 1);
       }
     }
   }
-  encoder.encodeRun(states, 0, 0, whiteRunLength);
+  encoder.encodeRun(0, 0, whiteRunLength);
+  return encoder.finishStream();
 }

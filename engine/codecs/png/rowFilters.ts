@@ -1,12 +1,10 @@
 import { encodeFlate } from '@/engine/codecs/flate';
 import { predictPaeth } from '@/engine/codecs/predictorDecoder';
-import { concatBytes } from '@/engine/runtime/bytes';
+import { sampleRowBands } from '@/engine/codecs/rowBands';
 
 export const FILTER_TYPES = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 };
 
 const SAMPLE_BAND_ROW_COUNT = 8;
-const MIN_SAMPLE_PERIOD_ROWS = 64;
-const MAX_SAMPLE_BAND_COUNT = 8;
 const SAMPLE_FLATE_LEVEL = 2;
 
 export interface Raster {
@@ -54,23 +52,12 @@ export function filterRows({ data, height, bytesPerPixel }: Raster, filterType: 
   return output;
 }
 
-function sampleRows({ data, height, bytesPerPixel }: Raster): Raster {
-  const rowLength = data.length / height;
-  const bandCount = Math.min(MAX_SAMPLE_BAND_COUNT, Math.ceil(height / MIN_SAMPLE_PERIOD_ROWS));
-  const bands = Array.from({ length: bandCount }, (_, bandIndex) => {
-    const y = Math.floor(((bandIndex + 0.5) * height) / bandCount);
-    return data.subarray(y * rowLength, (y + SAMPLE_BAND_ROW_COUNT) * rowLength);
-  });
-  const sample = concatBytes(bands);
-  return { data: sample, height: sample.length / rowLength, bytesPerPixel };
-}
-
 /**
  * Compresses a sample of the rows with each filter. The usual heuristic, the least sum of residuals, never selects
  * "none", which is best for screenshots because it keeps repeated glyphs identical.
  */
 export function selectFilterType(raster: Raster): number {
-  const sample = sampleRows(raster);
+  const sample = sampleRowBands(raster, SAMPLE_BAND_ROW_COUNT);
   const filterTypes = Object.values(FILTER_TYPES);
   const lengths = filterTypes.map((type) => encodeFlate(filterRows(sample, type), SAMPLE_FLATE_LEVEL).length);
   return filterTypes[lengths.indexOf(Math.min(...lengths))];

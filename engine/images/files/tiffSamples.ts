@@ -3,6 +3,7 @@ import type { Size } from '@/domain/geometry';
 import { assertImageSize, createDamagedImageError } from './errors';
 import { TIFF_TAGS, type TiffDirectory, type TiffTagName } from './TiffDirectory';
 
+const NO_COMPRESSION = 1;
 const SEPARATE_PLANES = 2;
 const CODING_TAG_NAMES = [
   'bitsPerSample',
@@ -21,9 +22,13 @@ interface Block extends Size {
   sampleCount: number;
 }
 
+function createTruncationError(): Error {
+  return createDamagedImageError('the TIFF data is truncated');
+}
+
 /** utif2 gets each block as an image of one strip, because it misreads planes and logs tiles to standard output. */
 function decompressBlock(file: ArrayBuffer, directory: TiffDirectory, block: Block): Uint8Array {
-  if (!(block.offset + block.byteCount <= file.byteLength)) throw createDamagedImageError('the TIFF data is truncated');
+  if (!(block.offset + block.byteCount <= file.byteLength)) throw createTruncationError();
   const tags: [TiffTagName, number[]][] = [
     ...CODING_TAG_NAMES.map((name): [TiffTagName, number[]] => [name, directory.getValues(name)]),
     ['width', [block.width]],
@@ -70,6 +75,8 @@ export function readTiffSamples(file: ArrayBuffer, directory: TiffDirectory, { w
   const columnCount = Math.ceil(width / blockSize.width);
   const rowCount = Math.ceil(height / blockSize.height);
   const blockRowLength = Math.ceil((blockSize.width * (sampleCount / planeCount) * bitCount) / 8);
+  const isUncompressed = directory.getValue('compression', NO_COMPRESSION) === NO_COMPRESSION;
+  if (isUncompressed && blockRowLength * height > file.byteLength) throw createTruncationError();
   const samples = new Uint8Array(width * height * sampleCount);
   for (let index = 0; index < columnCount * rowCount * planeCount; index++) {
     const range = { offset: offsets[index], byteCount: byteCounts[index] };

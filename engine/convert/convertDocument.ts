@@ -8,11 +8,13 @@ import { Archive } from './archive';
 import { createDocumentError, type ConversionContext, type Converter } from './converter';
 
 /** A converter, with its libraries, is evaluated on first use. */
-const CONVERTER_LOADERS: Record<string, () => Promise<Converter>> = {
+const CONVERTER_LOADERS: Record<DocumentFormat, () => Promise<Converter>> = {
   csv: async () => (await import('./sheets/convertCsv')).convertCsv,
+  docx: async () => (await import('./office/convertDocx')).convertDocx,
   epub: async () => (await import('./epub/convertEpub')).convertEpub,
   html: async () => (await import('./html/convertHtml')).convertHtml,
   markdown: async () => (await import('./text/convertMarkdown')).convertMarkdown,
+  pptx: async () => (await import('./office/convertPptx')).convertPptx,
   rtf: async () => (await import('./rtf/convertRtf')).convertRtf,
   text: async () => (await import('./text/convertText')).convertText,
   xlsx: async () => (await import('./sheets/xlsx/convertXlsx')).convertXlsx,

@@ -27,7 +27,7 @@ function formatAlphabetic(number: number): string {
   return number > 0 ? formatAlphabetic(Math.floor(index / LETTERS.length)) + LETTERS[index % LETTERS.length] : '';
 }
 
-function formatCounter(listStyleType: string, number: number): string {
+export function formatCounter(listStyleType: string, number: number): string {
   if (number < 1 || number > MAX_ROMAN_NUMBER) return `${number}`;
   if (listStyleType.endsWith('roman')) return formatRoman(number);
   return /alpha|latin/.test(listStyleType) ? formatAlphabetic(number) : `${number}`;

@@ -2,6 +2,7 @@ import type { PDFRef } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
 import { assertPageCount } from '@/domain/limits';
 import type { TextDirection } from '@/engine/fonts/shapeLine';
+import { Footnotes } from './Footnotes';
 import { SIDES, type Borders, type Color, type SpanStyle } from './model';
 import type { TextShaper } from './TextShaper';
 
@@ -49,6 +50,7 @@ export class Canvas {
     readonly shaper: TextShaper,
     readonly pageHeight: number,
     readonly isPaginated = true,
+    readonly footnotes = new Footnotes(pageHeight),
   ) {}
 
   /** Returns an empty canvas without page boundaries, on which content is measured before it is positioned. */
@@ -76,8 +78,11 @@ export class Canvas {
     const pageIndex = this.getPageIndex(y);
     assertPageCount(pageIndex + 1);
     const contentTop = pageIndex * this.pageHeight + this.topInset;
-    if (y <= contentTop + EPSILON) return contentTop;
-    return y + height <= (pageIndex + 1) * this.pageHeight + EPSILON ? y : contentTop + this.pageHeight;
+    const top = y <= contentTop + EPSILON ? contentTop : y;
+    const footnoteFraction = this.footnotes.getPageFraction(pageIndex);
+    if (top === contentTop && footnoteFraction === 0) return top;
+    const contentBottom = (pageIndex + 1 - footnoteFraction) * this.pageHeight;
+    return top + height <= contentBottom + EPSILON ? top : this.findSpace(contentTop + this.pageHeight, height);
   }
 
   /** Takes over `items`, and moves them by the offset. */
@@ -142,6 +147,9 @@ export class Canvas {
           addToPage({ ...item, y, height: bottom - y }, pageIndex);
         }
       }
+    }
+    for (const [pageIndex, { items, height }] of this.footnotes.areas) {
+      for (const item of items) (pages[pageIndex] ??= []).push({ ...item, y: this.pageHeight - height + item.y });
     }
     return Array.from(pages, (items) => items ?? []);
   }

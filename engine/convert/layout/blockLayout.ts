@@ -1,5 +1,6 @@
 import { clampNumber } from '@/domain/numbers';
-import type { Canvas, FillItem } from './Canvas';
+import type { Canvas, FillItem, Item } from './Canvas';
+import { FOOTNOTE_SEPARATOR_HEIGHT, type FootnoteArea } from './Footnotes';
 import {
   ALIGNMENT_FRACTIONS,
   NO_EDGES,
@@ -9,6 +10,7 @@ import {
   type Paragraph,
   type RotatedParagraph,
   type Side,
+  type Table,
 } from './model';
 import { layOutLines, type Line } from './paragraphLayout';
 import { layOutTable, type Column } from './tableLayout';
@@ -45,6 +47,8 @@ class BlockFlow {
   constructor(
     private readonly canvas: Canvas,
     private y: number,
+    /** Only the flow of a section's body places footnotes. */
+    private readonly footnoteColumn?: Column,
   ) {}
 
   addBlock(block: Block, column: Column): void {
@@ -56,9 +60,7 @@ class BlockFlow {
       case 'box':
         return this.addBox(block, column);
       case 'table':
-        this.startContent(TYPICAL_LINE_HEIGHT);
-        this.y = layOutTable(block, this.canvas, column, this.y, layOutBlocks);
-        return;
+        return this.addTable(block, column);
       case 'overlay':
         layOutBlocks(block.blocks, this.canvas, { x: column.x + block.x, width: block.width }, this.y + block.y);
         return;
@@ -111,10 +113,34 @@ class BlockFlow {
       // Neither the first nor the last line of a paragraph is left alone on a page.
       const isKeptWithNext = index === 0 || index === lines.length - 2;
       const pairHeight = line.height + (isKeptWithNext ? (lines[index + 1]?.height ?? 0) : 0);
-      this.startContent(pairHeight < KEEP_WITH_NEXT_HEIGHT ? pairHeight : line.height, line.baseline);
+      const notes = this.layOutFootnotes(line.items);
+      const notesHeight = notes.reduce((total, { height }) => total + height + FOOTNOTE_SEPARATOR_HEIGHT, 0);
+      this.startContent(notesHeight + (pairHeight < KEEP_WITH_NEXT_HEIGHT ? pairHeight : line.height), line.baseline);
       this.canvas.addItems(line.items, x, this.y);
       this.y += line.height;
+      this.addFootnotes(notes);
     });
+  }
+
+  private addTable(table: Table, column: Column): void {
+    const firstItemIndex = this.canvas.items.length;
+    this.startContent(TYPICAL_LINE_HEIGHT);
+    this.y = layOutTable(table, this.canvas, column, this.y, layOutBlocks);
+    this.addFootnotes(this.layOutFootnotes(this.canvas.items.slice(firstItemIndex)));
+  }
+
+  private layOutFootnotes(items: Item[]): FootnoteArea[] {
+    return items.flatMap((item) => {
+      if (!this.footnoteColumn || item.kind !== 'text' || !item.style.footnote) return [];
+      const scratch = this.canvas.createScratch();
+      return { items: scratch.items, height: layOutBlocks(item.style.footnote, scratch, this.footnoteColumn, 0) };
+    });
+  }
+
+  private addFootnotes(notes: FootnoteArea[]): void {
+    const { canvas } = this;
+    const pageIndex = canvas.getEndPageIndex(this.y);
+    for (const note of notes) canvas.footnotes.addNote(note, pageIndex, (pageIndex + 1) * canvas.pageHeight - this.y);
   }
 
   private addRotatedParagraph(
@@ -185,8 +211,8 @@ class BlockFlow {
 }
 
 /** Adds the items of `blocks` to `canvas`, starting at `top`, and returns their bottom. */
-export function layOutBlocks(blocks: Block[], canvas: Canvas, column: Column, top: number): number {
-  const flow = new BlockFlow(canvas, top);
+export function layOutBlocks(blocks: Block[], canvas: Canvas, column: Column, top: number, isBody = false): number {
+  const flow = new BlockFlow(canvas, top, isBody ? column : undefined);
   for (const block of blocks) flow.addBlock(block, column);
   return flow.finishFlow();
 }

@@ -1,4 +1,4 @@
-import { ALIGNMENT_FRACTIONS, type Inline, type ParagraphStyle } from './model';
+import { ALIGNMENT_FRACTIONS, type Inline, type ParagraphStyle, type TabStop } from './model';
 import type { TextShaper } from './TextShaper';
 import { splitIntoCharacters, splitIntoWords, sumWidths, type Fragment, type Word } from './words';
 
@@ -51,6 +51,27 @@ function appendFragments(line: BrokenLine, fragments: Fragment[], startOffset: n
   return offset;
 }
 
+/** Fills the line from `tabStart` to its end with the leader, or with a space that carries the tab's underline. */
+function fillTab(
+  line: BrokenLine,
+  tabStart: number,
+  tab: Inline | undefined,
+  leader: string | undefined,
+  shaper: TextShaper,
+): void {
+  if (tab?.kind !== 'text') return;
+  // A copy is not joined with the text after the tab.
+  const inline = { ...tab };
+  if (leader) {
+    const leaderWidth = shaper.measureText(leader, tab.style);
+    const count = Math.max(0, Math.floor((line.width - tabStart) / leaderWidth));
+    const width = count * leaderWidth;
+    line.fragments.push({ inline, text: leader.repeat(count), width, offset: line.width - width });
+  } else if (tab.style.isUnderlined) {
+    line.fragments.push({ inline, text: ' ', width: line.width - tabStart, offset: tabStart });
+  }
+}
+
 export function breakLines(inlines: Inline[], style: ParagraphStyle, width: number, shaper: TextShaper): BrokenLine[] {
   const maxWidth = width + WIDTH_TOLERANCE;
   const words = splitIntoWords(inlines, shaper).flatMap((word) =>
@@ -66,8 +87,10 @@ export function breakLines(inlines: Inline[], style: ParagraphStyle, width: numb
     line = { fragments: [], width: 0, isWrapped: false };
     spaces = [];
   };
+  const findTabStop = (offset: number): TabStop | undefined =>
+    style.tabStops?.find(({ position }) => position > offset + WIDTH_TOLERANCE);
   const findTabEnd = (offset: number, nextWordIndex: number): number => {
-    const stop = style.tabStops?.find(({ position }) => position > offset + WIDTH_TOLERANCE);
+    const stop = findTabStop(offset);
     if (stop) {
       const alignedWidth = ALIGNMENT_FRACTIONS[stop.alignment] * measureTabbedText(words, nextWordIndex);
       return Math.max(offset, Math.min(stop.position, width) - alignedWidth);
@@ -84,7 +107,9 @@ export function breakLines(inlines: Inline[], style: ParagraphStyle, width: numb
     spaces = word.spaces;
     if (word.terminator === '\n') endLine(false);
     if (word.terminator === '\t') {
-      line.width = findTabEnd(line.width + sumWidths(spaces), index + 1);
+      const tabStart = line.width + sumWidths(spaces);
+      line.width = findTabEnd(tabStart, index + 1);
+      fillTab(line, tabStart, word.terminatorInline, findTabStop(tabStart)?.leader, shaper);
       spaces = [];
     }
   });

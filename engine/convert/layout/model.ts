@@ -31,6 +31,8 @@ export interface SpanStyle extends TextStyle {
   rise?: number;
   /** A URL, or "#" and the name of an anchor. */
   link?: string;
+  /** The note that this span refers to, for the bottom of its page. */
+  footnote?: Block[];
 }
 
 /** "\n" ends a line and "\t" advances to a tab stop. */
@@ -58,6 +60,8 @@ export type Inline = TextSpan | InlineImage | Anchor;
 export interface TabStop {
   position: number;
   alignment: Alignment;
+  /** A character that fills the space before the stop. */
+  leader?: string;
 }
 
 export interface ParagraphStyle {
@@ -154,8 +158,11 @@ export interface PageSetup {
 /** Starts on a new page. */
 export interface Section extends PageSetup {
   blocks: Block[];
-  createHeader?: (pageNumber: number, pageCount: number) => Block[];
-  createFooter?: (pageNumber: number, pageCount: number) => Block[];
+  createHeader?: (pageNumber: number, pageCount: number, isSectionStart?: boolean) => Block[];
+  createFooter?: (pageNumber: number, pageCount: number, isSectionStart?: boolean) => Block[];
+  /** From the edge of the page. By default the header or footer is centred in its margin. */
+  headerDistance?: number;
+  footerDistance?: number;
 }
 
 export interface AnchorBookmark {

@@ -26,7 +26,11 @@ interface Navigation {
 
 export function* listSpans(blocks: Block[]): Generator<TextSpan> {
   for (const block of blocks) {
-    if (block.kind === 'paragraph') yield* block.inlines.filter((inline) => inline.kind === 'text');
+    if (block.kind === 'paragraph') {
+      const spans = block.inlines.filter((inline) => inline.kind === 'text');
+      yield* spans;
+      yield* listSpans(spans.flatMap(({ style }) => style.footnote ?? []));
+    }
     if (block.kind === 'box' && block.marker) yield block.marker.span;
     if ('blocks' in block) yield* listSpans(block.blocks);
     if (block.kind !== 'table') continue;
@@ -41,21 +45,33 @@ function listAllBlocks({ blocks, createHeader, createFooter }: Section): Block[]
 function layOutSection(section: Section, shaper: TextShaper): PageLayout[] {
   const { width, height } = getContentSize(section);
   const canvas = new Canvas(shaper, height);
-  layOutBlocks(section.blocks, canvas, { x: 0, width }, 0);
+  layOutBlocks(section.blocks, canvas, { x: 0, width }, 0, true);
   return canvas.splitIntoPages().map((items) => ({ section, items }));
 }
 
-/** Centres the header in the top margin and the footer in the bottom margin. */
-function layOutMargins(section: Section, pageNumber: number, pageCount: number, shaper: TextShaper): Item[] {
+function layOutMargins(
+  section: Section,
+  pageNumber: number,
+  pageCount: number,
+  isSectionStart: boolean,
+  shaper: TextShaper,
+): Item[] {
   const { width, height } = getContentSize(section);
   const canvas = new Canvas(shaper, height);
-  const addBand = (blocks: Block[], top: number, bandHeight: number): void => {
+  const addBand = (blocks: Block[], getTop: (contentHeight: number) => number): void => {
     const scratch = canvas.createScratch();
     const contentHeight = layOutBlocks(blocks, scratch, { x: 0, width }, 0);
-    canvas.addItems(scratch.items, 0, top + Math.max(0, bandHeight - contentHeight) / 2);
+    canvas.addItems(scratch.items, 0, getTop(contentHeight));
   };
-  addBand(section.createHeader?.(pageNumber, pageCount) ?? [], -section.margin.top, section.margin.top);
-  addBand(section.createFooter?.(pageNumber, pageCount) ?? [], height, section.margin.bottom);
+  const { margin, headerDistance, footerDistance } = section;
+  addBand(
+    section.createHeader?.(pageNumber, pageCount, isSectionStart) ?? [],
+    (contentHeight) => (headerDistance ?? Math.max(0, margin.top - contentHeight) / 2) - margin.top,
+  );
+  addBand(section.createFooter?.(pageNumber, pageCount, isSectionStart) ?? [], (contentHeight) => {
+    const freeHeight = margin.bottom - contentHeight;
+    return height + Math.max(0, freeHeight - (footerDistance ?? freeHeight / 2));
+  });
   return canvas.items;
 }
 
@@ -108,7 +124,10 @@ export async function renderDocument(
     await yieldToEventLoop();
     throwIfCancelled(context.signal);
     const page = file.document.addPage([section.size.width, section.size.height]);
-    const items = contentItems.splice(0).concat(layOutMargins(section, pageIndex + 1, pages.length, shaper));
+    const isSectionStart = pages[pageIndex - 1]?.section !== section;
+    const items = contentItems
+      .splice(0)
+      .concat(layOutMargins(section, pageIndex + 1, pages.length, isSectionStart, shaper));
     const origin = { x: section.margin.left, y: section.margin.top };
     if (paintPage(page, items, origin, shaper, embedder).hasMissingGlyphs) context.omissions.add('missingGlyphs');
     collectNavigation(page, { section, items }, navigation);

@@ -154,7 +154,7 @@ export function layOutTable(
   const columnEdges = [left / scale];
   widths.forEach((width, index) => columnEdges.push(columnEdges[index] + width));
 
-  const unscaled = new Canvas(canvas.shaper, canvas.pageHeight / scale, canvas.isPaginated);
+  const unscaled = new Canvas(canvas.shaper, canvas.pageHeight / scale, canvas.isPaginated, canvas.footnotes);
   unscaled.topInset = canvas.topInset / scale;
   const bottom = new TableLayout(columnEdges, layOutBlocks).addRows(table.rows, unscaled, top / scale);
   canvas.addScaledItems(unscaled.items, scale);

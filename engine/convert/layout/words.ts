@@ -16,6 +16,7 @@ export interface Word {
   /** The spaces after the word, which are dropped at the end of a line. */
   spaces: Fragment[];
   terminator: '' | '\t' | '\n';
+  terminatorInline?: Inline;
 }
 
 const OBJECT_REPLACEMENT_CHARACTER = '\ufffc';
@@ -78,11 +79,12 @@ export function splitIntoWords(inlines: Inline[], shaper: TextShaper): Word[] {
     while (text[contentEnd - 1] === ' ') contentEnd--;
     const fragments = readFragments(contentEnd);
     const spaces = readFragments(end - terminator.length);
+    const terminators = readFragments(end);
     // An anchor takes up no space, and must survive where the spaces around it are dropped.
-    for (const fragment of terminator ? spaces.concat(readFragments(end)) : spaces) {
+    for (const fragment of terminator ? spaces.concat(terminators) : spaces) {
       if (fragment.inline.kind === 'anchor') fragments.push(fragment);
     }
-    return { fragments, width: sumWidths(fragments), spaces, terminator };
+    return { fragments, width: sumWidths(fragments), spaces, terminator, terminatorInline: terminators.at(-1)?.inline };
   });
 }
 

@@ -1,1 +1,4 @@
-export const OFFICE_ASSETS = {};
+export const OFFICE_ASSETS = {
+  'docx-parser.wasm': '@silurus/ooxml/dist/docx_parser_bg.wasm',
+  'pptx-parser.wasm': '@silurus/ooxml/dist/pptx_parser_bg.wasm',
+};

@@ -9,6 +9,9 @@ import { WorkerPool } from '@/engine/runtime/WorkerPool';
 import { importHandlers, importTasks } from '@/engine/modules';
 import { NODE_LIMITS, createNodeHost } from './nodeHost';
 import { startNodeThread, type NodeThreadData } from './nodeThread';
+import { installWebWorker } from './webWorker';
+
+installWebWorker();
 
 const { role, moduleName, buildDirectory } = workerData as NodeThreadData;
 const host = createNodeHost((name) => path.join(buildDirectory, 'assets', name));

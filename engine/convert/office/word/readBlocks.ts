@@ -1,0 +1,38 @@
+import type { Element } from 'domhandler';
+import type { Block } from '@/engine/convert/layout/model';
+import { getPrefixedAttribute } from '@/engine/convert/xml';
+import { joinFrames } from './paragraphFormat';
+import { isEnabled, type Properties } from './properties';
+import { readParagraph, type WordParagraph } from './readParagraph';
+import { readTable } from './readTable';
+import type { Story } from './Story';
+import type { WordDocument, WordPart } from './WordDocument';
+
+function adjustNeighbours(upper: WordParagraph, lower: WordParagraph): void {
+  if (!upper.box || !lower.box) return;
+  if (upper.styleId === lower.styleId) {
+    if (isEnabled(upper.properties.contextualSpacing)) upper.box.margin.bottom = 0;
+    if (isEnabled(lower.properties.contextualSpacing)) lower.box.margin.top = 0;
+  }
+  if (upper.frameKey && upper.frameKey === lower.frameKey) joinFrames(upper.box, lower.box);
+}
+
+export function readBlocks(elements: Element[], story: Story): Block[] {
+  let previous: WordParagraph | undefined;
+  return elements.flatMap((element): Block | Block[] => {
+    if (element.name === 'bookmarkStart') return { kind: 'anchor', name: getPrefixedAttribute(element, 'name') ?? '' };
+    if (element.name === 'tbl') {
+      previous = undefined;
+      return readTable(element, story);
+    }
+    if (element.name !== 'p') return [];
+    const paragraph = readParagraph(element, story);
+    if (previous) adjustNeighbours(previous, paragraph);
+    previous = paragraph;
+    return paragraph.blocks;
+  });
+}
+
+export function createStory(wordDocument: WordDocument, part: WordPart, fieldResults: Properties = {}): Story {
+  return { wordDocument, part, fieldResults, openFields: [], readBlocks };
+}

@@ -1,0 +1,82 @@
+import type { Element } from 'domhandler';
+import type { Anchor, Block, Inline } from '@/engine/convert/layout/model';
+import { getChild } from '@/engine/convert/xml';
+import { InlineReader } from './InlineReader';
+import type { ListItem } from './Numbering';
+import { createParagraphBox, type ParagraphBox } from './paragraphFormat';
+import { getShading, isEnabled, readProperties, type Properties } from './properties';
+import { createSpans } from './spans';
+import type { Story } from './Story';
+
+export interface WordParagraph {
+  styleId: string | undefined;
+  properties: Properties;
+  blocks: Block[];
+  /** The first box among `blocks`. Undefined if the paragraph is hidden or holds only a page break. */
+  box: ParagraphBox | undefined;
+  /** Equal for paragraphs with the same borders and shading; empty if there are none. */
+  frameKey: string;
+}
+
+const PAGE_BREAK: Block = { kind: 'pageBreak' };
+const BODY_TEXT_OUTLINE_LEVEL = 9;
+
+function resolveProperties(
+  direct: Properties,
+  styleId: string | undefined,
+  { wordDocument: { styles, numbering }, tableFormatting }: Story,
+): { properties: Properties; listItem?: ListItem } {
+  const styled = styles.getProperties(styleId, 'pPr');
+  const listItem = numbering.createNextItem({ ...styled, ...direct });
+  const listed = listItem?.paragraphProperties;
+  // Whichever of the style and the list was applied last decides the indents.
+  const inherited = direct.numPr ? { ...styled, ...listed } : { ...listed, ...styled };
+  return {
+    properties: { ...styles.paragraphDefaults, ...tableFormatting?.paragraph, ...inherited, ...direct },
+    listItem,
+  };
+}
+
+function addHeadingBookmark(properties: Properties, reader: InlineReader, { wordDocument, part }: Story): void {
+  const level = Number(properties.outlineLvl ?? BODY_TEXT_OUTLINE_LEVEL);
+  if (level >= BODY_TEXT_OUTLINE_LEVEL || part !== wordDocument.mainPart) return;
+  const texts = reader.segments.flat().map((inline) => (inline.kind === 'text' ? inline.text : ''));
+  // Word's own bookmark names have no spaces.
+  const anchorName = `heading ${wordDocument.bookmarks.length}`;
+  wordDocument.bookmarks.push({ title: texts.join('').replace(/\s+/g, ' ').trim(), level, anchorName });
+  reader.bookmarkNames.push(anchorName);
+}
+
+export function readParagraph(element: Element, outerStory: Story): WordParagraph {
+  const { styles } = outerStory.wordDocument;
+  const direct = readProperties(getChild(element, 'pPr'));
+  const styleId = styles.resolveParagraphStyleId(direct.pStyle);
+  const { properties, listItem } = resolveProperties(direct, styleId, outerStory);
+  const story = { ...outerStory, backgroundColor: getShading(properties) ?? outerStory.backgroundColor };
+  const runProperties = {
+    ...styles.runDefaults,
+    ...story.tableFormatting?.run,
+    ...styles.getProperties(styleId, 'rPr'),
+  };
+  const reader = new InlineReader(story, runProperties);
+  const markProperties = reader.getRunProperties(getChild(element, 'pPr'));
+  if (listItem) reader.addText(listItem.label, { ...markProperties, u: undefined, ...listItem.runProperties });
+  reader.readContent(element);
+  addHeadingBookmark(properties, reader, story);
+
+  const isMarkShown = reader.segments.length === 1 && !isEnabled(markProperties.vanish);
+  const createBox = (inlines: Inline[]): ParagraphBox | undefined => {
+    if (inlines.some(({ kind }) => kind === 'text')) return createParagraphBox(inlines, properties, story);
+    if (inlines.length === 0 && !isMarkShown) return undefined;
+    return createParagraphBox([...inlines, ...createSpans('', markProperties, story)], properties, story);
+  };
+  const boxes = reader.segments.map(createBox);
+  const box = boxes.find(Boolean);
+  box?.blocks.unshift(...reader.bookmarkNames.map((name): Anchor => ({ kind: 'anchor', name })));
+  const blocks = boxes.flatMap((segmentBox, index) => [
+    ...(index > 0 || isEnabled(properties.pageBreakBefore) ? [PAGE_BREAK] : []),
+    ...(segmentBox ? [segmentBox] : []),
+  ]);
+  const frameKey = box?.borders || box?.backgroundColor ? JSON.stringify([box.borders, box.backgroundColor]) : '';
+  return { styleId, properties, blocks: [...blocks, ...reader.textBoxBlocks], box, frameKey };
+}

@@ -1,0 +1,86 @@
+import type { Element } from 'domhandler';
+import type { Block, PageSetup, Side } from '@/engine/convert/layout/model';
+import { getChild, getChildren, getPrefixedAttribute } from '@/engine/convert/xml';
+import { listContentElements } from './contentElements';
+import { parseTwips, readProperties, type Properties } from './properties';
+import { createStory, readBlocks } from './readBlocks';
+import type { WordDocument, WordPart } from './WordDocument';
+
+/** A section that starts on a new page, with the continuous sections after it. */
+export interface WordSection extends PageSetup {
+  properties: Properties;
+  /** By keys such as "header default" and "footer first". */
+  marginParts: Map<string, WordPart | undefined>;
+  blocks: Block[];
+}
+
+const LETTER_SIZE = { width: 612, height: 792 };
+const DEFAULT_MARGIN = 72;
+/** Keeps room for text when the margins in the file leave none. */
+const MAX_MARGIN_FRACTION = 0.45;
+
+function readPageSetup(properties: Properties): PageSetup {
+  const width = parseTwips(properties['pgSz.w']) || LETTER_SIZE.width;
+  const height = parseTwips(properties['pgSz.h']) || LETTER_SIZE.height;
+  const getMargin = (side: Side, pageLength: number): number =>
+    Math.min(Math.abs(parseTwips(properties[`pgMar.${side}`]) ?? DEFAULT_MARGIN), pageLength * MAX_MARGIN_FRACTION);
+  const margin = {
+    top: getMargin('top', height),
+    bottom: getMargin('bottom', height),
+    left: getMargin('left', width),
+    right: getMargin('right', width),
+  };
+  return { size: { width, height }, margin };
+}
+
+/** A section inherits each header and footer that it does not name. */
+function readMarginParts(
+  element: Element | undefined,
+  inherited: WordSection['marginParts'],
+  { parts }: WordDocument,
+): WordSection['marginParts'] {
+  const marginParts = new Map(inherited);
+  for (const kind of ['header', 'footer']) {
+    for (const reference of getChildren(element, `${kind}Reference`)) {
+      const part = parts.get(getPrefixedAttribute(reference, 'id') ?? '');
+      marginParts.set(`${kind} ${getPrefixedAttribute(reference, 'type')}`, part);
+    }
+  }
+  return marginParts;
+}
+
+/** A section's properties come after its content: in its last paragraph, or at the end of the body. */
+function splitBody(body: Element | undefined): { content: Element[]; sectionElement?: Element }[] {
+  const groups: { content: Element[]; sectionElement?: Element }[] = [{ content: [] }];
+  for (const element of listContentElements(body)) {
+    const group = groups[groups.length - 1];
+    group.content.push(element);
+    group.sectionElement = getChild(element, 'pPr', 'sectPr');
+    if (group.sectionElement) groups.push({ content: [] });
+  }
+  groups[groups.length - 1].sectionElement = getChild(body, 'sectPr');
+  return groups;
+}
+
+export function readSections(wordDocument: WordDocument): WordSection[] {
+  const story = createStory(wordDocument, wordDocument.mainPart);
+  const sections: WordSection[] = [];
+  let marginParts: WordSection['marginParts'] = new Map();
+  for (const { content, sectionElement } of splitBody(getChild(wordDocument.mainPart.root, 'body'))) {
+    const properties = readProperties(sectionElement);
+    const pageSetup = readPageSetup(properties);
+    const hasLineGrid = properties['docGrid.type']?.startsWith('lines');
+    const gridPitch = hasLineGrid ? parseTwips(properties['docGrid.linePitch']) : undefined;
+    const blocks = readBlocks(content, { ...story, gridPitch, pageMargin: pageSetup.margin });
+    const previous = sections.at(-1);
+    marginParts = readMarginParts(sectionElement, marginParts, wordDocument);
+    if (properties.type === 'continuous' && previous?.size.width === pageSetup.size.width) {
+      const [left, right] = (['left', 'right'] as const).map((side) => pageSetup.margin[side] - previous.margin[side]);
+      previous.blocks.push({ kind: 'box', blocks, margin: { top: 0, bottom: 0, left, right } });
+    } else {
+      sections.push({ ...pageSetup, properties, marginParts, blocks });
+    }
+  }
+  sections[sections.length - 1].blocks.push({ kind: 'box', blocks: wordDocument.endnotes });
+  return sections;
+}

@@ -4,6 +4,7 @@ import type { PdfFile } from '@/engine/pdf/PdfFile';
 import { OfficePackage } from './OfficePackage';
 import { replaceEquations } from './word/equations';
 import { layOutDocx } from './word/layOutDocx';
+import { MAIN_PART_PATH } from './word/WordDocument';
 
 /** What only the layout of @silurus/ooxml reproduces. */
 const COMPLEX_LAYOUT_PATTERNS = [
@@ -69,9 +70,9 @@ export const convertDocx: Converter = async (bytes, context) => {
     officePackage = new OfficePackage(replaceEquations(bytes));
     context.omissions.add('equations');
   }
-  const bodyXml = officePackage.getPart('word/document.xml') ?? '';
+  const bodyXml = officePackage.getPart(MAIN_PART_PATH) ?? '';
   // The XML parser accepts a truncated part, which would silently drop the rest of the text.
-  if (!/<\/(\w+:)?document>/.test(bodyXml)) throw createDocumentError('word/document.xml is missing or truncated');
+  if (!/<\/(\w+:)?document>/.test(bodyXml)) throw createDocumentError(`${MAIN_PART_PATH} is missing or truncated`);
   officePackage.reportOmissions(context.omissions);
 
   if (hasComplexLayout(officePackage, bodyXml)) {

@@ -67,7 +67,7 @@ export class InlineReader {
   }
 
   private readHyperlink(element: Element): void {
-    const url = this.story.part.linkTargets.get(getPrefixedAttribute(element, 'id') ?? '') ?? '';
+    const url = this.story.part.relationships.getTarget(element);
     const anchorName = getPrefixedAttribute(element, 'anchor');
     this.link = anchorName ? `${url}#${anchorName}` : url;
     this.readContent(element);
@@ -140,7 +140,7 @@ export class InlineReader {
 
   private readNote(kind: 'footnote' | 'endnote', reference: Element, properties: Properties): void {
     const { wordDocument, readBlocks } = this.story;
-    const part = wordDocument.parts.get(`${kind}s`);
+    const part = wordDocument.parts.get(wordDocument.mainPart.relationships.findTargetByType(`${kind}s`));
     // A note cannot refer to a note, which also rules out a cycle.
     if (!part || this.story.part !== wordDocument.mainPart) return;
     const note = getChildren(part.root).find(({ attribs }) => attribs['w:id'] === reference.attribs['w:id']);
@@ -160,7 +160,7 @@ export class InlineReader {
     if (findDescendants(element, 'chart').length > 0) story.wordDocument.omissions.add('charts');
     const textBoxes = findDescendants(element, 'txbxContent');
     const picture = textBoxes.length === 0 && readPicture(element, story);
-    if (picture) this.addInline({ ...picture, link: picture.link ?? this.getLink() });
+    if (picture) this.addInline({ ...picture, link: picture.link || this.getLink() });
     for (const textBox of DomUtils.removeSubsets(textBoxes).filter(isTag)) {
       this.textBoxBlocks.push(...story.readBlocks(listContentElements(textBox), { ...story, openFields: [] }));
     }

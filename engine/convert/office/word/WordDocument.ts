@@ -1,35 +1,27 @@
 import type { Element } from 'domhandler';
 import type { PDFContext, PDFRef } from 'pdf-lib';
 import type { Omission } from '@/domain/convert/operations';
-import { resolveEntryPath, type Archive } from '@/engine/convert/archive';
+import type { Archive } from '@/engine/convert/archive';
 import type { ConversionContext } from '@/engine/convert/converter';
 import { embedDocumentImage } from '@/engine/convert/documentImage';
 import type { AnchorBookmark, Block } from '@/engine/convert/layout/model';
+import { Relationships } from '@/engine/convert/Relationships';
 import { getChild, getChildren, readXmlEntry } from '@/engine/convert/xml';
 import { Numbering } from './Numbering';
 import { readProperties, type Properties } from './properties';
 import { Styles } from './Styles';
 
-interface Relationship {
-  id: string;
-  /** The last segment of the relationship's type, such as "header". */
-  type: string;
-  target: string;
-  /** Null for a target outside the file. */
-  path: string | null;
-}
-
-/** A part that holds content. Its maps are by relationship ID. */
+/** A part that holds content. */
 export interface WordPart {
   root: Element | undefined;
-  linkTargets: Map<string, string>;
-  pictures: Map<string, PDFRef>;
+  relationships: Relationships;
 }
 
 export interface WordDocument {
   mainPart: WordPart;
-  /** Headers and footers by relationship ID; the notes under "footnotes" and "endnotes". */
+  /** The headers, footers and notes, by path. */
   parts: Map<string, WordPart>;
+  pictures: Map<string, PDFRef>;
   styles: Styles;
   numbering: Numbering;
   settings: Properties;
@@ -44,40 +36,24 @@ export interface WordDocument {
   endnotes: Block[];
 }
 
-const MAIN_PART_PATH = 'word/document.xml';
+export const MAIN_PART_PATH = 'word/document.xml';
 const CONTENT_PART_TYPES = ['header', 'footer', 'footnotes', 'endnotes'];
 
-function readRelationships(archive: Archive, partPath: string): Relationship[] {
-  const root = readXmlEntry(archive, partPath.replace(/[^/]+$/, '_rels/$&.rels'));
-  return getChildren(root).map(({ attribs: { Id: id, Type: type = '', Target: target = '', TargetMode: mode } }) => ({
-    id,
-    type: type.slice(type.lastIndexOf('/') + 1),
-    target,
-    path: mode === 'External' ? null : resolveEntryPath(partPath, target),
-  }));
-}
-
-/** Returns a function that reads a part and embeds its pictures, each of them once. */
-function createPartLoader(
+/** Embeds only entries of the archive: a linked picture is never loaded. */
+async function embedPictures(
   archive: Archive,
+  parts: WordPart[],
   pdfContext: PDFContext,
   context: ConversionContext,
-): (partPath: string) => Promise<WordPart> {
-  const refsByPath = new Map<string, PDFRef | undefined>();
-  return async (partPath) => {
-    const part: WordPart = { root: readXmlEntry(archive, partPath), linkTargets: new Map(), pictures: new Map() };
-    for (const { id, type, target, path } of readRelationships(archive, partPath)) {
-      if (type === 'hyperlink') part.linkTargets.set(id, target);
-      if (type !== 'image' || !path) continue;
-      if (!refsByPath.has(path)) {
-        const frame = await embedDocumentImage(pdfContext, archive.readEntry(path) ?? new Uint8Array(), context);
-        refsByPath.set(path, frame?.ref);
-      }
-      const ref = refsByPath.get(path);
-      if (ref) part.pictures.set(id, ref);
-    }
-    return part;
-  };
+): Promise<Map<string, PDFRef>> {
+  const pictures = new Map<string, PDFRef>();
+  for (const path of new Set(parts.flatMap(({ relationships }) => relationships.listTargets('image')))) {
+    // Word for Mac stores a PDF as an alternative beside the bitmap of the same picture.
+    const bytes = !path.endsWith('.pdf') && archive.readEntry(path);
+    const frame = bytes && (await embedDocumentImage(pdfContext, bytes, context));
+    if (frame) pictures.set(path, frame.ref);
+  }
+  return pictures;
 }
 
 function getCompatibilityMode(settings: Element | undefined): number {
@@ -90,20 +66,22 @@ export async function loadWordDocument(
   pdfContext: PDFContext,
   context: ConversionContext,
 ): Promise<WordDocument> {
-  const relationships = readRelationships(archive, MAIN_PART_PATH);
-  const loadPart = createPartLoader(archive, pdfContext, context);
-  const parts = new Map<string, WordPart>();
-  for (const { id, type, path } of relationships) {
-    if (path && CONTENT_PART_TYPES.includes(type)) parts.set(type.endsWith('notes') ? type : id, await loadPart(path));
-  }
-  const readRelatedPart = (partType: string): Element | undefined =>
-    readXmlEntry(archive, relationships.find(({ type }) => type === partType)?.path ?? '');
+  const readPart = (path: string): WordPart => ({
+    root: readXmlEntry(archive, path),
+    relationships: new Relationships(archive, path),
+  });
+  const mainPart = readPart(MAIN_PART_PATH);
+  const partPaths = CONTENT_PART_TYPES.flatMap((type) => mainPart.relationships.listTargets(type));
+  const parts = new Map(partPaths.map((path) => [path, readPart(path)]));
+  const readRelatedPart = (type: string): Element | undefined =>
+    readXmlEntry(archive, mainPart.relationships.findTargetByType(type));
   const styles = new Styles(readRelatedPart('styles'));
   const settings = readRelatedPart('settings');
   const fontScheme = getChild(readRelatedPart('theme'), 'themeElements', 'fontScheme');
   return {
-    mainPart: await loadPart(MAIN_PART_PATH),
+    mainPart,
     parts,
+    pictures: await embedPictures(archive, [mainPart, ...parts.values()], pdfContext, context),
     styles,
     numbering: new Numbering(readRelatedPart('numbering'), styles),
     settings: readProperties(settings),

@@ -2,7 +2,7 @@ import type { Element } from 'domhandler';
 import type { PDFContext, PDFRef } from 'pdf-lib';
 import type { InlineImage } from '@/engine/convert/layout/model';
 import { EMUS_PER_POINT, parseLength } from '@/engine/convert/office/units';
-import { findDescendants, getChild, getNumberAttribute, getPrefixedAttribute } from '@/engine/convert/xml';
+import { findDescendants, getChild, getNumberAttribute } from '@/engine/convert/xml';
 import { formatNumbers } from '@/engine/pdf/writer/formatNumbers';
 import { isEnabled } from './properties';
 import type { Story } from './Story';
@@ -27,15 +27,16 @@ function getVmlLength(style: string, name: string): number | undefined {
 
 /** Reads the picture of a w:drawing, w:pict or w:object. A picture behind the text, such as a watermark, is dropped. */
 export function readPicture(element: Element, { part, wordDocument }: Story): InlineImage | undefined {
-  const findFirst = (...names: string[]): Element | undefined => findDescendants(element, ...names)[0];
-  const source = findFirst('blip', 'imagedata');
-  const ref = part.pictures.get(getPrefixedAttribute(source, 'embed') ?? getPrefixedAttribute(source, 'id') ?? '');
+  const findFirst = (name: string): Element | undefined => findDescendants(element, name)[0];
+  const { relationships } = part;
+  const path = relationships.getTarget(findFirst('blip'), 'embed') || relationships.getTarget(findFirst('imagedata'));
+  const ref = wordDocument.pictures.get(path);
   const vmlStyle = findFirst('shape')?.attribs.style ?? '';
   const extent = findFirst('extent')?.attribs;
   const width = parseLength(extent?.cx, EMUS_PER_POINT) ?? getVmlLength(vmlStyle, 'width');
   const height = parseLength(extent?.cy, EMUS_PER_POINT) ?? getVmlLength(vmlStyle, 'height');
   const isBehindText = isEnabled(getChild(element, 'anchor')?.attribs.behindDoc) && findFirst('wrapNone');
   if (!ref || !width || !height || isBehindText || VML_BEHIND_TEXT.test(vmlStyle)) return undefined;
-  const link = part.linkTargets.get(getPrefixedAttribute(findFirst('hlinkClick'), 'id') ?? '');
+  const link = relationships.getTarget(findFirst('hlinkClick'));
   return { kind: 'image', ref: cropPicture(wordDocument.pdfContext, ref, findFirst('srcRect')), width, height, link };
 }

@@ -37,12 +37,12 @@ function readPageSetup(properties: Properties): PageSetup {
 function readMarginParts(
   element: Element | undefined,
   inherited: WordSection['marginParts'],
-  { parts }: WordDocument,
+  { parts, mainPart }: WordDocument,
 ): WordSection['marginParts'] {
   const marginParts = new Map(inherited);
   for (const kind of ['header', 'footer']) {
     for (const reference of getChildren(element, `${kind}Reference`)) {
-      const part = parts.get(getPrefixedAttribute(reference, 'id') ?? '');
+      const part = parts.get(mainPart.relationships.getTarget(reference));
       marginParts.set(`${kind} ${getPrefixedAttribute(reference, 'type')}`, part);
     }
   }

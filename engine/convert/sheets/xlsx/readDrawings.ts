@@ -6,7 +6,7 @@ import type { ConversionContext } from '@/engine/convert/converter';
 import { embedDocumentImage } from '@/engine/convert/documentImage';
 import { findDescendants, getChild, getNumberAttribute, getTextContent, readXmlEntry } from '@/engine/convert/xml';
 import type { ImageFrame } from '@/engine/images/files/embedImageFile';
-import { Relationships } from './Relationships';
+import { Relationships } from '@/engine/convert/Relationships';
 
 /** `x` and `y` are in points from the top left of the cell. */
 export interface CellPosition extends Point {

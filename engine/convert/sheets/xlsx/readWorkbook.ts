@@ -5,7 +5,7 @@ import { WHOLE_SHEET, parseRange, type CellRange, type IndexRange } from './cell
 import { readRichText, type RichText, type Workbook } from './cellValues';
 import type { DrawingEnvironment } from './readDrawings';
 import { readWorksheet, type Worksheet } from './readWorksheet';
-import { Relationships } from './Relationships';
+import { Relationships } from '@/engine/convert/Relationships';
 import { StyleSheet, isTrue } from './StyleSheet';
 
 export interface Sheet extends Worksheet {

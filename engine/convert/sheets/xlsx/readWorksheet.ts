@@ -5,7 +5,7 @@ import { WHOLE_SHEET, parseRange, parseReference, type CellRange } from './cellR
 import { isUncalculated, readCell, type Cell, type Workbook } from './cellValues';
 import { readPrintSettings, type PrintSettings } from './printSettings';
 import { readDrawings, type Drawing, type DrawingEnvironment } from './readDrawings';
-import { Relationships } from './Relationships';
+import { Relationships } from '@/engine/convert/Relationships';
 import { isTrue } from './StyleSheet';
 
 export interface Row {

@@ -17,7 +17,11 @@ export class Relationships {
 
   /** `typeName` is the last segment of the type's URL. Returns an empty string if there is no such part. */
   findTargetByType(typeName: string): string {
-    return [...this.entries.values()].find(({ type }) => type.endsWith(`/${typeName}`))?.target ?? '';
+    return this.listTargets(typeName)[0] ?? '';
+  }
+
+  listTargets(typeName: string): string[] {
+    return [...this.entries.values()].filter(({ type }) => type.endsWith(`/${typeName}`)).map(({ target }) => target);
   }
 
   /** Follows an attribute such as "r:id". Returns an empty string if it leads nowhere. */

@@ -45,7 +45,7 @@ export async function writePdf(
   file: PdfFile,
   chunks: readonly Uint8Array[],
 ): Promise<PdfSummary> {
-  const bytes = concatBytes(chunks);
+  const bytes = chunks.length === 1 ? chunks[0] : concatBytes(chunks);
   const pageCount = await verifyOutput(bytes, file);
   await host.writeFile(outputUri, [bytes]);
   return {

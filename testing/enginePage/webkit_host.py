@@ -26,6 +26,10 @@ def print_message(_manager, result):
     print(result.get_js_value().to_string(), flush=True)
 
 
+def quit_program(*_arguments):
+    Gtk.main_quit()
+
+
 def create_web_view(setup_script):
     manager = WebKit2.UserContentManager()
     manager.register_script_message_handler("ReactNativeWebView")
@@ -34,7 +38,7 @@ def create_web_view(setup_script):
     start = WebKit2.UserScriptInjectionTime.START
     manager.add_script(WebKit2.UserScript(BRIDGE_SCRIPT + setup_script, frames, start, None, None))
     web_view = WebKit2.WebView(user_content_manager=manager, is_ephemeral=True)
-    web_view.connect("web-process-terminated", Gtk.main_quit)
+    web_view.connect("web-process-terminated", quit_program)
     return web_view
 
 
@@ -57,6 +61,7 @@ def main():
     web_view.load_html(page["html"], page["baseUrl"])
     threading.Thread(target=forward_input, args=(web_view,), daemon=True).start()
     Gtk.main()
+    web_view.disconnect_by_func(quit_program)
     web_view.terminate_web_process()
 
 

@@ -61,18 +61,24 @@ function combineLayers(context: PDFContext, propertiesList: PDFDict[]): PDFObjec
 function combineStructureTrees(context: PDFContext, catalogs: PDFDict[]): PDFObject | undefined {
   const roots = collectDictionaries(catalogs, 'StructTreeRoot');
   if (roots.length === 0) return undefined;
+  // A tagged PDF has exactly one top-level element.
+  const documentRef = context.nextRef();
   const rootRef = context.register(
     context.obj({
       Type: 'StructTreeRoot',
-      K: concatArrays(roots, 'K'),
+      K: documentRef,
       Namespaces: concatArrays(roots, 'Namespaces'),
       RoleMap: uniteDictionaries(roots, 'RoleMap'),
       ClassMap: uniteDictionaries(roots, 'ClassMap'),
     }),
   );
+  context.assign(
+    documentRef,
+    context.obj({ Type: 'StructElem', S: 'Document', P: rootRef, K: concatArrays(roots, 'K') }),
+  );
   for (const catalog of catalogs) {
     const elements = getDictionaries(getDictionary(catalog, 'StructTreeRoot'), 'K');
-    elements.forEach((element) => setEntry(element, 'P', rootRef));
+    elements.forEach((element) => setEntry(element, 'P', documentRef));
     inheritEntry(elements, catalog, 'Lang');
   }
   return rootRef;

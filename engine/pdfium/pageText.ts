@@ -24,6 +24,9 @@ const MATRIX_PROBE_LENGTH = 1000;
 /** In font sizes. PDFium reports no space between table cells that one operator draws. */
 const MAX_GAP_IN_WORD = 0.6;
 
+const MIN_PLAUSIBLE_FONT_SIZE = 2;
+const FONT_SIZE_SAMPLE_LENGTH = 12;
+
 const BOLD_FONT_NAME = /bold|black|heavy|demi|-medi(?!um)|cmbx|sfbx|-bd/i;
 const ITALIC_FONT_NAME = /ital|obli|cmti|sfti|[a-z-]It$/i;
 const MONOSPACE_FONT_NAME = /mono(?!type)|courier|consol|cousine|menlo|cmtt|sftt|nimbusmon/i;
@@ -109,9 +112,10 @@ class WordReader {
     const nominalSize = pdfium.FPDFText_GetFontSize(textPage, index);
     const end = transformPoint({ x: a * nominalSize, y: b * nominalSize }, this.toDisplay);
     const quarterTurns = Math.round(Math.atan2(end.y - this.toDisplay[5], end.x - this.toDisplay[4]) / (Math.PI / 2));
+    const drawnSize = Math.abs((nominalSize * (a * d - b * c)) / (Math.hypot(a, b) || 1));
     const isStroked = pdfium.FPDFTextObj_GetTextRenderMode(textObject) === FILL_AND_STROKE_RENDER_MODE;
     const style: TextStyle = {
-      fontSize: Math.abs((nominalSize * (a * d - b * c)) / (Math.hypot(a, b) || 1)),
+      fontSize: drawnSize < MIN_PLAUSIBLE_FONT_SIZE ? this.estimateFontSize(index) : drawnSize,
       isBold: isStroked || BOLD_FONT_NAME.test(name) || (flags & FONT_FLAG_FORCE_BOLD) !== 0,
       isItalic: ITALIC_FONT_NAME.test(name) || (flags & FONT_FLAG_ITALIC) !== 0,
       isMonospace: MONOSPACE_FONT_NAME.test(name),
@@ -119,6 +123,12 @@ class WordReader {
     };
     this.stylesByObject.set(textObject, style);
     return style;
+  }
+
+  /** A Type 3 font scales its glyphs itself, so its size is judged from the tallest of the next characters. */
+  private estimateFontSize(index: number): number {
+    const sampleLength = Math.min(FONT_SIZE_SAMPLE_LENGTH, this.pdfium.FPDFText_CountChars(this.textPage) - index);
+    return Math.max(...Array.from({ length: sampleLength }, (_, offset) => this.readRect(index + offset).height));
   }
 
   private readFont(index: number): { name: string; flags: number } {

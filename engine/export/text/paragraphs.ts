@@ -10,6 +10,7 @@ const MIN_MEASURED_LINE_COUNT = 4;
 const PARAGRAPH_PITCH_RATIO = 1.22;
 /** In font sizes. */
 const MIN_INDENT = 0.6;
+const SECTION_NUMBER = /^\d+(\.\d+)+\.? /;
 const SENTENCE_END = /[.!?:。！？]["'”’)\]]?$/;
 
 export function isBoldLine({ words }: Segment): boolean {
@@ -51,8 +52,10 @@ export function groupIntoParagraphs(lines: Segment[]): Segment[][] {
 
   const isParagraphStart = (line: Segment, index: number, paragraph: Segment[]): boolean => {
     const previous = lines[index - 1];
-    if (getPitch(previous, line) > maxPitch) return true;
+
     const isMidSentence = !isSentenceEnd(previous) && /^\p{Ll}/u.test(line.text);
+    if (getPitch(previous, line) > maxPitch * (isMidSentence ? PARAGRAPH_PITCH_RATIO : 1)) return true;
+    if (SECTION_NUMBER.test(line.text) && SECTION_NUMBER.test(paragraph[0].text)) return true;
     if (isListItemStart(line) && (isListItemStart(paragraph[0]) || !/[\p{Ll},]$/u.test(previous.text))) return true;
     // The neighbouring lines stand in for the column, whose width changes beside a picture or in a quotation.
     const nearbyRight = getRight(getBounds(lines.slice(Math.max(0, index - 3), index + 2)));

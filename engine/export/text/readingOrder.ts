@@ -70,13 +70,16 @@ function isColumnBoundary(left: Segment[], right: Segment[]): boolean {
   );
 }
 
+/** A lone segment between two columns, such as a centred page number, is read after them. */
 function splitIntoColumns(parts: Segment[][]): Segment[][] {
+  const strays = parts.slice(1, -1).filter((part) => part.length === 1);
+  const mainParts = parts.filter((part) => !strays.includes(part));
   const columns: Segment[][][] = [];
-  parts.forEach((part, index) => {
-    if (index === 0 || isColumnBoundary(parts[index - 1], part)) columns.push([part]);
+  mainParts.forEach((part, index) => {
+    if (index === 0 || isColumnBoundary(mainParts[index - 1], part)) columns.push([part]);
     else columns[columns.length - 1].push(part);
   });
-  return columns.map((column) => column.flat());
+  return columns.length > 1 ? [...columns.map((column) => column.flat()), ...strays] : [parts.flat()];
 }
 
 /** Rows stay in one band for as long as they share a gutter, or as long as they have none. */

@@ -7,18 +7,18 @@ const MIN_BODY_GAP = 0.7;
 /** Larger text that repeats is a title, as on slides. */
 const MAX_FONT_SIZE_RATIO = 1.25;
 const MAX_FONT_SIZE = 14;
-const POSITION_TOLERANCE = 6;
+const POSITION_TOLERANCE = 12;
 const PAGE_NUMBER = /\b\d{1,4}\b/g;
 const ROMAN_PAGE_NUMBER = /^[ivxlc]+$/;
 
-/** Takes rows from an edge of the page inwards, and returns the segments that a gap sets apart from the rest. */
+/** Takes rows from an edge of the page inwards, and returns the segments that a gap sets apart, or a lone number. */
 function listMarginSegments(rows: Segment[][]): Segment[] {
   for (let rowCount = 1; rowCount <= Math.min(MAX_MARGIN_ROW_COUNT, rows.length - 1); rowCount++) {
     const [outer, inner] = [getBounds(rows[rowCount - 1]), getBounds(rows[rowCount])];
     const gap = Math.max(inner.y - getBottom(outer), outer.y - getBottom(inner));
     if (gap >= MIN_BODY_GAP * outer.height) return rows.slice(0, rowCount).flat();
   }
-  return [];
+  return rows.length > 1 && rows[0].length === 1 && /^\d+$/.test(rows[0][0].text) ? rows[0] : [];
 }
 
 /**

@@ -7,8 +7,8 @@ export interface Run {
 }
 
 const LIGATURE = /[\ufb00-\ufb06]/g;
-/** Not allowed in XML, and meaningless in text. */
-const INVALID_CHARACTER = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+/** Invisible, or not allowed in XML. */
+const INVALID_CHARACTER = /[\p{Cc}\p{Cs}\u200b\ufffe\uffff]/gu;
 const UNSPACED_END = /[\u3000-\u9fff\uff01-\uff60]$/;
 const HYPHENATED_END = /\p{L}[-\u00ad\u2010]$/u;
 const COMPOUND = /\p{L}+-\p{L}+/gu;

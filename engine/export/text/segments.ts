@@ -57,7 +57,7 @@ export function joinSegments(segments: Segment[]): Segment {
 }
 
 function splitLine(line: TextLine, isMirrored: boolean): Segment[] {
-  const parts: { words: Word[]; rect: Rect }[] = [];
+  const parts: { words: Word[]; rect: Rect; widestWordRect: Rect }[] = [];
   for (const { text, hasSpaceBefore, style, rect: displayRect } of line.words) {
     const uprightRect = getUprightRect(displayRect, style.rotation);
     const rect = isMirrored ? { ...uprightRect, x: -getRight(uprightRect) } : uprightRect;
@@ -67,11 +67,13 @@ function splitLine(line: TextLine, isMirrored: boolean): Segment[] {
     if (part && gap < style.fontSize * (isAfterMarker ? MAX_MARKER_GAP : MIN_GUTTER_WIDTH)) {
       part.words.push({ text, hasSpaceBefore, style });
       part.rect = uniteRects(part.rect, rect);
+      if (rect.width > part.widestWordRect.width) part.widestWordRect = rect;
     } else {
-      parts.push({ words: [{ text, hasSpaceBefore: true, style }], rect });
+      parts.push({ words: [{ text, hasSpaceBefore: true, style }], rect, widestWordRect: rect });
     }
   }
-  return parts.map(({ words, rect }) => createSegment(words, rect));
+  // Superscripts and the tall boxes of mathematical fonts would make a segment overlap the lines around it.
+  return parts.map(({ words, rect, widestWordRect: { y, height } }) => createSegment(words, { ...rect, y, height }));
 }
 
 /** In vertical writing each character is a line of its own, and the order of drawing is the order of reading. */

@@ -20,6 +20,7 @@ const MAX_HEADING_LEVEL = 6;
 const MAX_LIST_DEPTH = 3;
 /** In font sizes. */
 const MAX_LIST_INDENT = 6;
+const MAX_FOOTNOTE_COUNT = 10;
 const DECIMAL_MARKER = /^\d+[.)]$/;
 
 function isHeading(lines: Segment[], bodyFontSize: number): boolean {
@@ -28,6 +29,18 @@ function isHeading(lines: Segment[], bodyFontSize: number): boolean {
   if (!/\p{L}{2}/u.test(text) || isBullet(words[0].text) || /[.,;]$/.test(text)) return false;
   if (fontSize >= bodyFontSize * MIN_HEADING_SIZE_RATIO) return text.length <= MAX_HEADING_LENGTH;
   return fontSize >= bodyFontSize && lines.every(isBoldLine) && text.length <= MAX_BOLD_HEADING_LENGTH;
+}
+
+/** Returns the paragraph whose last sentence `line` continues, looking back over footnotes and other smaller text. */
+function findUnfinishedParagraph(regions: Region[], line: Segment): Segment[] | undefined {
+  if (!/^\p{Ll}/u.test(line.text) || isListItemStart(line)) return undefined;
+  for (const region of regions.slice(-MAX_FOOTNOTE_COUNT).reverse()) {
+    if (region.kind === 'table') return undefined;
+    const lastLine = region.lines[region.lines.length - 1];
+    if (haveSameFontSize(lastLine, line)) return isSentenceEnd(lastLine) ? undefined : region.lines;
+    if (lastLine.fontSize > line.fontSize) return undefined;
+  }
+  return undefined;
 }
 
 /** Returns regions that are each one paragraph or table. A sentence that runs on in the next column or page is rejoined. */
@@ -39,12 +52,7 @@ function splitIntoParagraphs(regions: Region[]): Region[] {
       continue;
     }
     const paragraphs = groupIntoParagraphs(region.lines);
-    const [previous, firstLine] = [result.at(-1), region.lines[0]];
-    if (previous?.kind === 'column' && /^\p{Ll}/u.test(firstLine.text) && !isListItemStart(firstLine)) {
-      const lastLine = previous.lines[previous.lines.length - 1];
-      if (!isSentenceEnd(lastLine) && haveSameFontSize(lastLine, firstLine))
-        previous.lines.push(...paragraphs.splice(0, 1).flat());
-    }
+    findUnfinishedParagraph(result, region.lines[0])?.push(...paragraphs.splice(0, 1).flat());
     for (const lines of paragraphs) result.push({ kind: 'column', lines });
   }
   return result;

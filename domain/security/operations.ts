@@ -9,6 +9,7 @@ import type { TimestampInfo, TimestampQuery, TimestampSubject } from './timestam
 export type SecurityErrorCode =
   | 'notCertificateFile'
   | 'wrongPassphrase'
+  | 'tooManyPassphraseAttempts'
   | 'unsupportedCertificate'
   | 'certificateCannotSign'
   | 'certificateUnprotected'

@@ -1,4 +1,14 @@
-import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFDocument, type PDFObject } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFNull,
+  PDFPageLeaf,
+  PDFRef,
+  PDFStream,
+  type PDFDocument,
+  type PDFObject,
+} from 'pdf-lib';
 import { MAX_NESTING_DEPTH } from '@/domain/limits';
 import { areBytesEqual } from '@/engine/runtime/bytes';
 import { getName, replaceLeaves } from './objects';
@@ -6,7 +16,7 @@ import { getReachableObjects } from './reachability';
 
 /** The objects under these keys are values: two equal ones are interchangeable. */
 const VALUE_KEYS = new Set(
-  ['Resources', 'DR', 'Contents', 'Group', 'MediaBox', 'CropBox', 'Metadata', 'DestOutputProfile', 'A'].map(PDFName.of),
+  ['Resources', 'DR', 'Group', 'MediaBox', 'CropBox', 'Metadata', 'DestOutputProfile', 'A'].map(PDFName.of),
 );
 /** Equal dictionaries of these types, or with these keys, are still distinct: two layers can have the same name. */
 const IDENTITY_TYPES = new Set(['Catalog', 'Pages', 'Page', 'Annot', 'OCG', 'StructElem', 'Filespec', 'Thread']);
@@ -17,6 +27,12 @@ function hasIdentity(object: PDFObject): boolean {
   const dictionary = object instanceof PDFStream ? object.dict : object;
   if (!(dictionary instanceof PDFDict)) return false;
   return IDENTITY_TYPES.has(getName(dictionary, 'Type') ?? '') || IDENTITY_KEYS.some((key) => dictionary.has(key));
+}
+
+/** Each page keeps its own array of streams, because editors append to it. */
+function getContentValue(page: PDFPageLeaf): PDFObject {
+  const contents = page.lookup(PDFName.Contents);
+  return contents instanceof PDFArray ? contents : (page.get(PDFName.Contents) ?? PDFNull);
 }
 
 function hashBytes(bytes: Uint8Array): number {
@@ -90,6 +106,7 @@ export function deduplicateObjects(document: PDFDocument): Map<PDFRef, PDFRef> {
     const dictionary = object instanceof PDFStream ? object.dict : object;
     if (!(dictionary instanceof PDFDict)) continue;
     for (const [key, value] of dictionary.entries()) if (VALUE_KEYS.has(key)) finder.getKey(value);
+    if (dictionary instanceof PDFPageLeaf) finder.getKey(getContentValue(dictionary));
   }
   const { replacements } = finder;
   const replaceRef = (leaf: PDFObject): PDFObject => (leaf instanceof PDFRef ? (replacements.get(leaf) ?? leaf) : leaf);

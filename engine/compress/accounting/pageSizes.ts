@@ -2,13 +2,14 @@ import { PDFArray, PDFDict, PDFName, PDFPageLeaf, PDFRef, PDFStream, type PDFObj
 import { collectNodes } from '@/engine/pdf/content/ContentNode';
 import type { DocumentContent, PageContent } from '@/engine/pdf/content/scanDocument';
 
-/** These lead away from the page: to its parent, to other fields, or to the targets of links and articles. */
-const OUTWARD_KEYS = new Set(['Parent', 'P', 'B', 'A', 'AA', 'Dest', 'V'].map(PDFName.of));
+/** These lead away from the page: to its parent, to other fields, to link targets, or to other pages' resources. */
+const OUTWARD_KEYS = new Set(['Parent', 'P', 'B', 'A', 'AA', 'Dest', 'V', 'Resources'].map(PDFName.of));
 
 /** Returns the indirect objects that the page uses. Of a resource dictionary, only the entries that it names count. */
 function collectPageRefs({ graph }: DocumentContent, page: PageContent): Set<PDFRef> {
   const objects = new Set<PDFObject | undefined>([page.dictionary]);
   for (const node of collectNodes([page.node, ...page.appearances.map((appearance) => appearance.node)])) {
+    if (!node.isScanned) objects.add(node.resources);
     node.usedNames.forEach((names, definitions) => names.forEach((name) => objects.add(definitions.get(name))));
   }
   const refs = new Set<PDFRef>();
@@ -25,8 +26,7 @@ function collectPageRefs({ graph }: DocumentContent, page: PageContent): Set<PDF
       objects.add(object.dict);
     } else if (object instanceof PDFDict && (object === page.dictionary || !(object instanceof PDFPageLeaf))) {
       for (const [key, value] of object.entries()) {
-        if (!OUTWARD_KEYS.has(key) && !(key === PDFName.Resources && graph.resourceOwners.has(object)))
-          addObject(value);
+        if (!OUTWARD_KEYS.has(key)) addObject(value);
       }
     }
   }

@@ -92,14 +92,16 @@ export function listEmbeddedPrograms({ graph, unknownObjects }: DocumentContent)
   for (const font of graph.fonts.values()) {
     const descendant = getDescendantFont(font.dictionary);
     const descriptor = getDictionary(descendant ?? font.dictionary, 'FontDescriptor');
-    for (const key of PROGRAM_KEYS) {
+    const keys = PROGRAM_KEYS.filter((key) => getRef(descriptor, key));
+    for (const key of keys) {
       const ref = getRef(descriptor, key);
       const stream = graph.context.lookup(ref);
       if (!descriptor || !ref || !(stream instanceof PDFStream) || unknownObjects.has(stream)) continue;
       const labels = `${getName(descendant ?? font.dictionary, 'Subtype')} ${key}`;
       const format = FORMATS.get(labels) ?? FORMATS.get(`${labels} ${getName(stream.dict, 'Subtype')}`);
-      const program = programs.get(ref) ?? (format && { ref, stream, format, users: [], use: createEmptyUse() });
-      if (!program || program.format !== format) {
+      const program: EmbeddedProgram | undefined =
+        programs.get(ref) ?? (format && { ref, stream, format, users: [], use: createEmptyUse() });
+      if (!program || program.format !== format || keys.length > 1) {
         mislabelledRefs.add(ref);
         continue;
       }
@@ -112,7 +114,8 @@ export function listEmbeddedPrograms({ graph, unknownObjects }: DocumentContent)
       };
       if (descendant) addCompositeUse(program, font, user);
       else addSimpleUse(program.use, font);
-      programs.set(ref, { ...program, users: [...program.users, user] });
+      program.users.push(user);
+      programs.set(ref, program);
     }
   }
   return [...programs.values()].filter(({ ref }) => !mislabelledRefs.has(ref));

@@ -11,7 +11,8 @@ import type { DeflatedProgram } from './GlyphUse';
 
 const SUBSET_TAG_PATTERN = /^[A-Z]{6}\+/;
 const SUBSET_TAG_LENGTH = 6;
-/** Viewers know the encodings of these fonts by name. */
+/** Viewers know the encodings and metrics of these fonts by name. */
+const STANDARD_TYPE1_PATTERN = /^(?:Arial|Courier|Helvetica|Times)/;
 const SYMBOL_FONT_PATTERN = /Symbol|Dingbats/;
 /** These list the glyphs of the source program. They are optional, and deprecated in PDF 2.0. */
 const GLYPH_LIST_KEYS = ['CharSet', 'CIDSet'];
@@ -26,7 +27,9 @@ function createSubsetTag(programBytes: Uint8Array): string {
 
 /** The tag tells an editor that the program lacks glyphs. A font without widths gets them by its name, which stays. */
 function addSubsetTag({ font, descendant, descriptor }: ProgramUser, tag: string): void {
-  if (!descendant && !getEntry(font, 'Widths')) return;
+  const isStandardFont =
+    getName(font, 'Subtype') === 'Type1' && STANDARD_TYPE1_PATTERN.test(getName(font, 'BaseFont') ?? '');
+  if (isStandardFont || (!descendant && !getEntry(font, 'Widths'))) return;
   const prefixName = (dictionary: PDFDict | undefined, key: string): void => {
     const name = getEntry(dictionary, key);
     if (!(name instanceof PDFName)) return;

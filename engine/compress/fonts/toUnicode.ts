@@ -22,5 +22,7 @@ export function subsetToUnicode(bytes: Uint8Array, shownCodes: number[]): Uint8A
   const text = decodeLatin1(bytes)
     .replace(/^%.*/gm, '')
     .replace(BLOCK_PATTERN, (block, kind: string, body: string) => filterBlock(block, kind, body, isShown));
+  // poppler ignores a CMap without entries, and then extracts the codes themselves as text.
+  if (!text.includes('beginbf')) return bytes;
   return encodeLatin1(text.replace(/[\r\n]+/g, '\n').trimStart());
 }

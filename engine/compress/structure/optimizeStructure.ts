@@ -7,6 +7,7 @@ import { getDescendantFont, groupShownCodes } from '@/engine/compress/fonts/show
 import { subsetCidWidths } from '@/engine/compress/fonts/widths';
 import { getPdfaPart } from '@/engine/pdf/conformance';
 import type { DocumentContent } from '@/engine/pdf/content/scanDocument';
+import { removePdfxClaim } from '@/engine/pdf/pdfx';
 import { getReachableObjects } from '@/engine/pdf/reachability';
 import { pruneResources } from '@/engine/pdf/unusedResources';
 import type { OperationContext } from '@/engine/runtime/operation';
@@ -17,6 +18,8 @@ import { listStreamJobs } from './streamJobs';
 export interface StructureOptions {
   /** Keeps applications' private data. */
   isLossless: boolean;
+  /** The result is not meant for a printing press: its output profile is reduced and its PDF/X claim removed. */
+  isForScreen?: boolean;
   /** Trades about 3% of the size of streams for speed. */
   isEstimate?: boolean;
 }
@@ -30,20 +33,21 @@ const MAX_THOROUGH_STORED_BYTES = 4_000_000;
 export async function optimizeStructure(
   document: PDFDocument,
   content: DocumentContent,
-  { isLossless, isEstimate }: StructureOptions,
+  { isLossless, isForScreen = false, isEstimate }: StructureOptions,
   { pool, signal }: Pick<OperationContext, 'pool' | 'signal'>,
 ): Promise<void> {
   throwIfCancelled(signal);
   pruneResources(content);
   removeObsoleteEntries(content);
   if (!isLossless) removePrivateData(document, content);
+  if (isForScreen) removePdfxClaim(document);
   groupShownCodes(content, getDescendantFont).forEach((cids, cidFont) => subsetCidWidths(cidFont, cids));
 
   const pdfaPart = getPdfaPart(document);
   // PDF/A-1 requires each subset to list its glyphs in /CharSet or /CIDSet, so its programs stay whole.
   const programs = pdfaPart === 1 ? [] : listEmbeddedPrograms(content);
   const programRefs = new Set(programs.map(({ ref }) => ref));
-  const jobOptions = { removesPrivateData: !isLossless, isPdfa: pdfaPart !== undefined };
+  const jobOptions = { removesPrivateData: !isLossless, isForScreen, pdfaPart };
   const jobs = listStreamJobs(content, getReachableObjects(document.context), jobOptions);
   const otherJobs = jobs.filter(({ ref }) => !programRefs.has(ref));
   const isThorough = !isEstimate && getStoredLength(otherJobs) <= MAX_THOROUGH_STORED_BYTES;

@@ -33,7 +33,7 @@ function installIfSmaller(job: StreamJob, deflatedBytes: Uint8Array): void {
   const [stream] = job.streams;
   const addedLength = getFilters(stream).length === 0 ? FILTER_ENTRY_LENGTH : 0;
   if (job.streams.length === 1 && deflatedBytes.length + addedLength >= stream.getContentsSize()) return;
-  stream.dict.context.assign(job.ref, createDeflatedStream(stream.dict, deflatedBytes));
+  stream.dict.context.assign(job.ref, createDeflatedStream(stream.dict.clone(), deflatedBytes));
   job.page?.set(PDFName.Contents, job.ref);
 }
 

@@ -1,7 +1,8 @@
 import { PDFDict, PDFName, PDFStream, type PDFDocument } from 'pdf-lib';
 import type { DocumentContent } from '@/engine/pdf/content/scanDocument';
 
-const [THUMBNAIL, PROCEDURE_SETS, PIECE_INFO, METADATA] = ['Thumb', 'ProcSet', 'PieceInfo', 'Metadata'].map(PDFName.of);
+const [THUMBNAIL, PROCEDURE_SETS, PIECE_INFO] = ['Thumb', 'ProcSet', 'PieceInfo'].map(PDFName.of);
+const PRIVATE_RESOURCE_KEYS = ['PieceInfo', 'Metadata', 'Alternates', 'OPI'].map(PDFName.of);
 
 /** Viewers render their own thumbnails, and have ignored procedure sets since PDF 1.4. */
 export function removeObsoleteEntries({ pages, graph }: DocumentContent): void {
@@ -9,7 +10,7 @@ export function removeObsoleteEntries({ pages, graph }: DocumentContent): void {
   for (const node of graph.nodes) node.resources?.delete(PROCEDURE_SETS);
 }
 
-/** Removes what authoring applications keep for themselves: page pieces, and the metadata of placed files. */
+/** Removes authoring applications' own data: page pieces, and the metadata and other versions of placed files. */
 export function removePrivateData(document: PDFDocument, { pages, graph }: DocumentContent): void {
   const owners = [document.catalog, ...pages.map((page) => page.dictionary), ...graph.resourceOwners];
   for (const owner of owners) owner.delete(PIECE_INFO);
@@ -17,7 +18,7 @@ export function removePrivateData(document: PDFDocument, { pages, graph }: Docum
     for (const name of names) {
       const resource = definitions.lookup(name);
       const dictionary = resource instanceof PDFStream ? resource.dict : resource;
-      if (dictionary instanceof PDFDict) [METADATA, PIECE_INFO].forEach((key) => dictionary.delete(key));
+      if (dictionary instanceof PDFDict) PRIVATE_RESOURCE_KEYS.forEach((key) => dictionary.delete(key));
     }
   }
 }

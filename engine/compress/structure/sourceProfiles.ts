@@ -1,9 +1,9 @@
 import { PDFArray, PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib';
-import { getElements, getNumber } from '@/engine/pdf/objects';
+import { getElements, getNumber, getStream } from '@/engine/pdf/objects';
 
 const ICC_BASED = PDFName.of('ICCBased');
-/** Colours are converted into an output intent, a group's blending space, and the default spaces that stand in for one. */
-const DESTINATION_KEYS = ['DestOutputProfile', 'CS', 'DefaultCMYK', 'DefaultRGB'];
+/** Colours are converted into a group's blending space, and into the default spaces that stand in for one. */
+const DESTINATION_KEYS = ['CS', 'DefaultCMYK', 'DefaultRGB'];
 /** A smaller profile has no lookup table worth reducing. */
 const MIN_STORED_BYTES = 10_000;
 
@@ -15,8 +15,8 @@ function isLargeProfile(object: PDFObject | undefined): boolean {
   );
 }
 
-/** Returns the large ICC profiles among `objects` that colours are only ever converted from. */
-export function findSourceProfiles(objects: PDFObject[]): Set<PDFObject | undefined> {
+/** Returns the large ICC profiles that colours are only converted from. On screen, that includes an output intent. */
+export function findSourceProfiles(objects: PDFObject[], isForScreen: boolean): Set<PDFObject | undefined> {
   if (!objects.some(isLargeProfile)) return new Set();
   const profiles = new Set<PDFObject | undefined>();
   const destinations = new Set<PDFObject | undefined>();
@@ -28,6 +28,7 @@ export function findSourceProfiles(objects: PDFObject[]): Set<PDFObject | undefi
       object.asArray().forEach(visitObject);
     } else if (object instanceof PDFDict) {
       DESTINATION_KEYS.flatMap((key) => getElements(object, key)).forEach((element) => destinations.add(element));
+      (isForScreen ? profiles : destinations).add(getStream(object, 'DestOutputProfile'));
       object.values().forEach(visitObject);
     }
   };

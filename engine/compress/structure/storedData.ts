@@ -19,7 +19,7 @@ export function getStoredData(stream: PDFStream): StoredData {
   return { bytes: bytes && new Uint8Array(bytes), isDeflated };
 }
 
-/** Like `createFlateStream`, for data that a task has already deflated. */
+/** Like `createFlateStream`, for data that a task has already deflated. The stream takes over `dictionary`. */
 export function createDeflatedStream(dictionary: PDFDict, deflatedBytes: Uint8Array): PDFRawStream {
   dictionary.set(PDFName.of('Filter'), PDFName.FlateDecode);
   dictionary.delete(PDFName.of('DecodeParms'));

@@ -18,9 +18,12 @@ export interface StreamJob {
 
 export interface StreamJobOptions {
   removesPrivateData: boolean;
-  isPdfa: boolean;
+  isForScreen: boolean;
+  pdfaPart: number | undefined;
 }
 
+/** Recompressing holds about five copies of a stream, such as an attached video, in memory. */
+const MAX_STORED_BYTES = 30_000_000;
 /** Any other key of a content stream is an application's marker, by which it finds the stream again. */
 const ENCODING_KEYS = new Set(['Length', 'Filter', 'DecodeParms'].map(PDFName.of));
 
@@ -51,17 +54,23 @@ function isMetadata(stream: PDFStream): boolean {
   return getName(stream.dict, 'Type') === 'Metadata';
 }
 
+function isRecompressible(stream: PDFStream, pdfaPart: number | undefined): boolean {
+  // PDF/A-1 forbids a filter on metadata, and the data of a stream with /F is in another file.
+  if ((pdfaPart === 1 && isMetadata(stream)) || stream.dict.has(PDFName.of('F'))) return false;
+  return getName(stream.dict, 'Subtype') !== 'Image' && stream.getContentsSize() <= MAX_STORED_BYTES;
+}
+
 /** Returns a job for each stream among `objects` other than images. */
 export function listStreamJobs(
   content: DocumentContent,
   objects: Map<PDFRef, PDFObject>,
-  { removesPrivateData, isPdfa }: StreamJobOptions,
+  { removesPrivateData, isForScreen, pdfaPart }: StreamJobOptions,
 ): StreamJob[] {
   const minifiableStreams = findMinifiableStreams(content);
   const joinablePages = findJoinablePages(content);
   const joinedStreams = new Set([...joinablePages.values()].flatMap(({ streams }) => streams.slice(1)));
   const codesByCmap = groupShownCodes(content, (font) => getStream(font, 'ToUnicode'));
-  const sourceProfiles = findSourceProfiles([...objects.values()]);
+  const sourceProfiles = findSourceProfiles([...objects.values()], isForScreen && pdfaPart === undefined);
   const getRewrite = (stream: PDFStream): StreamRewrite => {
     const shownCodes = codesByCmap.get(stream);
     if (shownCodes) return { kind: 'toUnicode', shownCodes };
@@ -71,9 +80,7 @@ export function listStreamJobs(
   };
   const jobs: StreamJob[] = [];
   for (const [ref, stream] of objects) {
-    if (!(stream instanceof PDFStream) || getName(stream.dict, 'Subtype') === 'Image') continue;
-    // PDF/A-1 forbids a filter on metadata, and the data of a stream with /F is in another file.
-    if (joinedStreams.has(stream) || (isPdfa && isMetadata(stream)) || stream.dict.has(PDFName.of('F'))) continue;
+    if (!(stream instanceof PDFStream) || joinedStreams.has(stream) || !isRecompressible(stream, pdfaPart)) continue;
     jobs.push({ ref, streams: [stream], rewrite: getRewrite(stream), ...joinablePages.get(stream) });
   }
   return jobs;

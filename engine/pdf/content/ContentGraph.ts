@@ -1,7 +1,7 @@
 import { PDFDict, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
 import { hasErrorCode } from '@/domain/errors';
 import { intersectRects, multiplyMatrices, transformRect } from '@/domain/geometry';
-import { MAX_EXPANDED_BYTES } from '@/domain/limits';
+import { MAX_EXPANDED_BYTES, assertFileSize } from '@/domain/limits';
 import { getDictionary, getName } from '@/engine/pdf/objects';
 import { findInheritedOwner, getBox } from '@/engine/pdf/pageGeometry';
 import { createContentNode, type ContentNode, type NodePlacement, type Placement } from './ContentNode';
@@ -29,7 +29,7 @@ export class ContentGraph {
 
   addPageNode(page: PDFDict): ContentNode {
     const owner = findInheritedOwner(page, 'Resources') ?? page;
-    return this.addNode(owner, listPageStreams(page), getDictionary(owner, 'Resources'));
+    return this.addNode(owner, createContentNode(listPageStreams(page), getDictionary(owner, 'Resources'), true));
   }
 
   /** `source` is a form, a tiling pattern or a Type 3 font. A new node is filled in by `scanPendingNodes`. */
@@ -42,7 +42,7 @@ export class ContentGraph {
     let node = variants.get(resources);
     if (!node) {
       const streams = source instanceof PDFStream ? [source] : listStreamValues(getDictionary(source, 'CharProcs'));
-      node = this.addNode(owner, streams, resources);
+      node = this.addNode(owner, createContentNode(streams, resources, false));
       this.nodesByOwner.set(owner, variants.set(resources, node));
     }
     return node;
@@ -82,8 +82,7 @@ export class ContentGraph {
     }
   }
 
-  private addNode(owner: PDFDict, streams: PDFStream[], resources: PDFDict | undefined): ContentNode {
-    const node = createContentNode(streams, resources);
+  private addNode(owner: PDFDict, node: ContentNode): ContentNode {
     this.resourceOwners.add(owner);
     this.nodes.push(node);
     return node;
@@ -92,9 +91,12 @@ export class ContentGraph {
   /** Damaged content is not an error: the node stays unscanned, and callers leave what it may use unchanged. */
   private scanNode(node: ContentNode): void {
     try {
-      const bytes = decodeContent(node.streams);
-      this.scannedByteCount += bytes.length;
-      new ContentScanner(this, node, new OperatorReader(bytes)).scanOperators();
+      for (const streams of node.isPage ? [node.streams] : node.streams.map((stream) => [stream])) {
+        const bytes = decodeContent(streams);
+        this.scannedByteCount += bytes.length;
+        assertFileSize(this.scannedByteCount, MAX_EXPANDED_BYTES);
+        new ContentScanner(this, node, new OperatorReader(bytes)).scanOperators();
+      }
       node.isScanned = true;
     } catch (error) {
       if (hasErrorCode(error, 'fileTooLarge')) this.scannedByteCount += MAX_EXPANDED_BYTES;

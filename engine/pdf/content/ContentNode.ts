@@ -34,6 +34,8 @@ export interface NodePlacement extends Placement {
 
 /** The content of a page, a form, a tiling pattern, or all the glyphs of a Type 3 font. */
 export interface ContentNode {
+  /** The streams of a page are one sequence of operators. Any others each start from the initial state. */
+  isPage: boolean;
   streams: PDFStream[];
   /** Its own or, lacking those, the resources of the content that draws it. */
   resources: PDFDict | undefined;
@@ -69,8 +71,9 @@ export const UNBOUNDED_BOX: Rect = {
   height: 2 * MAX_COORDINATE,
 };
 
-export function createContentNode(streams: PDFStream[], resources: PDFDict | undefined): ContentNode {
+export function createContentNode(streams: PDFStream[], resources: PDFDict | undefined, isPage: boolean): ContentNode {
   return {
+    isPage,
     streams,
     resources,
     usedNames: new Map(),

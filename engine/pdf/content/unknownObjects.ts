@@ -34,9 +34,8 @@ function listMissingFieldFontNames(document: PDFDocument): PDFName[] {
 }
 
 /** Returns the category dictionaries in which a viewer may find a name that the content's own resources lack. */
-function listFallbackDefinitions(document: PDFDocument, graph: ContentGraph, pages: PageContent[]): PDFDict[] {
-  const pageNodes = new Set(pages.map((page) => page.node));
-  const nestedNodes = graph.nodes.filter((node) => !pageNodes.has(node));
+function listFallbackDefinitions(document: PDFDocument, graph: ContentGraph): PDFDict[] {
+  const nestedNodes = graph.nodes.filter((node) => !node.isPage);
   const names = new Set(nestedNodes.flatMap((node) => [...node.missingNames]));
   listMissingFieldFontNames(document).forEach((name) => names.add(name));
   if (names.size === 0) return [];
@@ -55,7 +54,7 @@ function listUnknownRoots(document: PDFDocument, graph: ContentGraph, pages: Pag
     ...unscannedNodes.map((node) => node.resources),
     ...listFontDefinitions(collectAncestors(graph, fontInheritingNodes)),
     ...listFontDefinitions(collectNodes(editableAppearances.map(({ node }) => node))),
-    ...listFallbackDefinitions(document, graph, pages),
+    ...listFallbackDefinitions(document, graph),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { PDFNull, PDFRef, PDFStream, type PDFDict, type PDFObject } from 'pdf-lib';
 import { getPdfaPart } from '@/engine/pdf/conformance';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
+import { claimsLegacyPdfx } from '@/engine/pdf/pdfx';
 import { getReachableObjects } from '@/engine/pdf/reachability';
 import { createByteString } from '@/engine/pdf/syntax/strings';
 import { encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
@@ -31,8 +32,8 @@ class PdfSerializer {
 
   serializeFile(): SerializedPdf {
     const { document, encryption, version } = this.file;
-    // PDF/A-1 is based on PDF 1.4, which has no object streams.
-    const usesObjectStreams = getPdfaPart(document) !== 1;
+    // PDF/A-1 and PDF/X before PDF/X-4 are based on PDF 1.4, which has no object streams.
+    const usesObjectStreams = getPdfaPart(document) !== 1 && !claimsLegacyPdfx(document);
     const outputVersion = usesObjectStreams && version < OBJECT_STREAM_VERSION ? OBJECT_STREAM_VERSION : version;
     this.appendChunks([encodeLatin1(`%PDF-${outputVersion}\n${BINARY_MARKER}\n`)]);
 

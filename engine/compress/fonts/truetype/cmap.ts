@@ -5,7 +5,7 @@ import { concatBytes } from '@/engine/runtime/bytes';
 export interface CharacterMap {
   platformId: number;
   encodingId: number;
-  /** By character code. Codes that map to glyph 0 are left out. */
+  /** By character code. Glyph 0 means no mapping, and is neither read nor written. */
   glyphIds: Map<number, number>;
 }
 
@@ -17,6 +17,8 @@ interface Segment {
   firstGlyphId: number;
 }
 
+const UNICODE_PLATFORM_ID = 0;
+const VARIATION_SEQUENCES_ENCODING_ID = 5;
 export const MACINTOSH_PLATFORM_ID = 1;
 const LAST_BMP_CODE = 0xffff;
 /** Ranges can overlap and subtables can repeat, so a short table can describe billions of mappings. */
@@ -74,12 +76,16 @@ export function readCharacterMaps(table: Uint8Array): CharacterMap[] {
       if (glyphId !== 0) glyphIds.set(code, glyphId);
     });
     return { platformId: view.getUint16(4 + 8 * index), encodingId: view.getUint16(6 + 8 * index), glyphIds };
-  }).filter(({ platformId, encodingId }) => platformId !== 0 || encodingId !== 5);
+  }).filter(
+    ({ platformId, encodingId }) =>
+      platformId !== UNICODE_PLATFORM_ID || encodingId !== VARIATION_SEQUENCES_ENCODING_ID,
+  );
 }
 
 function listSegments(glyphIds: Map<number, number>): Segment[] {
   const segments: Segment[] = [];
   for (const [code, glyphId] of [...glyphIds].sort(([first], [second]) => first - second)) {
+    if (glyphId === 0) continue;
     const last = segments.at(-1);
     if (last && code === last.lastCode + 1 && glyphId - last.firstGlyphId === code - last.firstCode)
       last.lastCode = code;

@@ -46,6 +46,13 @@ function selectGlyphs(use: GlyphUse, maps: CharacterMap[]): { glyphIds: Set<numb
   return { glyphIds, hasUnmappedCode };
 }
 
+/** A lookup that fails is recorded as glyph 0, so that a merge cannot make it succeed. */
+function subsetCharacterMap(map: CharacterMap, glyphs: Map<number, Glyph>, characters: ShownCharacter[]): CharacterMap {
+  const glyphIds = new Map(characters.flatMap((character) => listLookupCodes(character, map)).map((code) => [code, 0]));
+  map.glyphIds.forEach((id, code) => glyphs.has(id) && glyphIds.set(code, id));
+  return { ...map, glyphIds };
+}
+
 function hasGlyphNames(tables: Tables): boolean {
   const post = tables.get('post');
   return post !== undefined && createView(post).getUint16(0) !== POST_FORMAT_WITHOUT_NAMES;
@@ -62,10 +69,7 @@ export function readTrueTypeSubset(bytes: Uint8Array, use: GlyphUse): TrueTypeSu
   if ((use.hasSimpleFont && maps.length === 0) || (hasUnmappedCode && hasGlyphNames(tables))) return null;
   const existingIds = [...glyphIds].filter((id) => id < getGlyphCount(tables));
   const glyphs = readGlyphs(tables, existingIds);
-  const characterMaps = maps.map((map) => ({
-    ...map,
-    glyphIds: new Map([...map.glyphIds].filter(([, id]) => glyphs.has(id))),
-  }));
+  const characterMaps = maps.map((map) => subsetCharacterMap(map, glyphs, use.characters));
   return { tables, glyphs, characterMaps, hasMissingGlyph: hasUnmappedCode || existingIds.length < glyphIds.size };
 }
 

@@ -40,7 +40,7 @@ async function stageFiles(
   const { files, skippedCount } = await withPdfSource(inputPath, (source) =>
     engine.run('export.exportPdf', { ...request, source }, { signal, onProgress: printExportProgress }),
   );
-  const skippedItems = isTextFormat(format) ? 'pages without a text layer' : 'images that cannot be decoded';
+  const skippedItems = isTextFormat(format) ? 'pages without a text layer' : 'blank or damaged images';
   if (skippedCount > 0) printNotice(`warning: ${skippedItems} were skipped: ${skippedCount}`);
   return files;
 }

@@ -28,7 +28,7 @@ export interface ExportedFile {
 
 export interface ExportResult {
   files: ExportedFile[];
-  /** The pages without a text layer in a text export, or the images that could not be decoded. */
+  /** The pages without a text layer in a text export, or the images that are blank or cannot be decoded. */
   skippedCount: number;
 }
 

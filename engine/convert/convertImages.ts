@@ -1,10 +1,11 @@
+import { concatTransformationMatrix, drawObject } from 'pdf-lib';
+import { attributeToFile } from '@/domain/convert/errors';
 import type { ConversionInput } from '@/domain/convert/operations';
-import { SlimleafError, throwIfCancelled, toSlimleafError } from '@/domain/errors';
+import { throwIfCancelled } from '@/domain/errors';
 import { POINTS_PER_INCH, fitSize, rotateSize, type Size } from '@/domain/geometry';
 import { assertPageCount } from '@/domain/limits';
 import { embedImageFile, type ImageFrame } from '@/engine/images/files/embedImageFile';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
-import { concatTransformationMatrix, drawObject } from 'pdf-lib';
 import type { ConversionContext } from './converter';
 import { A4_SIZE } from './layout/model';
 
@@ -32,15 +33,14 @@ async function addImagePages({ document }: PdfFile, uri: string, { host }: Conve
   }
 }
 
-/** Makes a page of each picture. An error names the file in its message, and in `details.fileName`. */
+/** Makes a page of each picture, in the order of `inputs`. */
 export async function convertImages(inputs: ConversionInput[], context: ConversionContext): Promise<PdfFile> {
   assertPageCount(inputs.length);
   const file = await createPdf();
   for (const [index, { uri, name }] of inputs.entries()) {
     throwIfCancelled(context.signal);
     await addImagePages(file, uri, context).catch((error: unknown) => {
-      const { code, message, details } = toSlimleafError(error);
-      throw new SlimleafError(code, `${name}: ${message}`, { ...details, fileName: name });
+      throw attributeToFile(error, name);
     });
     context.reportProgress({ completedCount: index + 1, totalCount: inputs.length });
   }

@@ -1,1 +1,3 @@
-export const CONVERT_SCREENS = {};
+import { ConvertScreen } from './ConvertScreen';
+
+export const CONVERT_SCREENS = { Convert: ConvertScreen };

@@ -69,7 +69,7 @@ async function renderPng(
   }
 }
 
-/** Returns the number of images that could not be decoded. */
+/** Returns the number of images that are blank or cannot be decoded. */
 export async function exportEmbeddedImages(
   request: ExportRequest,
   output: ExportOutput,

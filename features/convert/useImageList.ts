@@ -1,0 +1,37 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '@/hooks/useServices';
+import type { PickedFile } from '@/services/device/FilePicker';
+
+export interface ImageList {
+  images: PickedFile[];
+  addImages(files: PickedFile[]): void;
+  removeImage(image: PickedFile): void;
+  moveImage(image: PickedFile, offset: -1 | 1): void;
+}
+
+/** The images that are to become one PDF. It deletes their files when the screen closes. */
+export function useImageList(): ImageList {
+  const { temporaryFiles } = useServices();
+  const [images, setImages] = useState<PickedFile[]>([]);
+  const ownedFilesRef = useRef<PickedFile[]>([]);
+
+  useEffect(() => {
+    const ownedFiles = ownedFilesRef.current;
+    return () => ownedFiles.forEach(({ uri }) => void temporaryFiles.discardEntry(uri));
+  }, [temporaryFiles]);
+
+  return {
+    images,
+    addImages(files) {
+      ownedFilesRef.current.push(...files);
+      setImages((current) => [...current, ...files]);
+    },
+    removeImage: (image) => setImages((current) => current.filter((other) => other !== image)),
+    moveImage: (image, offset) =>
+      setImages((current) => {
+        const moved = current.filter((other) => other !== image);
+        moved.splice(Math.max(0, current.indexOf(image) + offset), 0, image);
+        return moved;
+      }),
+  };
+}

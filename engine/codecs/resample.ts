@@ -12,6 +12,9 @@ interface Filter {
 }
 
 const KERNEL_RADIUS = 2;
+const UPSAMPLING_SLOPE = -0.5;
+/** Sharpens slightly, which offsets the blur that a viewer's interpolation adds to the smaller image. */
+const DOWNSAMPLING_SLOPE = -0.85;
 const WEIGHT_BITS = 11;
 const OUTPUT_SHIFT = 2 * WEIGHT_BITS;
 const OUTPUT_ROUNDING = 1 << (OUTPUT_SHIFT - 1);
@@ -28,7 +31,7 @@ function evaluateKernel(distance: number, slope: number): number {
 function createFilter(sourceLength: number, regionStart: number, regionLength: number, length: number): Filter {
   const ratio = regionLength / length;
   const stretch = Math.max(1, ratio);
-  const slope = -0.5;
+  const slope = ratio < 1 ? UPSAMPLING_SLOPE : DOWNSAMPLING_SLOPE;
   const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * stretch));
   const starts = new Int32Array(length);
   const weights = new Int16Array(length * tapCount);

@@ -28,7 +28,7 @@ export interface PassOutput {
   serialized: SerializedPdf;
 }
 
-const OBJECT_STREAM_FLATE_LEVEL = 12;
+const OBJECT_STREAM_FLATE_LEVEL = 10;
 
 /** Puts `images` into the document. */
 export function applyImages({ jobs }: Compression, images: CompressedImage[]): void {

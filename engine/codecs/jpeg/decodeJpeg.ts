@@ -6,15 +6,15 @@ import { BLOCK_SIZE, getComponentScale, hasYccTransform, type JpegComponent, typ
 import { OUTPUT_BLOCK_SIZES, decodeBlocks } from './inverseDct';
 import { readJpeg } from './readJpeg';
 
-/** A scaled transform may give this fraction of the samples asked for: sizes are rounded. */
-const MIN_RESOLUTION_RATIO = 0.98;
+/** Resampling by a ratio near 1 blurs unevenly, so the scaled transform leaves the filter something to reduce. */
+const MIN_OVERSAMPLING = 1.15;
 
 function decodeComponent(frame: JpegFrame, component: JpegComponent, size: Size, region: Rect): Plane {
   const scale = getComponentScale(frame, component);
   const [blocksPerColumn, blocksPerRow] = [scale.width / BLOCK_SIZE, scale.height / BLOCK_SIZE];
   const [left, top] = [region.x * blocksPerColumn, region.y * blocksPerRow];
   const [width, height] = [region.width * blocksPerColumn, region.height * blocksPerRow];
-  const minBlockSize = Math.max(size.width / width, size.height / height) * MIN_RESOLUTION_RATIO;
+  const minBlockSize = Math.max(size.width / width, size.height / height) * MIN_OVERSAMPLING;
   const blockSize = OUTPUT_BLOCK_SIZES.find((candidate) => candidate >= minBlockSize) ?? BLOCK_SIZE;
   const [x, y] = [Math.floor(left), Math.floor(top)];
   const right = Math.min(Math.ceil(left + width), frame.width * blocksPerColumn);

@@ -1,26 +1,15 @@
 import type { Rect, Size } from '@/domain/geometry';
-import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { convertToYcc, getBounds, splitPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
 import { createPlanarImage } from '@/engine/codecs/resample';
-import { ZIGZAG_POSITIONS } from './frame';
 import { quantizePlane } from './quantization';
 import { writeJpeg } from './writeJpeg';
 
 export interface JpegOptions {
-  /** From 1 to 100: at least the visual quality of libjpeg at the same value. */
+  /** From 1 to 100, on libjpeg's scale. */
   quality: number;
   /** Text gets finer high frequencies than a photo, which is the default. */
   content?: 'photo' | 'text';
-}
-
-function createSteps({ quality, content }: JpegOptions): Uint16Array {
-  const base = 16 * (quality < 50 ? 50 / quality : 2 - quality / 50);
-  const slope = content === 'text' ? 1.5 : 2.5;
-  return Uint16Array.from(ZIGZAG_POSITIONS, (position) => {
-    const factor = position ? 1 + slope * (Math.hypot(position >> 3, position & 7) / 7) ** 1.2 : 0.75;
-    return clampNumber(Math.round(base * factor), 1, 255);
-  });
 }
 
 /** libjpeg's limit, which most viewers inherit. */
@@ -42,10 +31,11 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
     throw new Error(`size ${width} x ${height} exceeds the JPEG limit of ${MAX_JPEG_LENGTH} pixels a side`);
   }
   const isFullSize = (plane: Plane): boolean => plane.data.length === width * height;
-  const quantizationSteps = createSteps(options);
   const components = planes.map((plane, index) => {
     const sampling = isFullSize(plane) && !planes.every(isFullSize) ? 2 : 1;
-    const blocks = quantizePlane(plane, quantizationSteps);
+    const isChroma = isYcc && (index === 1 || index === 2);
+    const chromaKind = isFullSize(plane) ? 'chroma' : 'subsampledChroma';
+    const { quantizationSteps, blocks } = quantizePlane(plane, isChroma ? chromaKind : (options.content ?? 'photo'), options.quality);
     return { id: index + 1, horizontalSampling: sampling, verticalSampling: sampling, quantizationSteps, blocks };
   });
   const hasJfifMarker = planes.length === 1 || (planes.length === 3 && isYcc);

@@ -1,4 +1,3 @@
-import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SIZE } from './frame';
 
 /** The factor by which the butterflies below scale one axis of a coefficient. Quantization divides it out. */
@@ -31,22 +30,6 @@ function transformLine(block: Float64Array, offset: number, stride: number): voi
   block[offset + 3 * stride] = difference0 - middle - innerRotation;
   block[offset + stride] = difference0 + middle + outerRotation;
   block[offset + 7 * stride] = difference0 + middle - outerRotation;
-}
-
-/** Copies a block, repeating the last row and column of `plane` to fill it. Returns false if all samples are equal. */
-export function loadBlock({ width, height, data }: Plane, left: number, top: number, block: Float64Array): boolean {
-  const firstSample = data[top * width + left];
-  const lastX = Math.min(BLOCK_SIZE, width - left) - 1;
-  let differingBits = 0;
-  for (let y = 0; y < BLOCK_SIZE; y++) {
-    const offset = (Math.min(top + y, height - 1) * width + left) | 0;
-    for (let x = 0, sample = 0; x < BLOCK_SIZE; x++) {
-      if (x <= lastX) sample = data[offset + x];
-      differingBits |= sample ^ firstSample;
-      block[BLOCK_SIZE * y + x] = sample - 128;
-    }
-  }
-  return differingBits !== 0;
 }
 
 export function transformBlock(block: Float64Array): void {

@@ -1,30 +1,110 @@
 import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
-import { getButterflyGain, loadBlock, transformBlock } from './forwardDct';
-import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
+import { measureBlocks, type BlockStatistics } from './blockStatistics';
+import { getButterflyGain, transformBlock } from './forwardDct';
+import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
+import { createQuantizationSteps, type PlaneKind } from './quantizationSteps';
 
-const DEAD_ZONE = 0.59;
+/** The squared error of one step, in a block where it shows fully, is worth this many bits. */
+const BITS_PER_SQUARED_STEP = 65;
+const SENSITIVITY_EXPONENT = 0.8;
+const MAX_DEAD_ZONE = 0.7;
+/** A block whose AC coefficients together are under this many steps is coded as flat, with no transform. */
+const MIN_AC_NORM = 0.9;
+const MAX_OVERSHOOT = 30;
+const LEVEL_SHIFT = 128;
+/** Roughly the bits that a coefficient of magnitude 1 takes after each number of zeros. */
+const RUN_BITS = Float64Array.from({ length: BLOCK_LENGTH }, (_, zeroRun) => 3 + 1.8 * Math.log2(1 + zeroRun));
 
-export function quantizePlane(plane: Plane, steps: Uint16Array): BlockGrid {
-  const blocks = new BlockGrid({
-    width: Math.ceil(plane.width / BLOCK_SIZE),
-    height: Math.ceil(plane.height / BLOCK_SIZE),
-  });
-  const factors = Float64Array.from(
-    ZIGZAG_POSITIONS,
-    (position, index) => 1 / (8 * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]),
-  );
-  const block = new Float64Array(BLOCK_LENGTH);
-  for (let blockIndex = 0; blockIndex < blocks.blockCount; blockIndex++) {
-    loadBlock(plane, (blockIndex % blocks.columnCount) * 8, Math.floor(blockIndex / blocks.columnCount) * 8, block);
-    transformBlock(block);
+class PlaneQuantizer {
+  private readonly block = new Float64Array(BLOCK_LENGTH);
+  private readonly factors: Float64Array;
+  private readonly minVariance: number;
+
+  constructor(
+    private readonly plane: Plane,
+    private readonly statistics: BlockStatistics,
+    steps: Uint16Array,
+    private readonly blocks: BlockGrid,
+  ) {
+    this.factors = Float64Array.from(ZIGZAG_POSITIONS, (position, index) => 1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]));
+    this.minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;
+  }
+
+  quantizeBlock(column: number, row: number): void {
+    const { blocks, statistics, factors } = this;
+    const blockIndex = row * blocks.columnCount + column;
+    const mean = statistics.means[blockIndex];
+    if (statistics.variances[blockIndex] < this.minVariance) {
+      blocks.endBlock(blockIndex, roundFlatBlock(mean, factors[0]), blocks.acEntryCount);
+      return;
+    }
+    this.loadBlock(column * BLOCK_SIZE, row * BLOCK_SIZE, mean);
+    transformBlock(this.block);
+    const acEnd = this.quantizeAcValues(statistics.sensitivities[blockIndex]);
+    blocks.endBlock(blockIndex, Math.round(this.block[0] * factors[0]) | 0, acEnd);
+  }
+
+  /**
+   * Repeats the last row and column of the plane to fill a block. White and black samples are pushed past their
+   * limit: the decoder clips them back, and with them the ringing around text.
+   */
+  private loadBlock(left: number, top: number, mean: number): void {
+    const { block } = this;
+    const { width, height, data } = this.plane;
+    const white = 255 + Math.min(MAX_OVERSHOOT, (255 - mean) | 0);
+    const black = 0 - Math.min(MAX_OVERSHOOT, mean | 0);
+    const lastX = width - left - 1;
+    for (let y = 0; y < BLOCK_SIZE; y++) {
+      const offset = (Math.min(top + y, height - 1) * width + left) | 0;
+      for (let x = 0, sample = 0; x < BLOCK_SIZE; x++) {
+        if (x <= lastX) sample = data[offset + x];
+        if (sample >= 254) sample = white;
+        else if (sample === 0) sample = black;
+        block[BLOCK_SIZE * y + x] = sample - LEVEL_SHIFT;
+      }
+    }
+  }
+
+  /** Ends the block where the error removed by its coefficients most exceeds the bits that they take. */
+  private quantizeAcValues(sensitivity: number): number {
+    const { block, blocks, factors } = this;
+    const bitsPerError = BITS_PER_SQUARED_STEP * sensitivity ** SENSITIVITY_EXPONENT;
+    const deadZone = Math.min(MAX_DEAD_ZONE, 0.5 + 1 / bitsPerError);
     const entries = blocks.beginBlock();
     let end = blocks.acEntryCount;
-    for (let index = 1; index < BLOCK_LENGTH; index++) {
+    let bestEnd = end;
+    for (let index = 1, previousIndex = 0, gain = 0; index < BLOCK_LENGTH; index++) {
       const value = block[ZIGZAG_POSITIONS[index]] * factors[index];
-      if (Math.abs(value) >= DEAD_ZONE) entries[end++] = (Math.round(value) << INDEX_BITS) | index;
+      const magnitude = Math.abs(value);
+      if (magnitude < deadZone) continue;
+      const rounded = (magnitude + 0.5) | 0;
+      entries[end++] = ((value < 0 ? -rounded : rounded) << INDEX_BITS) | index;
+      gain += bitsPerError * rounded * (2 * magnitude - rounded) - RUN_BITS[index - previousIndex - 1];
+      previousIndex = index;
+      if (gain < 0 && rounded === 1) continue;
+      bestEnd = end;
+      gain = 0;
     }
-    blocks.endBlock(blockIndex, Math.round(block[0] * factors[0]), end);
+    return bestEnd;
   }
-  return blocks;
+}
+
+/** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
+function roundFlatBlock(mean: number, dcFactor: number): number {
+  const value = (mean - LEVEL_SHIFT) * BLOCK_LENGTH * dcFactor;
+  if (mean === 255) return Math.ceil(value);
+  return (mean === 0 ? Math.floor(value) : Math.round(value)) | 0;
+}
+
+export function quantizePlane(plane: Plane, kind: PlaneKind, quality: number): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
+  const sizeInBlocks = { width: Math.ceil(plane.width / BLOCK_SIZE), height: Math.ceil(plane.height / BLOCK_SIZE) };
+  const statistics = measureBlocks(plane, sizeInBlocks);
+  const quantizationSteps = createQuantizationSteps(kind, quality);
+  const blocks = new BlockGrid(sizeInBlocks);
+  const quantizer = new PlaneQuantizer(plane, statistics, quantizationSteps, blocks);
+  for (let row = 0; row < blocks.rowCount; row++) {
+    for (let column = 0; column < blocks.columnCount; column++) quantizer.quantizeBlock(column, row);
+  }
+  return { blocks, quantizationSteps };
 }

@@ -31,15 +31,16 @@ export function mapSamples(samples: Uint8Array, mapValue: (value: number) => num
   return mapped;
 }
 
+function gatherSamples(samples: Uint8Array, stride: number, output: Uint8Array): void {
+  for (let index = 0, offset = 0; index < output.length; index++, offset += stride) output[index] = samples[offset];
+}
+
 /** `samples` holds `planeCount` interleaved bytes for each pixel. */
 export function splitPlanes(samples: Uint8Array, { width, height }: Size, planeCount: number): Plane[] {
   if (planeCount === 1) return [{ width, height, channelCount: 1, data: samples }];
   return Array.from({ length: planeCount }, (_, planeIndex) => {
     const plane = createBitmap({ width, height }, 1);
-    const { data } = plane;
-    for (let index = 0, offset = planeIndex; index < data.length; index++, offset += planeCount) {
-      data[index] = samples[offset];
-    }
+    gatherSamples(samples.subarray(planeIndex), planeCount, plane.data);
     return plane;
   });
 }
@@ -89,8 +90,12 @@ export function convertFromYcc(planes: Plane[]): Plane[] {
   return [...converted, ...planes.slice(3)];
 }
 
+export function readPlanes(image: PlanarImage, size: Size, region: Rect): Plane[] {
+  return Array.from({ length: image.planeCount }, (_, index) => image.readPlane(index, size, region));
+}
+
 /** Returns one plane for each colour component, never luma and chroma. */
 export function readComponents(image: PlanarImage, size: Size = image, region = getBounds(image)): Plane[] {
-  const planes = Array.from({ length: image.planeCount }, (_, index) => image.readPlane(index, size, region));
+  const planes = readPlanes(image, size, region);
   return image.isYcc ? convertFromYcc(planes) : planes;
 }

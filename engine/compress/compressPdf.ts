@@ -59,7 +59,8 @@ export async function compressPdf(
 
   tracker.startStep('images');
   const isLossless = targetBytes === null ? settings.preset === 'lossless' : originalBytes <= targetBytes;
-  const structureOptimization = optimizeStructure(file.document, analysis, { isLossless }, context);
+  const isForScreen = !isLossless && settings.preset !== 'print';
+  const structureOptimization = optimizeStructure(file.document, analysis, { isLossless, isForScreen }, context);
   const compression = {
     file,
     jobs: listImageJobs(file.document, analysis.images),

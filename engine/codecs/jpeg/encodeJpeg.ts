@@ -35,7 +35,11 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
     const sampling = isFullSize(plane) && !planes.every(isFullSize) ? 2 : 1;
     const isChroma = isYcc && (index === 1 || index === 2);
     const chromaKind = isFullSize(plane) ? 'chroma' : 'subsampledChroma';
-    const { quantizationSteps, blocks } = quantizePlane(plane, isChroma ? chromaKind : (options.content ?? 'photo'), options.quality);
+    const { quantizationSteps, blocks } = quantizePlane(
+      plane,
+      isChroma ? chromaKind : (options.content ?? 'photo'),
+      options.quality,
+    );
     return { id: index + 1, horizontalSampling: sampling, verticalSampling: sampling, quantizationSteps, blocks };
   });
   const hasJfifMarker = planes.length === 1 || (planes.length === 3 && isYcc);

@@ -27,7 +27,11 @@ class PlaneQuantizer {
     steps: Uint16Array,
     private readonly blocks: BlockGrid,
   ) {
-    this.factors = Float64Array.from(ZIGZAG_POSITIONS, (position, index) => 1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]));
+    this.factors = Float64Array.from(
+      ZIGZAG_POSITIONS,
+      (position, index) =>
+        1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]),
+    );
     this.minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;
   }
 
@@ -97,7 +101,11 @@ function roundFlatBlock(mean: number, dcFactor: number): number {
   return (mean === 0 ? Math.floor(value) : Math.round(value)) | 0;
 }
 
-export function quantizePlane(plane: Plane, kind: PlaneKind, quality: number): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
+export function quantizePlane(
+  plane: Plane,
+  kind: PlaneKind,
+  quality: number,
+): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
   const sizeInBlocks = { width: Math.ceil(plane.width / BLOCK_SIZE), height: Math.ceil(plane.height / BLOCK_SIZE) };
   const statistics = measureBlocks(plane, sizeInBlocks);
   const quantizationSteps = createQuantizationSteps(kind, quality);

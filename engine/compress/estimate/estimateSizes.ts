@@ -55,7 +55,7 @@ export async function estimateSizes(source: PdfSource, context: OperationContext
   const structureOptimization = optimizeStructure(
     file.document,
     analysis,
-    { isLossless: false, isEstimate: true },
+    { isLossless: false, isForScreen: true, isEstimate: true },
     context,
   );
   const jobs = listImageJobs(file.document, analysis.images);

@@ -10,6 +10,7 @@ import {
   type ImageSettings,
 } from './imageSettings';
 import type { CompressedImage, Encoding, ImageEstimate, ImageInput } from './imageTaskTypes';
+import { refineFlate } from './refineFlate';
 import { getEncodingBytes, openStreamEncoder, type StreamEncoder } from './streamEncoder';
 
 interface Candidate {
@@ -27,7 +28,9 @@ function estimateKeptBytes(encoder: StreamEncoder): number {
 
 function selectLossless(encoder: StreamEncoder, isThorough: boolean): Candidate {
   const { sourceBytes } = encoder.input;
-  const encoding = encoder.encodeLosslessly(isThorough);
+  const draft = encoder.encodeLosslessly();
+  const isPromising = draft && (isThorough || getEncodingBytes(draft) < sourceBytes);
+  const encoding = isPromising ? refineFlate(draft, isThorough ? 'thorough' : 'quick') : null;
   const sizeBytes = Math.min(getEncodingBytes(encoding), sourceBytes);
   return { encoding: sizeBytes < sourceBytes ? encoding : null, sizeBytes, isLossy: false };
 }
@@ -103,7 +106,8 @@ export class ImageCompressor {
     if (!settings || !placement) return group.map((encoder) => selectLossless(encoder, !settings));
     const lossy: Candidate[] = [];
     for (const encoder of group) {
-      const encoding = await encoder.encodeLossily(this.getGeometry(encoder, placement, settings), settings);
+      const draft = await encoder.encodeLossily(this.getGeometry(encoder, placement, settings), settings);
+      const encoding = draft && refineFlate(draft, 'quick');
       lossy.push({ encoding, sizeBytes: getEncodingBytes(encoding), isLossy: true });
     }
     const lossyBytes = sumBy(lossy, ({ sizeBytes }) => sizeBytes);

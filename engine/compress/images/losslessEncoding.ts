@@ -13,15 +13,13 @@ import { unpackSamples, type ContinuousImage } from '@/engine/images/pdf/decodeI
 import type { Encoding, StreamInput } from './imageTaskTypes';
 import { sampleRows } from './sampling';
 
-/** libdeflate's best level takes about five times as long as level 9, which a large image cannot afford. */
-const FLATE_LEVELS = { best: 12, fast: 9, sample: 6 };
-const MAX_BEST_LEVEL_BYTES = 1_000_000;
-
-export function getFlateLevel(uncompressedBytes: number): number {
-  return uncompressedBytes <= MAX_BEST_LEVEL_BYTES ? FLATE_LEVELS.best : FLATE_LEVELS.fast;
+function findMaxValue(values: Uint8Array): number {
+  let max = 0;
+  for (let index = 0; index < values.length; index++) max = Math.max(max, values[index]);
+  return max;
 }
 
-function encodeSamples(samples: Uint8Array, { source, constraint }: StreamInput, level: number): EncodedImage {
+function encodeSamples(samples: Uint8Array, { source, constraint }: StreamInput): EncodedImage {
   const { width, height, bitsPerComponent, decodeRanges } = source;
   const { componentCount, palette, isDevice } = source.colorSpace;
   const channelCount = componentCount as Bitmap['channelCount'];
@@ -29,19 +27,19 @@ function encodeSamples(samples: Uint8Array, { source, constraint }: StreamInput,
   if (palette && canRemap) {
     const indices = unpackSamples(samples, source);
     const colorCount = palette.length / componentCount;
-    if (indices.every((index) => index < colorCount))
-      return encodeIndexedImage({ width, height, channelCount, palette, indices }, level);
+    if (findMaxValue(indices) < colorCount)
+      return encodeIndexedImage({ width, height, channelCount, palette, indices });
   }
   if (palette || bitsPerComponent !== 8) {
     const colorSpace = getDeviceColorSpace(componentCount);
-    const data = encodeFlate(samples, level);
+    const data = encodeFlate(samples);
     return { width, height, colorSpace, palette: palette ?? undefined, bitsPerComponent, filter: 'FlateDecode', data };
   }
   const bitmap = { width, height, channelCount, data: samples };
-  if (!canRemap || !['grey', 'rgb'].includes(source.colorSpace.model)) return encodeDirectImage(bitmap, level);
-  if (componentCount === 1 || (isDevice && constraint === 'none')) return encodeFlateImage(bitmap, level);
+  if (!canRemap || !['grey', 'rgb'].includes(source.colorSpace.model)) return encodeDirectImage(bitmap);
+  if (componentCount === 1 || (isDevice && constraint === 'none')) return encodeFlateImage(bitmap);
   const indexed = indexColors(bitmap, MAX_PALETTE_COLOR_COUNT);
-  return indexed ? encodeIndexedImage(indexed, level) : encodeDirectImage(bitmap, level);
+  return indexed ? encodeIndexedImage(indexed) : encodeDirectImage(bitmap);
 }
 
 /** An EncodedImage cannot describe a palette of two components. */
@@ -50,14 +48,14 @@ function isEncodable({ source }: StreamInput): boolean {
 }
 
 /** Returns null if the original stream is the only lossless form. */
-export function encodeLosslessly(image: ContinuousImage, input: StreamInput, isThorough: boolean): Encoding | null {
+export function encodeLosslessly(image: ContinuousImage, input: StreamInput): Encoding | null {
   const { source } = input;
   const { componentCount } = source.colorSpace;
   if (image.kind === 'pixels' || !isEncodable(input)) return null;
   const encoded =
     image.kind === 'jpeg'
       ? createJpegImage(writeJpeg(image.frame), source, componentCount)
-      : encodeSamples(image.samples, input, isThorough ? FLATE_LEVELS.best : getFlateLevel(image.samples.length));
+      : encodeSamples(image.samples, input);
   const keepsColorSpace = encoded.colorSpace === getDeviceColorSpace(componentCount);
   return { layers: [{ ...encoded, decodeRanges: source.decodeRanges }], keepsColorSpace };
 }
@@ -66,6 +64,6 @@ export function estimateLosslessBytes(image: ContinuousImage, input: StreamInput
   if (image.kind === 'pixels' || !isEncodable(input)) return input.sourceBytes;
   if (image.kind === 'jpeg') return estimateJpegLength(image.frame);
   const { data, height } = sampleRows(image.samples, input.source.height);
-  const encoded = encodeSamples(data, { ...input, source: { ...input.source, height } }, FLATE_LEVELS.sample);
+  const encoded = encodeSamples(data, { ...input, source: { ...input.source, height } });
   return getEncodedLength(encoded) + encoded.data.length * (input.source.height / height - 1);
 }

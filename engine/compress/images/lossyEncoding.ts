@@ -1,21 +1,19 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { MAX_JPEG_LENGTH, encodeJpegPlanes, readSubsampledPlane } from '@/engine/codecs/jpeg/encodeJpeg';
+import { MAX_JPEG_LENGTH, encodeJpegPlanes } from '@/engine/codecs/jpeg/encodeJpeg';
 import {
   convertToYcc,
-  getBounds,
   interleavePlanes,
   mapSamples,
-  readComponents,
+  readPlanes,
   type PlanarImage,
   type Plane,
 } from '@/engine/codecs/planes';
+import { getQualityScale } from '@/engine/codecs/jpeg/quantizationSteps';
 import { quantizeColors } from '@/engine/codecs/png/quantizeColors';
-import { createPlanarImage } from '@/engine/codecs/resample';
 import { createJpegImage, getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
 import { encodeDirectImage, encodeIndexedImage } from '@/engine/images/flateImage';
-import { hasSharpChroma, isGraphicPlane, isNeutralChroma, isUniformPlane } from './classifyImage';
+import { isGraphicPlane, isNeutralChroma, isUniformPlane } from './classifyImage';
 import type { ImageGeometry } from './imageSettings';
-import { getFlateLevel } from './losslessEncoding';
 
 export interface LossyOptions {
   quality: number;
@@ -30,36 +28,22 @@ export interface LossyOptions {
 }
 
 /** A palette has no ringing around text, which is worth some bytes. */
-const GRAPHIC_PALETTE_PREFERENCE = 1.3;
+const GRAPHIC_PALETTE_PREFERENCE = 1.5;
+/** The root mean square error that a palette may have at quality 50. */
+const PALETTE_ERROR = 4.5;
 
-function readYccPlanes(image: PlanarImage, { size, region }: ImageGeometry, canReduceToGrey: boolean): Plane[] {
-  const readFullPlane = (planeIndex: number): Plane => image.readPlane(planeIndex, size, region);
-  const subsampledChroma = [1, 2].map((planeIndex) => readSubsampledPlane(image, planeIndex, size, region));
-  if (canReduceToGrey && subsampledChroma.every(isNeutralChroma)) return [readFullPlane(0)];
-  const chroma = subsampledChroma.some(hasSharpChroma) ? [1, 2].map(readFullPlane) : subsampledChroma;
-  return [readFullPlane(0), ...chroma, ...(image.planeCount === 4 ? [readFullPlane(3)] : [])];
-}
-
-function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality }: LossyOptions): EncodedImage {
-  return createJpegImage(encodeJpegPlanes(planes, isYcc, { quality }), planes[0], planes.length);
-}
-
-function encodeComponentsAsJpeg(components: Plane[], options: LossyOptions): EncodedImage {
-  if (components.length === 1 || !options.canUseYcc) return encodeAsJpeg(components, false, options);
-  const image = createPlanarImage(convertToYcc(components));
-  return encodeAsJpeg(
-    readYccPlanes(image, { size: image, region: getBounds(image) }, options.canReduceToGrey),
-    true,
-    options,
-  );
+/** Chroma is never subsampled: at these resolutions, quantizing it more coarsely gives the same size with less blur. */
+function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGrey }: LossyOptions): EncodedImage {
+  const isGrey = isYcc && canReduceToGrey && planes.slice(1).every(isNeutralChroma);
+  const keptPlanes = isGrey ? planes.slice(0, 1) : planes;
+  return createJpegImage(encodeJpegPlanes(keptPlanes, isYcc, { quality }), planes[0], keptPlanes.length);
 }
 
 function encodeWithFewerColors(bitmap: Bitmap, { quality, canUsePalette }: LossyOptions): EncodedImage | null {
-  const indexed = quantizeColors(bitmap, (100 - quality) / 10);
+  const indexed = quantizeColors(bitmap, PALETTE_ERROR * Math.sqrt(getQualityScale(quality)));
   if (!indexed) return null;
-  const level = getFlateLevel(indexed.indices.length);
-  if (canUsePalette) return encodeIndexedImage(indexed, level);
-  return encodeDirectImage({ ...bitmap, data: mapSamples(indexed.indices, (index) => indexed.palette[index]) }, level);
+  if (canUsePalette) return encodeIndexedImage(indexed);
+  return encodeDirectImage({ ...bitmap, data: mapSamples(indexed.indices, (index) => indexed.palette[index]) });
 }
 
 /** Chooses the codec for colour components that have their final size. */
@@ -72,7 +56,8 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
   }
   if (components.length === 2 || Math.max(width, height) > MAX_JPEG_LENGTH)
     return encodeDirectImage(interleavePlanes(components));
-  const jpeg = encodeComponentsAsJpeg(components, options);
+  const isYcc = components.length > 1 && options.canUseYcc;
+  const jpeg = encodeAsJpeg(isYcc ? convertToYcc(components) : components, isYcc, options);
   const canQuantize = components.length === 1 || (components.length === 3 && options.canUsePalette);
   if (!options.canBeGraphic || !canQuantize || !isGraphicPlane(components[0])) return jpeg;
   const flate = encodeWithFewerColors(interleavePlanes(components), options);
@@ -81,6 +66,6 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
 
 /** Luma and chroma are resampled as they are, with no conversion to components and back. */
 export function encodePlanarImage(image: PlanarImage, geometry: ImageGeometry, options: LossyOptions): EncodedImage {
-  if (image.isYcc) return encodeAsJpeg(readYccPlanes(image, geometry, options.canReduceToGrey), true, options);
-  return encodeComponents(readComponents(image, geometry.size, geometry.region), options);
+  const planes = readPlanes(image, geometry.size, geometry.region);
+  return image.isYcc ? encodeAsJpeg(planes, true, options) : encodeComponents(planes, options);
 }

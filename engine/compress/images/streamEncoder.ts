@@ -18,7 +18,7 @@ export interface StreamEncoder {
   isBilevel: boolean;
   /** Whether every sample is at its maximum, which makes a soft mask opaque. */
   isWhite(): boolean;
-  encodeLosslessly(isThorough: boolean): Encoding | null;
+  encodeLosslessly(): Encoding | null;
   estimateLosslessBytes(): number;
   encodeLossily(geometry: ImageGeometry, settings: ImageSettings): Promise<Encoding | null>;
   estimateLossyBytes(geometry: ImageGeometry, settings: ImageSettings): Promise<number>;
@@ -69,8 +69,8 @@ class ContinuousEncoder implements StreamEncoder {
     return plane.data[0] === 255 && isUniformPlane(plane);
   }
 
-  encodeLosslessly(isThorough: boolean): Encoding | null {
-    return encodeLosslessly(this.decoded, this.input, isThorough);
+  encodeLosslessly(): Encoding | null {
+    return encodeLosslessly(this.decoded, this.input);
   }
 
   estimateLosslessBytes(): number {

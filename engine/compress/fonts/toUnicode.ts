@@ -3,13 +3,17 @@ import { decodeLatin1, encodeLatin1 } from '@/engine/runtime/bytes';
 const BLOCK_PATTERN = /\b\d+ beginbf(char|range)([<>[\]\sa-f\d]*?)endbf\1 ?/gi;
 const CHARACTER_ENTRY_PATTERN = /<(\w+)>()<\w*>/g;
 const RANGE_ENTRY_PATTERN = /<(\w+)><(\w+)>(?:<\w*>|\[(?:<\w*>)*\])/g;
+/** PDFium looks the space up in reverse, even where none is shown, and finds word breaks by its width. */
+const SPACE_DESTINATION = '<0020>';
 
 function filterBlock(block: string, kind: string, body: string, isShown: Uint8Array): string {
   const compactBody = body.replace(/\s/g, '');
   const entries = [...compactBody.matchAll(kind === 'char' ? CHARACTER_ENTRY_PATTERN : RANGE_ENTRY_PATTERN)];
   if (entries.map(([text]) => text).join('') !== compactBody) return block;
-  const usedEntries = entries.filter(([, firstCode, lastCode]) =>
-    isShown.subarray(parseInt(firstCode, 16), parseInt(lastCode || firstCode, 16) + 1).includes(1),
+  const usedEntries = entries.filter(
+    ([text, firstCode, lastCode]) =>
+      text.endsWith(SPACE_DESTINATION) ||
+      isShown.subarray(parseInt(firstCode, 16), parseInt(lastCode || firstCode, 16) + 1).includes(1),
   );
   if (usedEntries.length === 0) return '';
   return `${usedEntries.length} beginbf${kind}\n${usedEntries.map(([text]) => text).join('\n')}\nendbf${kind}\n`;

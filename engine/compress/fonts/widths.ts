@@ -1,6 +1,9 @@
 import { PDFArray, PDFName, PDFNumber, type PDFDict } from 'pdf-lib';
 import { getElements } from '@/engine/pdf/objects';
 
+/** Text extraction finds word breaks by the width of the space, even where none is shown. */
+const USUAL_SPACE_CIDS = [1, 3, 32];
+
 /** Returns undefined for a malformed array, and for one that gives a CID two widths, on which viewers disagree. */
 function readWidths(cidFont: PDFDict, cids: number[]): Map<number, number> | undefined {
   const elements = getElements(cidFont, 'W');
@@ -26,7 +29,7 @@ function readWidths(cidFont: PDFDict, cids: number[]): Map<number, number> | und
 
 /** Reduces the /W array of `cidFont` to the widths of `shownCids`, if that shortens it. */
 export function subsetCidWidths(cidFont: PDFDict, shownCids: number[]): void {
-  const widths = readWidths(cidFont, shownCids);
+  const widths = readWidths(cidFont, [...new Set([...shownCids, ...USUAL_SPACE_CIDS])]);
   if (!widths) return;
   const runs: [firstCid: number, widths: number[]][] = [];
   for (const [cid, width] of [...widths].sort(([first], [second]) => first - second)) {

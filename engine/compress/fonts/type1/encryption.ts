@@ -11,15 +11,15 @@ const SEGMENT_MARKER = 0x80;
 const END_SEGMENT_TYPE = 3;
 const SEGMENT_HEADER_LENGTH = 6;
 
-/** `prefixLength` is the count of random bytes that precede the plaintext. */
-export function decryptBytes(bytes: Uint8Array, initialKey: number, prefixLength: number): Uint8Array {
-  const plaintext = new Uint8Array(bytes.length);
+/** Returns the plaintext without its `prefixLength` leading random bytes. */
+export function decryptInPlace(bytes: Uint8Array, initialKey: number, prefixLength: number): Uint8Array {
   let key = initialKey;
   for (let index = 0; index < bytes.length; index++) {
-    plaintext[index] = bytes[index] ^ (key >> 8);
-    key = (Math.imul(bytes[index] + key, KEY_MULTIPLIER) + KEY_INCREMENT) & 0xffff;
+    const cipherByte = bytes[index];
+    bytes[index] = cipherByte ^ (key >> 8);
+    key = (Math.imul(cipherByte + key, KEY_MULTIPLIER) + KEY_INCREMENT) & 0xffff;
   }
-  return plaintext.subarray(prefixLength);
+  return bytes.subarray(prefixLength);
 }
 
 /** Some producers embed a .pfb file as it is. */
@@ -43,6 +43,9 @@ export function decryptProgram(program: Uint8Array): { clearText: string; privat
   const isHexadecimal = /^[0-9a-f]{4}/i.test(text.slice(start));
   const ciphertext = isHexadecimal
     ? Uint8Array.from(text.slice(start).replace(/\s/g, '').match(/../g) ?? [], (digits) => parseInt(digits, 16))
-    : bytes.subarray(start);
-  return { clearText: text.slice(0, start), privateBytes: decryptBytes(ciphertext, EEXEC_KEY, DEFAULT_PREFIX_LENGTH) };
+    : bytes.slice(start);
+  return {
+    clearText: text.slice(0, start),
+    privateBytes: decryptInPlace(ciphertext, EEXEC_KEY, DEFAULT_PREFIX_LENGTH),
+  };
 }

@@ -5,7 +5,7 @@ import { StepBudget } from '@/engine/compress/fonts/cff/charstringSyntax';
 import type { GlyphSource } from '@/engine/compress/fonts/cff/subsetCff';
 import { decodeLatin1 } from '@/engine/runtime/bytes';
 import { encodeType2Charstring } from './encodeType2';
-import { CHARSTRING_KEY, DEFAULT_PREFIX_LENGTH, decryptBytes, decryptProgram } from './encryption';
+import { CHARSTRING_KEY, DEFAULT_PREFIX_LENGTH, decryptInPlace, decryptProgram } from './encryption';
 import { Type1Interpreter } from './Type1Interpreter';
 
 type KeyName = keyof typeof DictionaryKey;
@@ -80,7 +80,7 @@ function readPrivatePart(bytes: Uint8Array): PrivatePart {
   for (let match = entryPattern.exec(source); match; match = entryPattern.exec(source)) {
     const [, index, name, length] = match;
     const data = getRange(bytes, entryPattern.lastIndex, entryPattern.lastIndex + Number(length));
-    const code = prefixLength < 0 ? data : decryptBytes(data, CHARSTRING_KEY, prefixLength);
+    const code = prefixLength < 0 ? data : decryptInPlace(data, CHARSTRING_KEY, prefixLength);
     // Synthetic and hybrid fonts define two sets, and choose between them when they run.
     if (part.charstrings.has(name) || part.subroutines.has(Number(index)))
       throw new Error(`${match[0]}is defined twice`);

@@ -91,6 +91,8 @@ export type SecurityOperations = {
     request: { source: PdfSource; revisions: RevisionDigest[] };
     result: { reports: SignatureReport[]; revisionIntegrities: SignatureIntegrity[] };
   };
+  /** Writes the first `sizeBytes` of a file: the document as an earlier signer signed it. */
+  'security.writeRevision': { request: { uri: string; sizeBytes: number; outputUri: string }; result: null };
   /** Writes a transparent PNG. The result gives the graphic's exact aspect ratio. */
   'security.renderSignature': { request: { graphic: SignatureGraphic; outputUri: string }; result: Size };
   'security.inspectCertificate': { request: CertificateSource; result: CertificateInfo & { isKeyEncrypted: boolean } };

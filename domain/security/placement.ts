@@ -1,4 +1,4 @@
-import { fitSize, type Rect, type Size } from '@/domain/geometry';
+import { fitSize, type Point, type Rect, type Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 
 export interface PageRegion {
@@ -9,10 +9,17 @@ export interface PageRegion {
 /** Where a closing signature usually goes, as fractions of the page. */
 const DEFAULT_REGION: Rect = { x: 0.1, y: 0.76, width: 0.36, height: 0.11 };
 
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export function centerRect({ width, height }: Size, center: Point): Rect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
 /** Returns the largest rectangle with the aspect ratio of `size` that is centred in `bounds`. */
 export function fitRect(size: Size, bounds: Rect): Rect {
-  const { width, height } = fitSize(size, bounds);
-  return { x: bounds.x + (bounds.width - width) / 2, y: bounds.y + (bounds.height - height) / 2, width, height };
+  return centerRect(fitSize(size, bounds), getRectCenter(bounds));
 }
 
 /** Shrinks and moves `rect` as little as is needed to put it inside `bounds`. */
@@ -28,8 +35,7 @@ export function constrainRect(rect: Rect, bounds: Rect): Rect {
 
 /** Returns the first of `fields` that contains the centre of `region`. */
 export function findFieldAt<Field extends PageRegion>(fields: Field[], region: PageRegion): Field | undefined {
-  const x = region.rect.x + region.rect.width / 2;
-  const y = region.rect.y + region.rect.height / 2;
+  const { x, y } = getRectCenter(region.rect);
   return fields
     .filter(({ pageIndex }) => pageIndex === region.pageIndex)
     .find(({ rect }) => x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height);
@@ -50,4 +56,10 @@ export function getDefaultBounds(pageIndex: number, pageSize: Size, emptyFields:
       height: DEFAULT_REGION.height * pageSize.height,
     }
   );
+}
+
+/** Returns the rectangle with the centre and area of `rect` and the aspect ratio of `size`. */
+export function reshapeRect(rect: Rect, size: Size): Rect {
+  const factor = Math.sqrt((rect.width * rect.height) / (size.width * size.height));
+  return centerRect({ width: size.width * factor, height: size.height * factor }, getRectCenter(rect));
 }

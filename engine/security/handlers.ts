@@ -38,6 +38,11 @@ export const handlers: OperationHandlers<'security'> = {
     return { reports: await verifySignatures(file), revisionIntegrities: await verifyRevisions(file.bytes, revisions) };
   },
 
+  'security.writeRevision': async ({ uri, sizeBytes, outputUri }, { host }) => {
+    await host.writeFile(outputUri, [(await host.readFile(uri)).subarray(0, sizeBytes)]);
+    return null;
+  },
+
   'security.renderSignature': async ({ graphic, outputUri }, { host }) => {
     // Signing itself does not need PDFium.
     const { renderSignature } = await import('./renderSignature');

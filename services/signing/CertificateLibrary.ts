@@ -21,6 +21,12 @@ const storedCertificateSchema = z.object({
 
 export type StoredCertificate = z.infer<typeof storedCertificateSchema>;
 
+/** Held in memory for one signing. */
+export interface UnlockedCertificate {
+  certificate: StoredCertificate;
+  passphrase: string;
+}
+
 export interface PassphraseEntry {
   passphrase: string;
   isRemembered: boolean;
@@ -40,12 +46,12 @@ export class CertificateLibrary {
     this.certificates = new StoredValue(services.keyValueStore, 'certificates', z.array(storedCertificateSchema), []);
   }
 
-  getSource(certificate: StoredCertificate, passphrase: string): CertificateSource {
+  getSource({ certificate, passphrase }: UnlockedCertificate): CertificateSource {
     return { uri: this.getFileUri(certificate), passphrase };
   }
 
   /** Leaves `file` where it is, so that the caller can try another passphrase. */
-  async importCertificate(file: PickedFile, entry: PassphraseEntry): Promise<StoredCertificate> {
+  async importCertificate(file: PickedFile, entry: PassphraseEntry): Promise<UnlockedCertificate> {
     const { engine, fileStore } = this.services;
     const source = { uri: file.uri, passphrase: entry.passphrase };
     const { isKeyEncrypted, ...info } = await engine.run('security.inspectCertificate', source);
@@ -61,13 +67,15 @@ export class CertificateLibrary {
       await this.deleteKeyMaterial(certificate);
       throw error;
     }
-    return certificate;
+    return { certificate, passphrase: entry.passphrase };
   }
 
   /** Rejects with `wrongPassphrase`, and then stores nothing. */
-  async verifyPassphrase(certificate: StoredCertificate, entry: PassphraseEntry): Promise<void> {
-    await this.services.engine.run('security.inspectCertificate', this.getSource(certificate, entry.passphrase));
+  async unlockCertificate(certificate: StoredCertificate, entry: PassphraseEntry): Promise<UnlockedCertificate> {
+    const unlockedCertificate = { certificate, passphrase: entry.passphrase };
+    await this.services.engine.run('security.inspectCertificate', this.getSource(unlockedCertificate));
     await this.storePassphrase(certificate, entry);
+    return unlockedCertificate;
   }
 
   /** A keychain that is locked or absent counts as empty: the user can still type the passphrase. */

@@ -16,7 +16,16 @@ function getTimestamp(application: SignatureApplication | undefined): TimestampI
 function createEntry(application: SignatureApplication, integrity: SignatureIntegrity): SignatureEntry {
   const { signerName, signedAt: claimedTime, sizeBytes } = application;
   const timestamp = integrity === 'modified' ? null : getTimestamp(application);
-  return { isDocumentTimestamp: false, signerName, issuerName: null, claimedTime, timestamp, integrity, sizeBytes, application };
+  return {
+    isDocumentTimestamp: false,
+    signerName,
+    issuerName: null,
+    claimedTime,
+    timestamp,
+    integrity,
+    sizeBytes,
+    application,
+  };
 }
 
 /** Checks the signatures in a document's file and those recorded beside it. Returns them in the order of signing. */

@@ -14,7 +14,11 @@ import { useStoredValue } from '@/features/sign/useStoredValue';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import { getCertificateLibrary, type StoredCertificate, type UnlockedCertificate } from '@/services/signing/CertificateLibrary';
+import {
+  getCertificateLibrary,
+  type StoredCertificate,
+  type UnlockedCertificate,
+} from '@/services/signing/CertificateLibrary';
 import { pickAndImportCertificate, unlockForSigning } from './certificateActions';
 import { CERTIFICATE_DIVIDER_INSET, CertificateSummary } from './CertificateSummary';
 
@@ -44,7 +48,14 @@ function CertificateSheet({ onClose }: { onClose: (choice?: UnlockedCertificate)
       title={t(isEmpty ? 'certificates.emptyTitle' : 'certificates.choose')}
       message={isEmpty ? t('certificates.emptyMessage') : undefined}
       onClose={onClose}
-      footer={<AppButton label={t('certificates.importCertificate')} icon={Plus} variant={isEmpty ? 'primary' : 'tonal'} onPress={startChoosing} />}
+      footer={
+        <AppButton
+          label={t('certificates.importCertificate')}
+          icon={Plus}
+          variant={isEmpty ? 'primary' : 'tonal'}
+          onPress={startChoosing}
+        />
+      }
     >
       {error !== undefined && <InlineBanner tone="danger" message={formatError(error)} />}
       {certificates && !isEmpty && (

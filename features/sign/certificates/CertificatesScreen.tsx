@@ -28,7 +28,9 @@ export function CertificatesScreen({ navigation }: ScreenProps<'Certificates'>):
   const { value: certificates, hasFailed, error, retryLoad } = useStoredValue(library.certificates);
   const [startImport, isImporting] = useAction(() => pickAndImportCertificate(services));
   const hasCertificates = certificates !== undefined && certificates.length > 0;
-  const importButton = <AppButton label={t('certificates.import')} icon={Plus} isBusy={isImporting} onPress={startImport} />;
+  const importButton = (
+    <AppButton label={t('certificates.import')} icon={Plus} isBusy={isImporting} onPress={startImport} />
+  );
   return (
     <Screen>
       <ScreenHeader title={t('certificates.title')} subtitle={t('certificates.subtitle')} onBack={navigation.goBack} />
@@ -36,7 +38,11 @@ export function CertificatesScreen({ navigation }: ScreenProps<'Certificates'>):
         {hasFailed && <ErrorView error={error} onRetry={retryLoad} />}
         {!certificates && !hasFailed && <Skeleton style={{ height: 82, borderRadius: RADII.card }} />}
         {certificates?.length === 0 && (
-          <StatusView art={<StatusIcon icon={FileBadge} />} title={t('certificates.emptyTitle')} message={t('certificates.emptyMessage')}>
+          <StatusView
+            art={<StatusIcon icon={FileBadge} />}
+            title={t('certificates.emptyTitle')}
+            message={t('certificates.emptyMessage')}
+          >
             {importButton}
           </StatusView>
         )}
@@ -45,7 +51,11 @@ export function CertificatesScreen({ navigation }: ScreenProps<'Certificates'>):
             <RowCard dividerInset={CERTIFICATE_DIVIDER_INSET}>
               {certificates.map((certificate) => (
                 <CertificateSummary key={certificate.id} certificate={certificate}>
-                  <DeleteButton name={certificate.label} consequence={t('certificates.deleteMessage')} deleteItem={() => library.deleteCertificate(certificate)} />
+                  <DeleteButton
+                    name={certificate.label}
+                    consequence={t('certificates.deleteMessage')}
+                    deleteItem={() => library.deleteCertificate(certificate)}
+                  />
                 </CertificateSummary>
               ))}
             </RowCard>

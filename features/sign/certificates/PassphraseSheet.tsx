@@ -47,7 +47,14 @@ function PassphraseSheet({ name, tryPassphrase, onClose }: PassphraseSheetProps)
       title={t('passphrase.title')}
       message={t('passphrase.message', { name })}
       onClose={onClose}
-      footer={<AppButton label={t('actions.continue')} disabled={!passphrase} isBusy={isSubmitting} onPress={startSubmission} />}
+      footer={
+        <AppButton
+          label={t('actions.continue')}
+          disabled={!passphrase}
+          isBusy={isSubmitting}
+          onPress={startSubmission}
+        />
+      }
     >
       <PasswordField
         label={t('passphrase.label')}
@@ -68,8 +75,13 @@ function PassphraseSheet({ name, tryPassphrase, onClose }: PassphraseSheetProps)
 }
 
 /** Asks for a passphrase until `tryPassphrase` resolves. Undefined if the user cancels; rejects after the last attempt. */
-export async function promptPassphrase(name: string, tryPassphrase: TryPassphrase): Promise<UnlockedCertificate | undefined> {
-  const outcome = await showSheet<Outcome>((closeSheet) => <PassphraseSheet name={name} tryPassphrase={tryPassphrase} onClose={closeSheet} />);
+export async function promptPassphrase(
+  name: string,
+  tryPassphrase: TryPassphrase,
+): Promise<UnlockedCertificate | undefined> {
+  const outcome = await showSheet<Outcome>((closeSheet) => (
+    <PassphraseSheet name={name} tryPassphrase={tryPassphrase} onClose={closeSheet} />
+  ));
   if (outcome !== 'attemptsExhausted') return outcome;
   throw new SlimleafError('tooManyPassphraseAttempts', `${MAX_PASSPHRASE_ATTEMPT_COUNT} passphrases were incorrect`);
 }

@@ -29,13 +29,18 @@ export async function pickAndImportCertificate(services: AppServices): Promise<U
   if (!file) return undefined;
   try {
     // The empty passphrase rejects a file of the wrong kind before the user types anything.
-    return await tryThenPrompt(file.name, '', (entry) => getCertificateLibrary(services).importCertificate(file, entry));
+    return await tryThenPrompt(file.name, '', (entry) =>
+      getCertificateLibrary(services).importCertificate(file, entry),
+    );
   } finally {
     await services.temporaryFiles.discardEntry(file.uri);
   }
 }
 
-export async function unlockForSigning(services: AppServices, certificate: StoredCertificate): Promise<UnlockedCertificate | undefined> {
+export async function unlockForSigning(
+  services: AppServices,
+  certificate: StoredCertificate,
+): Promise<UnlockedCertificate | undefined> {
   assertCertificateValidity(certificate, new Date());
   const library = getCertificateLibrary(services);
   const passphrase = (await library.getRememberedPassphrase(certificate)) ?? '';

@@ -18,7 +18,10 @@ export function SignatureDetailsScreen({ navigation, route }: ScreenProps<'Signa
   const { t } = useTranslation();
   const services = useServices();
   const document = useDocument(route.params.documentId);
-  const loadEntries = useCallback((signal: AbortSignal) => listSignatureEntries(services, document, signal), [services, document]);
+  const loadEntries = useCallback(
+    (signal: AbortSignal) => listSignatureEntries(services, document, signal),
+    [services, document],
+  );
   const { value: entries, hasFailed, error, retryLoad } = useAsyncValue(loadEntries);
   return (
     <Screen>
@@ -27,9 +30,15 @@ export function SignatureDetailsScreen({ navigation, route }: ScreenProps<'Signa
         {hasFailed && <ErrorView error={error} onRetry={retryLoad} />}
         {!entries && !hasFailed && <Skeleton style={{ height: 190, borderRadius: RADII.card }} />}
         {entries?.length === 0 && (
-          <StatusView art={<StatusIcon icon={Signature} />} title={t('signatureDetails.emptyTitle')} message={t('signatureDetails.emptyMessage')} />
+          <StatusView
+            art={<StatusIcon icon={Signature} />}
+            title={t('signatureDetails.emptyTitle')}
+            message={t('signatureDetails.emptyMessage')}
+          />
         )}
-        {entries?.map((entry, index) => <SignatureEntryCard key={index} document={document} entry={entry} signatureNumber={index + 1} />)}
+        {entries?.map((entry, index) => (
+          <SignatureEntryCard key={index} document={document} entry={entry} signatureNumber={index + 1} />
+        ))}
         {Boolean(entries?.length) && <InlineBanner message={t('signatureDetails.trustNote')} />}
       </ScreenScrollView>
     </Screen>

@@ -24,7 +24,12 @@ interface SignatureEntryCardProps {
   signatureNumber: number;
 }
 
-const INTEGRITY_TONES: Record<SignatureIntegrity, Tone> = { unchanged: 'success', appended: 'warning', modified: 'danger', unchecked: 'neutral' };
+const INTEGRITY_TONES: Record<SignatureIntegrity, Tone> = {
+  unchanged: 'success',
+  appended: 'warning',
+  modified: 'danger',
+  unchecked: 'neutral',
+};
 
 function SignerRow({ entry }: { entry: SignatureEntry }): ReactElement {
   const { t } = useTranslation();
@@ -58,8 +63,22 @@ export function SignatureEntryCard({ document, entry, signatureNumber }: Signatu
         note={timestamp ? t('sign.confirmedBy', { name: timestamp.authorityName }) : t('signatureDetails.signerClock')}
       />
       <InlineBanner tone={INTEGRITY_TONES[integrity]} message={t(`signatureDetails.integrity.${integrity}`)} />
-      {proofToken ? <AppButton label={t('signatureDetails.shareProof')} icon={Share} variant="tonal" onPress={() => shareProof(proofToken)} /> : null}
-      {integrity === 'appended' && <AppButton label={t('signatureDetails.shareVersion')} icon={FileClock} variant="neutral" onPress={shareRevision} />}
+      {proofToken ? (
+        <AppButton
+          label={t('signatureDetails.shareProof')}
+          icon={Share}
+          variant="tonal"
+          onPress={() => shareProof(proofToken)}
+        />
+      ) : null}
+      {integrity === 'appended' && (
+        <AppButton
+          label={t('signatureDetails.shareVersion')}
+          icon={FileClock}
+          variant="neutral"
+          onPress={shareRevision}
+        />
+      )}
     </Card>
   );
 }

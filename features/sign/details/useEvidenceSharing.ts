@@ -14,7 +14,11 @@ interface EvidenceSharing {
 
 const PROOF_MIME_TYPE = 'application/timestamp-reply';
 
-export function useEvidenceSharing(document: LibraryDocument, entry: SignatureEntry, signatureNumber: number): EvidenceSharing {
+export function useEvidenceSharing(
+  document: LibraryDocument,
+  entry: SignatureEntry,
+  signatureNumber: number,
+): EvidenceSharing {
   const { t } = useTranslation();
   const { engine, library, shareTarget, temporaryFiles } = useServices();
   const revisionName = t('signatureDetails.versionName', { name: document.name, number: signatureNumber });
@@ -28,11 +32,17 @@ export function useEvidenceSharing(document: LibraryDocument, entry: SignatureEn
   }
 
   const [shareProof] = useAction((tokenBase64: string) =>
-    shareOutput('tsr', PROOF_MIME_TYPE, (outputUri) => engine.run('security.writeTimestampProof', { tokenBase64, outputUri })),
+    shareOutput('tsr', PROOF_MIME_TYPE, (outputUri) =>
+      engine.run('security.writeTimestampProof', { tokenBase64, outputUri }),
+    ),
   );
   const [shareRevision] = useAction(() =>
     shareOutput('pdf', PDF_MIME_TYPE, (outputUri) =>
-      engine.run('security.writeRevision', { uri: library.getSource(document).uri, sizeBytes: entry.sizeBytes, outputUri }),
+      engine.run('security.writeRevision', {
+        uri: library.getSource(document).uri,
+        sizeBytes: entry.sizeBytes,
+        outputUri,
+      }),
     ),
   );
   return { shareProof, shareRevision };

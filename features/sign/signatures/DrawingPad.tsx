@@ -36,13 +36,25 @@ export function DrawingPad({ hasStrokes, onStrokesChange }: DrawingPadProps): Re
         </View>
         <SignaturePad ref={padRef} onStrokesChange={onStrokesChange} />
       </View>
-      <AppButton label={t('actions.clear')} icon={Eraser} variant="neutral" disabled={!hasStrokes} onPress={() => padRef.current?.clearStrokes()} />
+      <AppButton
+        label={t('actions.clear')}
+        icon={Eraser}
+        variant="neutral"
+        disabled={!hasStrokes}
+        onPress={() => padRef.current?.clearStrokes()}
+      />
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  paper: { overflow: 'hidden', borderRadius: RADII.card, borderWidth: 1, borderColor: colors.outlineSubtle, backgroundColor: colors.paper },
+  paper: {
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outlineSubtle,
+    backgroundColor: colors.paper,
+  },
   baseline: {
     position: 'absolute',
     top: '70%',

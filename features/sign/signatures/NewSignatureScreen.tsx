@@ -63,7 +63,9 @@ export function NewSignatureScreen({ navigation }: ScreenProps<'NewSignature'>):
       <ScreenHeader
         title={t('newSignature.title')}
         onBack={navigation.goBack}
-        trailing={<HeaderAction label={t('actions.save')} disabled={!canSave} isBusy={isSaving} onPress={startSaving} />}
+        trailing={
+          <HeaderAction label={t('actions.save')} disabled={!canSave} isBusy={isSaving} onPress={startSaving} />
+        }
       />
       <ScreenScrollView scrollEnabled={kind === 'typed'}>
         <SegmentedPicker

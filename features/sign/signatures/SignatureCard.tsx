@@ -42,8 +42,17 @@ export function SignatureCard({ signature }: { signature: SavedSignature }): Rea
       </View>
       <Row style={styles.footer}>
         <RowLabel title={name} description={t(`signatureLibrary.${kind}`, { date: formatRecentDate(createdAt) })} />
-        <IconButton icon={Pencil} label={t('signatureLibrary.rename', { name })} color="contentSecondary" onPress={startRenaming} />
-        <DeleteButton name={name} consequence={t('signatureLibrary.deleteMessage')} deleteItem={() => library.deleteSignature(signature)} />
+        <IconButton
+          icon={Pencil}
+          label={t('signatureLibrary.rename', { name })}
+          color="contentSecondary"
+          onPress={startRenaming}
+        />
+        <DeleteButton
+          name={name}
+          consequence={t('signatureLibrary.deleteMessage')}
+          deleteItem={() => library.deleteSignature(signature)}
+        />
       </Row>
     </RowCard>
   );

@@ -23,18 +23,26 @@ export function SignatureLibraryScreen({ navigation }: ScreenProps<'SignatureLib
     <Screen>
       <ScreenHeader
         title={t('signatureLibrary.title')}
-        subtitle={signatures && t('common.numberOfTotal', { number: signatures.length, total: MAX_SAVED_SIGNATURE_COUNT })}
+        subtitle={
+          signatures && t('common.numberOfTotal', { number: signatures.length, total: MAX_SAVED_SIGNATURE_COUNT })
+        }
         onBack={navigation.goBack}
       />
       <ScreenScrollView>
         {hasFailed && <ErrorView error={error} onRetry={retryLoad} />}
         {!signatures && !hasFailed && <Skeleton style={{ height: 166, borderRadius: RADII.card }} />}
         {signatures?.length === 0 && (
-          <StatusView art={<StatusIcon icon={Signature} />} title={t('signatureLibrary.emptyTitle')} message={t('signatureLibrary.emptyMessage')}>
+          <StatusView
+            art={<StatusIcon icon={Signature} />}
+            title={t('signatureLibrary.emptyTitle')}
+            message={t('signatureLibrary.emptyMessage')}
+          >
             {addButton}
           </StatusView>
         )}
-        {signatures?.map((signature) => <SignatureCard key={signature.id} signature={signature} />)}
+        {signatures?.map((signature) => (
+          <SignatureCard key={signature.id} signature={signature} />
+        ))}
       </ScreenScrollView>
       {Boolean(signatures?.length) && <ActionFooter>{addButton}</ActionFooter>}
     </Screen>

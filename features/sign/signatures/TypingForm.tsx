@@ -52,8 +52,18 @@ export function TypingForm({ graphic, onGraphicChange }: TypingFormProps): React
       />
       <Column role="radiogroup" aria-label={t('newSignature.style')} gap="sm" onLayout={handleLayout}>
         {HANDWRITING_FONT_FAMILIES.map((font) => (
-          <PaperOption key={font} aria-label={font} isSelected={font === graphic.font} onPress={() => onGraphicChange({ ...graphic, font })} style={styles.option}>
-            <Text numberOfLines={1} allowFontScaling={false} style={[styles.sample, { fontSize }, areFontsLoaded && { fontFamily: font }]}>
+          <PaperOption
+            key={font}
+            aria-label={font}
+            isSelected={font === graphic.font}
+            onPress={() => onGraphicChange({ ...graphic, font })}
+            style={styles.option}
+          >
+            <Text
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[styles.sample, { fontSize }, areFontsLoaded && { fontFamily: font }]}
+            >
               {sampleText}
             </Text>
             <ThemeContext value={LIGHT_THEME}>

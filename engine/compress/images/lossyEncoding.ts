@@ -29,8 +29,8 @@ export interface LossyOptions {
 
 /** A palette has no ringing around text, which is worth some bytes. */
 const GRAPHIC_PALETTE_PREFERENCE = 1.5;
-/** The root mean square error that a palette may have at quality 50. */
-const PALETTE_ERROR = 4.5;
+/** Root mean square errors at quality 50. The maximum is still below that of a JPEG of text. */
+const PALETTE_ERRORS = { aimed: 4.5, max: 8 };
 
 /** Chroma is never subsampled: at these resolutions, quantizing it more coarsely gives the same size with less blur. */
 function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGrey }: LossyOptions): EncodedImage {
@@ -40,7 +40,8 @@ function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGre
 }
 
 function encodeWithFewerColors(bitmap: Bitmap, { quality, canUsePalette }: LossyOptions): EncodedImage | null {
-  const indexed = quantizeColors(bitmap, PALETTE_ERROR * Math.sqrt(getQualityScale(quality)));
+  const errorScale = Math.sqrt(getQualityScale(quality));
+  const indexed = quantizeColors(bitmap, PALETTE_ERRORS.aimed * errorScale) ?? quantizeColors(bitmap, PALETTE_ERRORS.max * errorScale);
   if (!indexed) return null;
   if (canUsePalette) return encodeIndexedImage(indexed);
   return encodeDirectImage({ ...bitmap, data: mapSamples(indexed.indices, (index) => indexed.palette[index]) });

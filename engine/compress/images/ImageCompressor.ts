@@ -1,6 +1,5 @@
 import { sumBy } from '@/domain/compress/sums';
 import type { Rect } from '@/domain/geometry';
-import type { AssetLoader } from '@/engine/runtime/host';
 import {
   getCropRegion,
   getImageGeometry,
@@ -11,7 +10,7 @@ import {
 } from './imageSettings';
 import type { CompressedImage, Encoding, ImageEstimate, ImageInput } from './imageTaskTypes';
 import { refineFlate } from './refineFlate';
-import { getEncodingBytes, openStreamEncoder, type StreamEncoder } from './streamEncoder';
+import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
 interface Candidate {
   encoding: Encoding | null;
@@ -41,22 +40,14 @@ export class ImageCompressor {
   /** The streams of a group are all lossy or all lossless, because they must cover the same region or pixels. */
   private readonly groups: StreamEncoder[][];
 
-  private constructor(
+  constructor(
     private readonly input: ImageInput,
     encoders: StreamEncoder[],
   ) {
     const { image, placement, hasMatte } = input;
-    const canCrop = placement && !encoders.some((encoder) => encoder.isBilevel);
+    const canCrop = placement && encoders.every((encoder) => encoder.kind === 'continuous');
     this.cropRegion = canCrop ? getCropRegion(image.source, placement) : null;
     this.groups = this.cropRegion || hasMatte ? [encoders] : encoders.map((encoder) => [encoder]);
-  }
-
-  /** Throws if a stream cannot be decoded. */
-  static async openImage(input: ImageInput, assets: AssetLoader): Promise<ImageCompressor> {
-    const image = await openStreamEncoder(input.image, assets);
-    const softMask = input.softMask && (await openStreamEncoder(input.softMask, assets));
-    const isOpaque = !softMask || (!softMask.input.source.decodeRanges && softMask.isWhite());
-    return new ImageCompressor(input, isOpaque ? [image] : [image, softMask]);
   }
 
   async compressImage(settings: ImageSettings | null): Promise<CompressedImage> {
@@ -93,12 +84,12 @@ export class ImageCompressor {
   }
 
   private getGeometry(
-    { input, isBilevel }: StreamEncoder,
+    { input, kind }: StreamEncoder,
     placement: ImagePlacement,
     settings: ImageSettings,
   ): ImageGeometry {
     const { width, height } = input.source;
-    return getImageGeometry({ width, height, isBilevel }, placement, this.cropRegion, settings);
+    return getImageGeometry({ width, height, isBilevel: kind === 'bilevel' }, placement, this.cropRegion, settings);
   }
 
   private async selectCandidates(group: StreamEncoder[], settings: ImageSettings | null): Promise<Candidate[]> {

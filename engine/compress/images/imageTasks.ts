@@ -1,20 +1,17 @@
-import type { AssetLoader } from '@/engine/runtime/host';
 import type { Task } from '@/engine/runtime/task';
 import { ImageCompressor } from './ImageCompressor';
 import type { ImageSettings } from './imageSettings';
 import type { CompressedImage, ImageEstimate, ImageInput } from './imageTaskTypes';
+import { openEncoders } from './openEncoders';
 
-/** An image that cannot be decoded is kept as it is, for a viewer that can. Both tasks then return null. */
-function openDecodableImage(input: ImageInput, assets: AssetLoader): Promise<ImageCompressor | null> {
-  return ImageCompressor.openImage(input, assets).catch(() => null);
-}
-
-export const compressImageTask: Task<ImageInput & { settings: ImageSettings | null }, CompressedImage | null> = {
+export const compressImageTask: Task<ImageInput & { settings: ImageSettings | null }, CompressedImage> = {
   name: 'compressImage',
-  run: async (input, assets) => (await openDecodableImage(input, assets))?.compressImage(input.settings) ?? null,
+  run: async ({ settings, ...input }, assets) =>
+    new ImageCompressor(input, await openEncoders(input, settings === null, assets)).compressImage(settings),
 };
 
-export const estimateImageTask: Task<ImageInput & { settingsList: ImageSettings[] }, ImageEstimate | null> = {
+export const estimateImageTask: Task<ImageInput & { settingsList: ImageSettings[] }, ImageEstimate> = {
   name: 'estimateImage',
-  run: async (input, assets) => (await openDecodableImage(input, assets))?.estimateSizes(input.settingsList) ?? null,
+  run: async ({ settingsList, ...input }, assets) =>
+    new ImageCompressor(input, await openEncoders(input, false, assets)).estimateSizes(settingsList),
 };

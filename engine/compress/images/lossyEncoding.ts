@@ -1,4 +1,3 @@
-import type { Bitmap } from '@/engine/codecs/bitmap';
 import { MAX_JPEG_LENGTH, encodeJpegPlanes } from '@/engine/codecs/jpeg/encodeJpeg';
 import {
   convertToYcc,
@@ -39,9 +38,18 @@ function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGre
   return createJpegImage(encodeJpegPlanes(keptPlanes, isYcc, { quality }), planes[0], keptPlanes.length);
 }
 
-function encodeWithFewerColors(bitmap: Bitmap, { quality, canUsePalette }: LossyOptions): EncodedImage | null {
+/** Reduces the colours and compresses with Flate. Returns null unless the image is a screenshot, chart or the like. */
+export function encodeAsGraphic(
+  components: Plane[],
+  { quality, canBeGraphic, canUsePalette }: LossyOptions,
+): EncodedImage | null {
+  const canQuantize = components.length === 1 || (components.length === 3 && canUsePalette);
+  if (!canBeGraphic || !canQuantize || !components.every(isGraphicPlane)) return null;
+  const bitmap = interleavePlanes(components);
   const errorScale = Math.sqrt(getQualityScale(quality));
-  const indexed = quantizeColors(bitmap, PALETTE_ERRORS.aimed * errorScale) ?? quantizeColors(bitmap, PALETTE_ERRORS.max * errorScale);
+  const indexed =
+    quantizeColors(bitmap, PALETTE_ERRORS.aimed * errorScale) ??
+    quantizeColors(bitmap, PALETTE_ERRORS.max * errorScale);
   if (!indexed) return null;
   if (canUsePalette) return encodeIndexedImage(indexed);
   return encodeDirectImage({ ...bitmap, data: mapSamples(indexed.indices, (index) => indexed.palette[index]) });
@@ -59,9 +67,7 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
     return encodeDirectImage(interleavePlanes(components));
   const isYcc = components.length > 1 && options.canUseYcc;
   const jpeg = encodeAsJpeg(isYcc ? convertToYcc(components) : components, isYcc, options);
-  const canQuantize = components.length === 1 || (components.length === 3 && options.canUsePalette);
-  if (!options.canBeGraphic || !canQuantize || !isGraphicPlane(components[0])) return jpeg;
-  const flate = encodeWithFewerColors(interleavePlanes(components), options);
+  const flate = encodeAsGraphic(components, options);
   return flate && getEncodedLength(flate) <= GRAPHIC_PALETTE_PREFERENCE * getEncodedLength(jpeg) ? flate : jpeg;
 }
 

@@ -48,7 +48,8 @@ function createReplacement(original: PDFStream, encoding: Encoding, cropRegion: 
 function removeSoftMask(stream: PDFStream): PDFStream {
   const copy = stream.dict.context.stream(stream.getContents());
   stream.dict.entries().forEach(([key, value]) => copy.dict.set(key, value));
-  copy.dict.delete(PDFName.of('SMask'));
+  // A soft mask overrides any other mask, which must not take effect in its place.
+  ['SMask', 'Mask'].forEach((key) => copy.dict.delete(PDFName.of(key)));
   return copy;
 }
 

@@ -34,28 +34,14 @@ function createTaskInput<Options extends object>({ input }: ImageJob, options: O
   return markTransferable({ ...input, ...options, image, softMask }, views);
 }
 
-export async function compressImage(
+export function compressImage(
   pool: WorkerPool,
   job: ImageJob,
   settings: ImageSettings | null,
 ): Promise<CompressedImage> {
-  const result = await pool.runTask(
-    compressImageTask,
-    () => createTaskInput(job, { settings }),
-    estimateMemoryBytes(job),
-  );
-  return result ?? { image: null, softMask: null, cropRegion: null, sizeBytes: job.sourceBytes, isLossy: false };
+  return pool.runTask(compressImageTask, () => createTaskInput(job, { settings }), estimateMemoryBytes(job));
 }
 
-export async function estimateImage(
-  pool: WorkerPool,
-  job: ImageJob,
-  settingsList: ImageSettings[],
-): Promise<ImageEstimate> {
-  const estimate = await pool.runTask(
-    estimateImageTask,
-    () => createTaskInput(job, { settingsList }),
-    estimateMemoryBytes(job),
-  );
-  return estimate ?? { losslessBytes: job.sourceBytes, lossyBytes: settingsList.map(() => job.sourceBytes) };
+export function estimateImage(pool: WorkerPool, job: ImageJob, settingsList: ImageSettings[]): Promise<ImageEstimate> {
+  return pool.runTask(estimateImageTask, () => createTaskInput(job, { settingsList }), estimateMemoryBytes(job));
 }

@@ -2,8 +2,12 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { PlanarImage, Plane } from '@/engine/codecs/planes';
 import { concatBytes } from '@/engine/runtime/bytes';
+import type { Encoding } from './imageTaskTypes';
+import { getEncodingBytes } from './streamEncoder';
 
-/** One row of JPEG blocks with subsampled chroma, so that no block spans two strips. */
+/** Roughly the headers and tables of a JPEG, which do not grow with the image. */
+const JPEG_OVERHEAD_BYTES = 400;
+/** Whole rows of JPEG blocks, so that no block spans two strips. */
 const STRIP_HEIGHT = 16;
 const SAMPLED_FRACTION = 1 / 14;
 const MIN_STRIP_COUNT = 5;
@@ -21,7 +25,7 @@ function getStripRows(height: number): number[] | null {
   });
 }
 
-export function getSampledHeight(height: number): number {
+function getSampledHeight(height: number): number {
   return STRIP_HEIGHT * (getStripRows(height)?.length ?? height / STRIP_HEIGHT);
 }
 
@@ -33,7 +37,7 @@ export function sampleRows(data: Uint8Array, height: number): { data: Uint8Array
 }
 
 /** Reading the result at `getSampledHeight(height)` gives strips of what reading `image` at `height` would give. */
-export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
+function sampleStrips(image: PlanarImage, height: number): PlanarImage {
   const rows = getStripRows(height);
   if (!rows) return image;
   const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
@@ -50,4 +54,18 @@ export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
     };
   };
   return { ...image, readPlane };
+}
+
+/** Estimates the bytes of `encodeImage(image, size)`. */
+export async function estimateFromStrips(
+  image: PlanarImage,
+  size: Size,
+  encodeImage: (image: PlanarImage, size: Size) => Promise<Encoding | null>,
+): Promise<number> {
+  const height = getSampledHeight(size.height);
+  const encoding = await encodeImage(sampleStrips(image, size.height), { width: size.width, height });
+  if (!encoding) return Infinity;
+  const [{ filter, data }] = encoding.layers;
+  const variableBytes = Math.max(0, data.length - (filter === 'DCTDecode' ? JPEG_OVERHEAD_BYTES : 0));
+  return getEncodingBytes(encoding) + variableBytes * (size.height / height - 1);
 }

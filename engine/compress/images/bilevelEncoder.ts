@@ -5,7 +5,10 @@ import { mapSamples } from '@/engine/codecs/planes';
 import { encodeBilevelImage } from '@/engine/images/bilevelImage';
 import { getDeviceColorSpace } from '@/engine/images/encodedImage';
 import type { ImageSource } from '@/engine/images/pdf/imageSource';
-import type { Encoding } from './imageTaskTypes';
+import type { ImageGeometry } from './imageSettings';
+import type { Encoding, StreamInput } from './imageTaskTypes';
+import { sampleRows } from './sampling';
+import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
 const POLARITY_SAMPLE_PERIOD = 31;
 
@@ -16,7 +19,7 @@ function isMostlySet({ data }: BilevelBitmap): boolean {
 }
 
 /** Encodes as JBIG2, which loses nothing if `size` is the bitmap's own. */
-export function encodeBilevel(bitmap: BilevelBitmap, source: ImageSource, size: Size): Encoding {
+function encodeBilevel(bitmap: BilevelBitmap, source: ImageSource, size: Size): Encoding {
   // Downsampling protects thin strokes of set bits, and the encoder is fastest on clear ones.
   const isInverted = isMostlySet(bitmap);
   const strokes = isInverted ? { ...bitmap, data: mapSamples(bitmap.data, (byte) => ~byte) } : bitmap;
@@ -28,4 +31,23 @@ export function encodeBilevel(bitmap: BilevelBitmap, source: ImageSource, size: 
     decodeRanges,
   };
   return { layers: [layer], keepsColorSpace: true };
+}
+
+export function createBilevelEncoder(bitmap: BilevelBitmap, input: StreamInput): StreamEncoder {
+  const { source } = input;
+  const isResampled = ({ size }: ImageGeometry): boolean => size.width < bitmap.width || size.height < bitmap.height;
+  const estimateBytes = ({ width, height }: Size): number => {
+    const sample = { width: bitmap.width, ...sampleRows(bitmap.data, bitmap.height) };
+    const fraction = sample.height / bitmap.height;
+    const size = { width, height: Math.max(1, Math.round(height * fraction)) };
+    return getEncodingBytes(encodeBilevel(sample, source, size)) / fraction;
+  };
+  return {
+    input,
+    kind: 'bilevel',
+    encodeLosslessly: () => (input.constraint === 'samples' ? null : encodeBilevel(bitmap, source, bitmap)),
+    estimateLosslessBytes: () => estimateBytes(bitmap),
+    encodeLossily: async (geometry) => (isResampled(geometry) ? encodeBilevel(bitmap, source, geometry.size) : null),
+    estimateLossyBytes: async (geometry) => (isResampled(geometry) ? estimateBytes(geometry.size) : Infinity),
+  };
 }

@@ -1,0 +1,156 @@
+import type { Size } from '@/domain/geometry';
+import { convertToYcc, getBounds, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { createPlanarImage } from '@/engine/codecs/resample';
+import { getDeviceColorSpace, type EncodedImage } from '@/engine/images/encodedImage';
+import { convertToRgb, loadColorTable } from '@/engine/images/pdf/colorTable';
+import { openPlanes, type ContinuousImage } from '@/engine/images/pdf/decodeImage';
+import type { AssetLoader } from '@/engine/runtime/host';
+import { isUniformPlane } from './classifyImage';
+import { replaceHiddenColors } from './hiddenColors';
+import type { ImageGeometry, ImageSettings } from './imageSettings';
+import type { Encoding, StreamInput } from './imageTaskTypes';
+import { encodeLosslessly, estimateLosslessBytes } from './losslessEncoding';
+import { encodeAsGraphic, encodeComponents, encodePlanarImage, type LossyOptions } from './lossyEncoding';
+import { estimateFromStrips } from './sampling';
+import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
+
+/** One way to encode the image with loss. Given strips of the image, it gives a sample for an estimate. */
+interface LossyMethod {
+  size: Size;
+  encodeImage(image: PlanarImage, size: Size): Promise<Encoding | null>;
+}
+
+/** Resampling adds colours to a screenshot, so one with up to this many times the pixels is often smaller without it. */
+const MAX_UNRESAMPLED_AREA_RATIO = 2.5;
+
+/** Encodes an image of more than one bit per pixel. */
+export class ContinuousEncoder implements StreamEncoder {
+  readonly kind = 'continuous';
+  private planarImage: PlanarImage | undefined;
+
+  constructor(
+    private readonly decoded: ContinuousImage,
+    readonly input: StreamInput,
+    private readonly assets: AssetLoader,
+    /** The colours that this mask hides are free to change. */
+    private readonly softMask: ContinuousEncoder | null,
+  ) {}
+
+  /** For a soft mask. */
+  isOpaque(): boolean {
+    const { decoded } = this;
+    if (decoded.kind === 'jpeg' && decoded.frame.components[0].blocks.acEntryCount > 0) return false;
+    const plane = this.readOpacities(this.input.source);
+    return plane.data[0] === 255 && isUniformPlane(plane);
+  }
+
+  encodeLosslessly(): Encoding | null {
+    return encodeLosslessly(this.decoded, this.input);
+  }
+
+  estimateLosslessBytes(): number {
+    return estimateLosslessBytes(this.decoded, this.input);
+  }
+
+  async encodeLossily(geometry: ImageGeometry, settings: ImageSettings): Promise<Encoding | null> {
+    let smallest: Encoding | null = null;
+    for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
+      const encoding = await encodeImage(this.getPlanarImage(), size);
+      if (getEncodingBytes(encoding) < getEncodingBytes(smallest)) smallest = encoding;
+    }
+    return smallest;
+  }
+
+  async estimateLossyBytes(geometry: ImageGeometry, settings: ImageSettings): Promise<number> {
+    let smallestBytes = Infinity;
+    for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
+      smallestBytes = Math.min(smallestBytes, await estimateFromStrips(this.getPlanarImage(), size, encodeImage));
+    }
+    return smallestBytes;
+  }
+
+  private readOpacities(size: Size): Plane {
+    return this.getPlanarImage().readPlane(0, size, getBounds(this.input.source));
+  }
+
+  private getPlanarImage(): PlanarImage {
+    if (this.planarImage) return this.planarImage;
+    const image = openPlanes(this.decoded, this.input.source);
+    const mask = this.decoded.kind === 'samples' ? this.softMask?.readOpacities(image) : undefined;
+    this.planarImage = mask ? createPlanarImage(replaceHiddenColors(readComponents(image), mask)) : image;
+    return this.planarImage;
+  }
+
+  private listMethods({ region, size }: ImageGeometry, settings: ImageSettings): LossyMethod[] {
+    const { source, constraint } = this.input;
+    const { model } = source.colorSpace;
+    const makesGrey = settings.grayscale && model !== 'grey' && constraint !== 'direct';
+    if (makesGrey || (model === 'cmyk' && !settings.isForPrint && constraint === 'none')) {
+      return [
+        {
+          size,
+          encodeImage: (image, readSize) => this.encodeConverted(readComponents(image, readSize, region), settings),
+        },
+      ];
+    }
+    if (this.decoded.kind === 'pixels' && this.decoded.isConverted) return [];
+
+    const options = this.getOptions(settings);
+    const methods: LossyMethod[] = [
+      {
+        size,
+        encodeImage: async (image, readSize) =>
+          this.createEncoding(encodePlanarImage(image, { region, size: readSize }, options)),
+      },
+    ];
+    const fullSize = { width: Math.round(region.width), height: Math.round(region.height) };
+    const areaRatio = (fullSize.width * fullSize.height) / (size.width * size.height);
+    if (options.canBeGraphic && options.canUsePalette && areaRatio > 1 && areaRatio <= MAX_UNRESAMPLED_AREA_RATIO) {
+      methods.push({
+        size: fullSize,
+        encodeImage: async (image, readSize) =>
+          this.createEncoding(encodeAsGraphic(readComponents(image, readSize, region), options)),
+      });
+    }
+    return methods;
+  }
+
+  /** A palette is applied together with its /Decode array. Any other stays in the output's dictionary. */
+  private getRemainingDecodeRanges(): number[] | undefined {
+    const { colorSpace, decodeRanges } = this.input.source;
+    return colorSpace.palette ? undefined : decodeRanges;
+  }
+
+  private getOptions({ quality }: ImageSettings): LossyOptions {
+    const { source, constraint } = this.input;
+    const { model, isDevice } = source.colorSpace;
+    const hasPlainSamples = !this.getRemainingDecodeRanges();
+    return {
+      quality,
+      canUseYcc: model !== 'other',
+      canReduceToGrey: model === 'rgb' && isDevice && hasPlainSamples && constraint === 'none',
+      canUsePalette: hasPlainSamples && constraint !== 'direct',
+      canCollapse: constraint !== 'direct',
+      canBeGraphic: this.decoded.kind !== 'jpeg',
+    };
+  }
+
+  private createEncoding(layer: EncodedImage | null): Encoding | null {
+    const keepsColorSpace = layer?.colorSpace === getDeviceColorSpace(this.input.source.colorSpace.componentCount);
+    return layer && { layers: [{ ...layer, decodeRanges: this.getRemainingDecodeRanges() }], keepsColorSpace };
+  }
+
+  /** Encodes in DeviceRGB or DeviceGray. Returns null if PDFium cannot read the colour space. */
+  private async encodeConverted(components: Plane[], settings: ImageSettings): Promise<Encoding | null> {
+    const { decoded, input } = this;
+    const isRgb =
+      (decoded.kind === 'pixels' && decoded.isConverted) ||
+      (input.source.colorSpace.model === 'rgb' && !this.getRemainingDecodeRanges());
+    const table = isRgb ? null : await loadColorTable(input.source, this.assets).catch(() => null);
+    if (!isRgb && !table) return null;
+    const rgb = table ? convertToRgb(components, table) : components;
+    const planes = settings.grayscale && rgb.length > 1 ? convertToYcc(rgb).slice(0, 1) : rgb;
+    const options = { ...this.getOptions(settings), canUseYcc: true, canReduceToGrey: true, canUsePalette: true };
+    return { layers: [encodeComponents(planes, options)], keepsColorSpace: false };
+  }
+}

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { RouteName, RouteParams, TabParams } from '@/hooks/navigation';
 import { ScreenLayout } from './ScreenLayout';
 import { SCREENS } from './screens';
+import { SidebarLayout } from './NavigationSidebar';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { useAppEvents } from './useAppEvents';
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation }}
+      layout={({ state, children }) => <SidebarLayout state={state}>{children}</SidebarLayout>}
       screenLayout={({ route, children }) => <ScreenLayout route={route}>{children}</ScreenLayout>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

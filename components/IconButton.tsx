@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII, applyOpacity, type ColorName } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { MIN_TOUCH_SIZE, RADII, type ColorName } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { AppIcon } from './AppIcon';
 import { TouchArea, type TouchAreaProps } from './TouchArea';
 
@@ -16,9 +16,16 @@ export interface IconButtonProps extends Omit<TouchAreaProps, 'children'> {
 
 export function IconButton({ icon, label, variant = 'plain', color, style, ...props }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <TouchArea aria-label={label} style={[styles.target, style]} {...props}>
-      <View style={[styles.plain, styles[variant]]}>
+      <View
+        style={[
+          styles.plain,
+          styles[variant],
+          variant === 'onGradient' && { backgroundColor: colors.buttonOnGradient },
+        ]}
+      >
         <AppIcon icon={icon} color={variant === 'onGradient' ? 'contentOnGradient' : color} />
       </View>
     </TouchArea>
@@ -29,5 +36,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2, borderRadius: RADII.field },
   plain: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   muted: { borderRadius: RADII.round, backgroundColor: colors.surfaceMuted },
-  onGradient: { borderRadius: RADII.field, backgroundColor: applyOpacity(colors.contentOnGradient, 0.18) },
+  onGradient: { borderRadius: RADII.field },
 }));

@@ -6,6 +6,9 @@ import { RowLabel } from './RowLabel';
 import { SelectionMark } from './SelectionMark';
 import { TouchArea } from './TouchArea';
 
+/** Lines a divider up with the title. */
+export const OPTION_DIVIDER_INSET = 48;
+
 interface OptionRowProps {
   title: string;
   description?: string;

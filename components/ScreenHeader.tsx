@@ -4,8 +4,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
-import { LIGHT_THEME, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, type Theme } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { ThemeContext, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Logo } from './art/Logo';
 import { BrandGradient } from './BrandGradient';
@@ -29,12 +30,67 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
-  const { title, isTitleFileName, subtitle, onBack, onClose, leading, trailing, children } = props;
-  const { t } = useTranslation();
-  const { gutter, isWide } = useLayout();
-  const isTab = !onBack && !onClose;
+/** In the tool panel the header has no gradient, so what would lie on it takes the screen's own colours. */
+function createPanelTheme({ isDark, colors }: Theme): Theme {
+  const panelColors = {
+    contentOnGradient: colors.contentPrimary,
+    buttonOnGradient: colors.surfaceMuted,
+    insetOnGradient: colors.surfaceMuted,
+    headerActionSurface: colors.brandSolid,
+    headerActionContent: colors.contentOnSolid,
+  };
+  return { isDark, colors: { ...colors, ...panelColors } };
+}
+
+function HeaderTitle({
+  title,
+  isTitleFileName,
+  subtitle,
+  isTab,
+}: ScreenHeaderProps & { isTab: boolean }): ReactElement {
   const textProps = { color: 'contentOnGradient', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+  return (
+    <Column isFlexible>
+      {isTitleFileName ? (
+        <FileName name={title} role="heading" variant="headline" {...textProps} />
+      ) : (
+        <AppText role="heading" variant={isTab ? 'title' : 'headline'} numberOfLines={2} {...textProps}>
+          {title}
+        </AppText>
+      )}
+      {subtitle !== undefined && (
+        <AppText variant="footnote" numberOfLines={2} {...textProps}>
+          {subtitle}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+function PanelHeader(props: ScreenHeaderProps): ReactElement {
+  const { onBack, onClose, trailing, children } = props;
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <ThemeContext value={createPanelTheme(theme)}>
+      <Column gap="md" style={styles.panelHeader}>
+        <Row gap="xs" style={styles.tabRow}>
+          <HeaderTitle {...props} isTab />
+          {trailing}
+          <IconButton icon={X} label={t('actions.close')} variant="muted" onPress={onClose ?? onBack} />
+        </Row>
+        {children}
+      </Column>
+    </ThemeContext>
+  );
+}
+
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  const { onBack, onClose, leading, trailing, children } = props;
+  const { t } = useTranslation();
+  const { pane, gutter, isWide } = useLayout();
+  if (pane === 'panel') return <PanelHeader {...props} />;
+  const isTab = !onBack && !onClose;
   return (
     <View style={[styles.card, { marginHorizontal: gutter, marginTop: isWide ? SPACING.lg : SPACING.sm }]}>
       <BrandGradient />
@@ -47,20 +103,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
         {onBack && <IconButton icon={ChevronLeft} label={t('actions.back')} variant="onGradient" onPress={onBack} />}
         {onClose && <IconButton icon={X} label={t('actions.close')} variant="onGradient" onPress={onClose} />}
         {leading}
-        <Column isFlexible>
-          {isTitleFileName ? (
-            <FileName name={title} role="heading" variant="headline" {...textProps} />
-          ) : (
-            <AppText role="heading" variant={isTab ? 'title' : 'headline'} numberOfLines={2} {...textProps}>
-              {title}
-            </AppText>
-          )}
-          {subtitle !== undefined && (
-            <AppText variant="footnote" numberOfLines={2} {...textProps}>
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+        <HeaderTitle {...props} isTab={isTab} />
         {Boolean(trailing) && <Row gap="xs">{trailing}</Row>}
       </Row>
       {Boolean(children) && <View style={styles.extension}>{children}</View>}
@@ -75,12 +118,24 @@ interface HeaderActionProps extends Pick<TouchAreaProps, 'onPress' | 'disabled'>
 
 /** A header's one white button. */
 export function HeaderAction({ label, isBusy, ...props }: HeaderActionProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <TouchArea aria-label={label} aria-busy={isBusy} hitSlop={2} style={styles.action} {...props}>
+    <TouchArea
+      aria-label={label}
+      aria-busy={isBusy}
+      hitSlop={2}
+      style={[styles.action, { backgroundColor: colors.headerActionSurface }]}
+      {...props}
+    >
       {isBusy ? (
-        <ActivityIndicator color={LIGHT_THEME.colors.brandSolid} />
+        <ActivityIndicator color={colors.headerActionContent} />
       ) : (
-        <AppText variant="rowTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.actionLabel}>
+        <AppText
+          variant="rowTitle"
+          color="headerActionContent"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.actionLabel}
+        >
           {label}
         </AppText>
       )}
@@ -90,6 +145,7 @@ export function HeaderAction({ label, isBusy, ...props }: HeaderActionProps): Re
 
 const styles = StyleSheet.create({
   card: { minHeight: 64, justifyContent: 'center', padding: 10, borderRadius: RADII.card, overflow: 'hidden' },
+  panelHeader: { marginTop: SPACING.xl, marginHorizontal: SPACING.md },
   watermark: { position: 'absolute', top: -30, right: -16, opacity: 0.09 },
   tabRow: { minHeight: 52, paddingLeft: 6 },
   extension: { marginTop: SPACING.sm, padding: 2 },
@@ -101,7 +157,6 @@ const styles = StyleSheet.create({
     marginHorizontal: 2,
     paddingHorizontal: 14,
     borderRadius: RADII.field,
-    backgroundColor: LIGHT_THEME.colors.surfaceRaised,
   },
-  actionLabel: { color: LIGHT_THEME.colors.brandSolid, fontWeight: '700' },
+  actionLabel: { fontWeight: '700' },
 });

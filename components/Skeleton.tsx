@@ -22,5 +22,11 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactEleme
     const pulse = withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true);
     opacity.set(withDelay(MOTION.skeletonDelayMs, withSequence(fadeIn, pulse), ReduceMotion.Never));
   }, [opacity]);
-  return <Animated.View aria-hidden style={[{ borderRadius: RADII.page, backgroundColor, opacity }, style]} />;
+  return (
+    <Animated.View
+      aria-hidden
+      testID="skeleton"
+      style={[{ borderRadius: RADII.page, backgroundColor, opacity }, style]}
+    />
+  );
 }

@@ -57,3 +57,7 @@ export type ScreenTable = { [Name in RouteName]: ComponentType<ScreenProps<Name>
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
+
+export function getRouteDocumentId({ params }: { params?: object }): string | undefined {
+  return (params as Partial<DocumentParams> | undefined)?.documentId;
+}

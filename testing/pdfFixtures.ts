@@ -53,3 +53,11 @@ export async function addSignatureField(bytes: Uint8Array) {
   document.catalog.set(PDFName.of('AcroForm'), context.obj({ Fields: [field], SigFlags: 3 }));
   return document.save({ useObjectStreams: false });
 }
+
+/** One blank page, in fewer bytes than any rewrite of it. */
+export const MINIMAL_PDF = `%PDF-1.4
+1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
+2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj
+3 0 obj<</Type/Page/Parent 2 0 R>>endobj
+trailer<</Root 1 0 R>>
+%%EOF`;

@@ -15,7 +15,16 @@ interface PreviewImageProps {
 
 /** Fills its parent. The image library's disk cache is off, because the image may be of a protected document. */
 export function PreviewImage({ uri, contentFit = 'fill' }: PreviewImageProps): ReactElement {
-  return <Image source={{ uri }} alt="" cachePolicy="memory" contentFit={contentFit} style={styles.image} />;
+  return (
+    <Image
+      source={{ uri }}
+      alt=""
+      cachePolicy="memory"
+      allowDownscaling={false}
+      contentFit={contentFit}
+      style={styles.image}
+    />
+  );
 }
 
 export interface PageImageProps extends Omit<PageImageRequest, 'widthPixels'> {
@@ -29,7 +38,8 @@ export interface PageImageProps extends Omit<PageImageRequest, 'widthPixels'> {
 /** A rendered page, or a region of one, that fills its parent. */
 export function PageImage({ width, contentFit, isOverlay, ...request }: PageImageProps): ReactElement | null {
   const { t } = useTranslation();
-  const { source, pageIndex, region, hiddenAnnotationIndexes } = request;
+  const { pageIndex, region, hiddenAnnotationIndexes } = request;
+  const source = { uri: request.source.uri, password: request.source.password };
   const widthPixels = getRenderWidthPixels(width);
   const image = usePageImage({ source, pageIndex, widthPixels, region, hiddenAnnotationIndexes });
   if (image.value) return <PreviewImage key={`${source.uri}#${pageIndex}`} uri={image.value} contentFit={contentFit} />;

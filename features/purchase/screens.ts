@@ -1,1 +1,3 @@
-export const PURCHASE_SCREENS = {};
+import { UnlockScreen } from './UnlockScreen';
+
+export const PURCHASE_SCREENS = { Unlock: UnlockScreen };

@@ -19,18 +19,28 @@ const VIEWPORTS = {
 };
 const SCENE_NAMES = readdirSync(path.join(__dirname, 'scenes')).map((fileName) => path.parse(fileName).name);
 const SCREENSHOT_STYLE = '[aria-label="Dev menu"] { visibility: hidden; }';
-/** Lets animations end and pages render at their new size. */
-const SETTLING_TIME_MS = 700;
+const SETTLING_TIME_MS = 500;
+const MAX_SETTLING_ROUND_COUNT = 10;
 
 interface Options {
   language: Language[];
   size: (keyof typeof VIEWPORTS)[];
 }
 
+/** Lets animations end, and waits for as long as skeletons show or page images keep arriving. */
+async function waitUntilRendered(page: Page): Promise<void> {
+  for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round++) {
+    const imageCount = await page.locator('img').count();
+    await page.waitForTimeout(SETTLING_TIME_MS);
+    const skeletonCount = await page.getByTestId('skeleton').filter({ visible: true }).count();
+    if (skeletonCount === 0 && imageCount === (await page.locator('img').count())) return;
+  }
+}
+
 async function captureVariants(page: Page, name: string, language: Language, sizes: Options['size']): Promise<void> {
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size]);
-    await page.waitForTimeout(SETTLING_TIME_MS);
+    await waitUntilRendered(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate('new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))');

@@ -37,6 +37,7 @@ it('drops comments and optional whitespace', () => {
 it.each([
   ['unfiltered data that contains EI', '/W 8/H 1/BPC 8/CS/G ID 0.0 EI Q\nEI'],
   ['filtered data that contains EI', '/W 8/H 1/F/Fl ID x EI \x01\xfe  0.0\nEI'],
+  ['no whitespace before its EI', '/W 8/H 1/F/CCF ID \x04\0@EI'],
   ['ASCII85 data with EI on a line', '/W 8/H 1/F/A85 ID ab\nEI\nQ  q~>\nEI'],
 ])('copies an inline image with %s', (_, image) => {
   expect(minifyText(`BI ${image}  Q`)).toBe(`BI\n${image}\nQ\n`);

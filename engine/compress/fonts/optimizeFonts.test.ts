@@ -99,6 +99,12 @@ describe('a TrueType program', () => {
     expect(await optimizeAndCompare()).toHaveLength(1);
   });
 
+  it('keeps every glyph when its cmap lacks a shown code', async () => {
+    addTextPage([addTrueTypeFont(arimo), '(a\\005)']);
+    const [program] = await optimizeAndCompare();
+    expect(readTables(program, ['loca'])).toEqual(readTables(new Uint8Array(arimo), ['loca']));
+  });
+
   it('keeps the glyphs of both a simple and a composite font that share it', async () => {
     addTextPage([addTrueTypeFont(arimo), '(abc)'], [addCidTrueTypeFont(arimo), '<00300031>']);
     expect(await optimizeAndCompare()).toHaveLength(1);

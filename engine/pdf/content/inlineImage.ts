@@ -6,6 +6,8 @@ const END_OPERATOR = 'EI';
 const LOOKAHEAD_LENGTH = 16;
 /** Whitespace, then content syntax up to the end of the lookahead or the start of a string. */
 const FOLLOWING_CONTENT_PATTERN = /^(?:[\t\n\f\r ][\t\n\f\r -~]*(?:$|\()|$)/;
+/** Some producers write no whitespace before `EI`. The `Q` that nearly always follows identifies it. */
+const RESTORE_PATTERN = /^\s*(?:Q\s|Q?$)/;
 const COMPONENT_COUNTS = new Map([
   ['/G', 1],
   ['/DeviceGray', 1],
@@ -47,10 +49,10 @@ export function findInlineImageEnd(bytes: Uint8Array, position: number, entryTok
   const minDataEnd = findMinDataEnd(bytes, position + 1, entryTokens);
   for (let offset = minDataEnd; offset < bytes.length; offset++) {
     if (!hasAsciiAt(bytes, END_OPERATOR, offset)) continue;
-    if (offset > minDataEnd && !isWhitespace(bytes[offset - 1])) continue;
     const end = offset + END_OPERATOR.length;
     const lookahead = decodeLatin1(bytes.subarray(end, end + LOOKAHEAD_LENGTH));
-    if (FOLLOWING_CONTENT_PATTERN.test(lookahead)) return end;
+    const isDelimited = offset === minDataEnd || isWhitespace(bytes[offset - 1]) || RESTORE_PATTERN.test(lookahead);
+    if (isDelimited && FOLLOWING_CONTENT_PATTERN.test(lookahead)) return end;
   }
   throw createDamageError(`the inline image at offset ${position} has no end`);
 }

@@ -11,7 +11,7 @@ export interface TrueTypeSubset {
   tables: Tables;
   glyphs: Map<number, Glyph>;
   characterMaps: CharacterMap[];
-  /** Some shown code selects no glyph, and must not come to select one through a merge. */
+  /** Some shown CID selects no glyph, and must not come to select one through a merge. */
   hasMissingGlyph: boolean;
 }
 
@@ -32,18 +32,18 @@ function listLookupCodes({ code, name }: ShownCharacter, map: CharacterMap): num
   return [...SYMBOL_RANGE_STARTS.map((start) => start + code), ...namedCodes];
 }
 
-function selectGlyphs(use: GlyphUse, maps: CharacterMap[]): { glyphIds: Set<number>; hasUnmappedCode: boolean } {
+/** Returns null if a map lacks a shown code. Viewers then try glyph names, glyph 0, or the code as a glyph ID. */
+function selectGlyphs(use: GlyphUse, maps: CharacterMap[]): Set<number> | null {
+  if (use.hasSimpleFont && maps.length === 0) return null;
   const glyphIds = new Set(use.selectors);
-  let hasUnmappedCode = false;
   for (const character of use.characters) {
     for (const map of maps) {
       const matches = listLookupCodes(character, map).flatMap((code) => map.glyphIds.get(code) ?? []);
-      hasUnmappedCode ||= matches.length === 0;
-      // Without a match, viewers show glyph 0 or take the code for a glyph ID.
-      for (const id of matches.length > 0 ? matches : [0, character.code]) glyphIds.add(id);
+      if (matches.length === 0) return null;
+      matches.forEach((id) => glyphIds.add(id));
     }
   }
-  return { glyphIds, hasUnmappedCode };
+  return glyphIds;
 }
 
 /** A lookup that fails is recorded as glyph 0, so that a merge cannot make it succeed. */
@@ -53,11 +53,6 @@ function subsetCharacterMap(map: CharacterMap, glyphs: Map<number, Glyph>, chara
   return { ...map, glyphIds };
 }
 
-function hasGlyphNames(tables: Tables): boolean {
-  const post = tables.get('post');
-  return post !== undefined && createView(post).getUint16(0) !== POST_FORMAT_WITHOUT_NAMES;
-}
-
 /** Returns null when it is not certain which glyphs viewers select. */
 export function readTrueTypeSubset(bytes: Uint8Array, use: GlyphUse): TrueTypeSubset | null {
   const hasUnknownName = use.characters.some(({ name }) => name !== undefined && getCodePoint(name) === undefined);
@@ -65,12 +60,12 @@ export function readTrueTypeSubset(bytes: Uint8Array, use: GlyphUse): TrueTypeSu
   const tables = readTables(bytes, SUBSET_TAGS);
   const cmap = use.hasSimpleFont || use.needsUnicodeMap ? tables.get('cmap') : undefined;
   const maps = cmap ? readCharacterMaps(cmap) : [];
-  const { glyphIds, hasUnmappedCode } = selectGlyphs(use, maps);
-  if ((use.hasSimpleFont && maps.length === 0) || (hasUnmappedCode && hasGlyphNames(tables))) return null;
+  const glyphIds = selectGlyphs(use, maps);
+  if (!glyphIds) return null;
   const existingIds = [...glyphIds].filter((id) => id < getGlyphCount(tables));
   const glyphs = readGlyphs(tables, existingIds);
   const characterMaps = maps.map((map) => subsetCharacterMap(map, glyphs, use.characters));
-  return { tables, glyphs, characterMaps, hasMissingGlyph: hasUnmappedCode || existingIds.length < glyphIds.size };
+  return { tables, glyphs, characterMaps, hasMissingGlyph: existingIds.length < glyphIds.size };
 }
 
 function removeGlyphNames(post: Uint8Array): Uint8Array {

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import { expandBilevel, getBilevelRowLength } from '@/engine/codecs/bilevel';
+import { expandBilevel, getBilevelRowLength, thresholdBitmap } from '@/engine/codecs/bilevel';
 import { convertToGrey } from '@/engine/codecs/channels';
+import { selectAdaptivePixels } from '@/engine/codecs/jbig2/adaptivePixels';
 import { renderEncodedImage } from '@/testing/imageRendering';
+import { createHalftone } from '@/testing/scannedPageFixtures';
 import { encodeBilevelImage, encodeStencilImage } from './bilevelImage';
 
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 40 };
@@ -28,4 +30,17 @@ describe.each([
       }),
       PROPERTY_OPTIONS,
     ));
+});
+
+describe('a halftone', () => {
+  const bitmap = thresholdBitmap(createHalftone());
+
+  it('is predicted from the pixels one screen period away', () => {
+    expect(selectAdaptivePixels(bitmap)).toContainEqual({ x: 0, y: -7 });
+  });
+
+  it('decodes to the same pixels', async () => {
+    const rendered = await renderEncodedImage(encodeBilevelImage(bitmap));
+    expect(thresholdBitmap(rendered)).toEqual(bitmap);
+  });
 });

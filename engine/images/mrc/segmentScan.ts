@@ -1,0 +1,74 @@
+import type { Rect, Size } from '@/domain/geometry';
+import { convertToYcc, mapSamples, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { encodeStencilImage } from '@/engine/images/bilevelImage';
+import type { EncodedImage } from '@/engine/images/encodedImage';
+import { MASK_BLOCK_SIZE, divideSize, halvePlane } from './blocks';
+import { classifyPage } from './classifyPage';
+import { findInkMask } from './inkMask';
+import { findInkRegion, measureCoverage } from './inkRegion';
+import { LARGE_PICTURES, SMALL_PICTURES, movePicturesToBackground } from './pictureBlocks';
+import { separatePlane, type SeparatedPlane } from './separatePlane';
+
+export interface SegmentationOptions {
+  /** The part of the image to keep, in its own pixels. */
+  region: Rect;
+  maskSize: Size;
+  isGrey: boolean;
+  /** True if a JPEG at the intended resolution would blur text, so that a mask is worth more flaws elsewhere. */
+  isLowResolution: boolean;
+}
+
+/** Mixed raster content: the foreground shows through the mask, over the background. */
+export interface ScanLayers {
+  mask: EncodedImage;
+  /** Luma at half the mask's resolution, then any chroma planes at a quarter. */
+  background: Plane[];
+  /** The same planes with one sample for each block. */
+  foreground: Plane[];
+}
+
+/** Of the inked blocks. */
+const MAX_PICTURE_SHARE = 0.1;
+const MAX_LOW_RESOLUTION_PICTURE_SHARE = 0.5;
+/** Fainter ink, such as light pencil, would pass in and out of the mask along a stroke. */
+const MIN_MEAN_INK_CONTRAST = 0.25;
+
+function readYccPlanes(image: PlanarImage, planeIndexes: number[], size: Size, region: Rect): Plane[] {
+  const readPlane = (planeIndex: number): Plane => image.readPlane(planeIndex, size, region);
+  if (image.isYcc || image.planeCount === 1) return planeIndexes.map(readPlane);
+  return convertToYcc([0, 1, 2].map(readPlane)).filter((_, planeIndex) => planeIndexes.includes(planeIndex));
+}
+
+function invertPlane(plane: Plane): Plane {
+  return { ...plane, data: mapSamples(plane.data, (value) => 255 - value) };
+}
+
+function separateChroma(image: PlanarImage, lumaCoverage: Plane, region: Rect): SeparatedPlane[] {
+  const coverage = halvePlane(lumaCoverage);
+  const inkRegion = findInkRegion(coverage);
+  return readYccPlanes(image, [1, 2], coverage, region).map((plane) => separatePlane(plane, inkRegion));
+}
+
+/** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */
+export function segmentScan(image: PlanarImage, options: SegmentationOptions): ScanLayers | null {
+  const { region, maskSize, isLowResolution } = options;
+  const pageClass = classifyPage(readYccPlanes(image, [0], divideSize(maskSize, MASK_BLOCK_SIZE), region)[0]);
+  if (!pageClass || (pageClass.isTextured && !isLowResolution)) return null;
+
+  const [luma] = readYccPlanes(image, [0], maskSize, region);
+  const halfLuma = halvePlane(luma);
+  const [darkInk, halfDarkInk] = pageClass.isNegative ? [luma, halfLuma].map(invertPlane) : [luma, halfLuma];
+  const mask = findInkMask(darkInk, halfDarkInk, pageClass.isTextured);
+  const coverage = measureCoverage(mask);
+  const planes = [separatePlane(halfLuma, findInkRegion(coverage))];
+  if (planes[0].meanContrast < MIN_MEAN_INK_CONTRAST) return null;
+  if (image.planeCount > 1 && !options.isGrey) planes.push(...separateChroma(image, coverage, region));
+
+  const pictureShare = movePicturesToBackground(mask, planes, isLowResolution ? LARGE_PICTURES : SMALL_PICTURES);
+  if (pictureShare > (isLowResolution ? MAX_LOW_RESOLUTION_PICTURE_SHARE : MAX_PICTURE_SHARE)) return null;
+  return {
+    mask: encodeStencilImage(mask),
+    background: planes.map(({ background }) => background),
+    foreground: planes.map(({ ink }) => ink),
+  };
+}

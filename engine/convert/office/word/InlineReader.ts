@@ -1,6 +1,13 @@
 import { isTag, type Element } from 'domhandler';
 import { DomUtils } from 'htmlparser2';
-import type { Block, Inline, SpanStyle } from '@/engine/convert/layout/model';
+import {
+  DEFAULT_PAGE_SETUP,
+  getContentSize,
+  type Block,
+  type Inline,
+  type SpanStyle,
+} from '@/engine/convert/layout/model';
+import { TWIPS_PER_POINT } from '@/engine/convert/office/units';
 import { findDescendants, getChild, getChildren, getPrefixedAttribute, getTextContent } from '@/engine/convert/xml';
 import { listContentElements } from './contentElements';
 import { formatNumber } from './Numbering';
@@ -9,7 +16,7 @@ import { readPicture } from './readPicture';
 import { createSpans } from './spans';
 import type { Story } from './Story';
 
-const CHARACTER_ELEMENTS: Properties = { br: '\n', cr: '\n', tab: '\t', ptab: '\t', noBreakHyphen: '-' };
+const CHARACTER_ELEMENTS: Properties = { br: '\n', cr: '\n', tab: '\t', noBreakHyphen: '-' };
 const HYPERLINK_INSTRUCTION = /^\s*HYPERLINK\s+(\\l\s+)?"([^"]+)"/i;
 /** A longer footnote could fill its page, so it goes with the endnotes. */
 const MAX_FOOTNOTE_LENGTH = 2500;
@@ -25,6 +32,8 @@ export class InlineReader {
   readonly segments: Inline[][] = [[]];
   readonly bookmarkNames: string[] = [];
   readonly textBoxBlocks: Block[] = [];
+  /** The tab stops that positional tabs stand for, as paragraph properties. */
+  readonly positionalTabStops: Properties = {};
   private link: string | undefined;
 
   constructor(
@@ -125,12 +134,23 @@ export class InlineReader {
     if (element.name === 'br' && getPrefixedAttribute(element, 'type') === 'page') this.segments.push([]);
     else if (character) this.addText(character, properties);
     else if (element.name === 't') this.addText(getTextContent(element).replace(/[\r\n]+/g, ' '), properties);
+    else if (element.name === 'ptab') this.readPositionalTab(element, properties);
     else if (element.name === 'sym') this.readSymbol(element, properties);
     else if (element.name === 'ruby') this.readContent(getChild(element, 'rubyBase'));
     else if (element.name === 'footnoteReference') this.readNote('footnote', element, properties);
     else if (element.name === 'endnoteReference') this.readNote('endnote', element, properties);
     else if (element.name.endsWith('noteRef')) this.addText(this.story.fieldResults.noteNumber ?? '', properties);
     else if (['drawing', 'pict', 'object'].includes(element.name)) this.readDrawing(element);
+  }
+
+  private readPositionalTab(element: Element, properties: Properties): void {
+    const alignment = getPrefixedAttribute(element, 'alignment');
+    const { width } = getContentSize(this.story.pageSetup ?? DEFAULT_PAGE_SETUP);
+    if (alignment === 'left') return;
+    const key = `tabs.${Math.round((alignment === 'center' ? width / 2 : width) * TWIPS_PER_POINT)}`;
+    this.positionalTabStops[key] = alignment;
+    this.positionalTabStops[`${key}.leader`] = getPrefixedAttribute(element, 'leader');
+    this.addText('\t', properties);
   }
 
   private readSymbol(element: Element, properties: Properties): void {

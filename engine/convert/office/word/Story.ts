@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import type { Block, Color, Edges } from '@/engine/convert/layout/model';
+import type { Block, Color, PageSetup } from '@/engine/convert/layout/model';
 import type { Properties } from './properties';
 import type { WordDocument, WordPart } from './WordDocument';
 
@@ -20,8 +20,8 @@ export interface Story {
   fieldResults: Properties;
   /** What an enclosing table's style gives to its paragraphs and runs. */
   tableFormatting?: { paragraph: Properties; run: Properties };
-  /** Set in the body, outside tables. */
-  pageMargin?: Edges;
+  /** Undefined in tables and notes. */
+  pageSetup?: PageSetup;
   /** The line pitch of an East Asian document grid, in points. */
   gridPitch?: number;
   /** Automatic text colour is white on a dark background. */

@@ -2,7 +2,7 @@ import { Archive } from '@/engine/convert/archive';
 import type { ConversionContext } from '@/engine/convert/converter';
 import { layOutBlocks } from '@/engine/convert/layout/blockLayout';
 import { Canvas } from '@/engine/convert/layout/Canvas';
-import { NO_EDGES, getContentSize, type Block, type Section } from '@/engine/convert/layout/model';
+import { NO_EDGES, getContentSize, type Block, type PageSetup, type Section } from '@/engine/convert/layout/model';
 import { listSpans, renderDocument } from '@/engine/convert/layout/renderDocument';
 import { TextShaper } from '@/engine/convert/layout/TextShaper';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
@@ -25,8 +25,14 @@ const DEFAULT_MARGIN_DISTANCE = 36;
 const MAX_MARGIN_CONTENT_FRACTION = 0.4;
 const SAMPLE_PAGE_FIELDS = { PAGE: '1', NUMPAGES: '1' };
 
-function readMarginPart(wordDocument: WordDocument, part: WordPart | undefined, fieldResults: Properties): Block[] {
-  return part ? readBlocks(listContentElements(part.root), createStory(wordDocument, part, fieldResults)) : [];
+function readMarginPart(
+  wordDocument: WordDocument,
+  part: WordPart | undefined,
+  fieldResults: Properties,
+  pageSetup?: PageSetup,
+): Block[] {
+  if (!part) return [];
+  return readBlocks(listContentElements(part.root), { ...createStory(wordDocument, part), fieldResults, pageSetup });
 }
 
 /** Gives a Word section its headers and footers. */
@@ -63,7 +69,7 @@ class SectionBuilder {
   private measureExtent(kind: MarginKind, type: string): number {
     const part = this.section.marginParts.get(`${kind} ${type}`);
     if (!part) return 0;
-    const blocks = readMarginPart(this.wordDocument, part, SAMPLE_PAGE_FIELDS);
+    const blocks = readMarginPart(this.wordDocument, part, SAMPLE_PAGE_FIELDS, this.section);
     const { width, height } = getContentSize(this.section);
     const contentHeight = layOutBlocks(blocks, new Canvas(this.shaper, height, false), { x: 0, width }, 0);
     return Math.min(this.getDistance(kind) + contentHeight, this.section.size.height * MAX_MARGIN_CONTENT_FRACTION);
@@ -78,7 +84,7 @@ class SectionBuilder {
     const runningType = isEvenPage ? 'even' : 'default';
     const part = marginParts.get(`${kind} ${isSectionStart && isEnabled(properties.titlePg) ? 'first' : runningType}`);
     const fieldResults = { PAGE: formatNumber(printedNumber, properties['pgNumType.fmt']), NUMPAGES: `${pageCount}` };
-    return readMarginPart(this.wordDocument, part, fieldResults);
+    return readMarginPart(this.wordDocument, part, fieldResults, this.section);
   }
 }
 

@@ -22,8 +22,9 @@ export interface ParagraphBox extends Box {
 /** Word's single line spacing, in ems, for the font that each family stands in for. */
 const LINE_HEIGHTS: Partial<Record<FontFamily, number>> = { Carlito: 1.221, Caladea: 1.172, Cousine: 1.133 };
 const DEFAULT_LINE_HEIGHT = 1.15;
-const EAST_ASIAN_LINE_HEIGHT = 1.3;
-const EAST_ASIAN_CHARACTER = /[\u3000-\u9fff\uac00-\ud7af]/;
+const TALL_SCRIPT_LINE_HEIGHT = 1.3;
+/** Arabic, Chinese, Japanese and Korean. */
+const TALL_SCRIPT_CHARACTER = /[\u0600-\u06ff\u3000-\u9fff\uac00-\ud7af]/;
 /** w:line gives single spacing as 240 twips. */
 const SINGLE_LINE_POINTS = 12;
 const AUTOMATIC_SPACING = 14;
@@ -39,7 +40,7 @@ const TAB_ALIGNMENTS: Partial<Record<string, Alignment>> = {
 const TAB_LEADERS: Properties = { dot: '.', middleDot: '·', hyphen: '-', underscore: '_', heavy: '_' };
 
 function getAlignment(properties: Properties): ParagraphStyle['alignment'] {
-  const { jc: justification } = properties;
+  const justification = properties['framePr.xAlign']?.replace('outside', 'right') ?? properties.jc;
   if (justification === 'center') return 'center';
   if (justification === 'both' || justification === 'distribute') return 'justify';
   // In a right-to-left paragraph, "right" means the side on which the line ends.
@@ -54,8 +55,8 @@ function getLineHeight(properties: Properties, spans: TextSpan[], { gridPitch }:
   const spacing = parseTwips(properties['spacing.line']) || SINGLE_LINE_POINTS;
   const rule = properties['spacing.lineRule'];
   if (rule === 'exact') return Math.abs(spacing) / fontSize;
-  const hasEastAsianText = spans.some(({ text }) => EAST_ASIAN_CHARACTER.test(text));
-  const natural = hasEastAsianText ? EAST_ASIAN_LINE_HEIGHT : (LINE_HEIGHTS[style.family] ?? DEFAULT_LINE_HEIGHT);
+  const hasTallScript = spans.some(({ text }) => TALL_SCRIPT_CHARACTER.test(text));
+  const natural = hasTallScript ? TALL_SCRIPT_LINE_HEIGHT : (LINE_HEIGHTS[style.family] ?? DEFAULT_LINE_HEIGHT);
   const pitch = gridPitch && isEnabled(properties.snapToGrid ?? 'true') ? gridPitch / fontSize : 0;
   const single = pitch ? Math.ceil(natural / pitch) * pitch : natural;
   if (rule === 'atLeast') return Math.max(single, (parseTwips(properties['spacing.line']) ?? 0) / fontSize);

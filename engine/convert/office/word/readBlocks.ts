@@ -2,7 +2,7 @@ import type { Element } from 'domhandler';
 import type { Block } from '@/engine/convert/layout/model';
 import { getPrefixedAttribute } from '@/engine/convert/xml';
 import { joinFrames } from './paragraphFormat';
-import { isEnabled, type Properties } from './properties';
+import { isEnabled } from './properties';
 import { readParagraph, type WordParagraph } from './readParagraph';
 import { readTable } from './readTable';
 import type { Story } from './Story';
@@ -33,6 +33,6 @@ export function readBlocks(elements: Element[], story: Story): Block[] {
   });
 }
 
-export function createStory(wordDocument: WordDocument, part: WordPart, fieldResults: Properties = {}): Story {
-  return { wordDocument, part, fieldResults, openFields: [], readBlocks };
+export function createStory(wordDocument: WordDocument, part: WordPart): Story {
+  return { wordDocument, part, fieldResults: {}, openFields: [], readBlocks };
 }

@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import type { Anchor, Block, Inline } from '@/engine/convert/layout/model';
+import { getContentSize, type Anchor, type Block, type Inline } from '@/engine/convert/layout/model';
 import { getChild } from '@/engine/convert/xml';
 import { InlineReader } from './InlineReader';
 import type { ListItem } from './Numbering';
@@ -47,6 +47,18 @@ function addHeadingBookmark(properties: Properties, reader: InlineReader, { word
   reader.bookmarkNames.push(anchorName);
 }
 
+/** Positional tabs ignore the paragraph's own tab stops. */
+function replaceTabStops(properties: Properties, tabStops: Properties): Properties {
+  if (Object.keys(tabStops).length === 0) return properties;
+  return { ...Object.fromEntries(Object.entries(properties).filter(([key]) => !key.startsWith('tabs.'))), ...tabStops };
+}
+
+/** A frame in a header or footer holds a page number, beside the paragraph that follows it. */
+function floatMarginFrame(blocks: Block[], properties: Properties, { part, wordDocument, pageSetup }: Story): Block[] {
+  if (!properties['framePr.xAlign'] || !pageSetup || part === wordDocument.mainPart) return blocks;
+  return [{ kind: 'overlay', x: 0, y: 0, width: getContentSize(pageSetup).width, blocks }];
+}
+
 export function readParagraph(element: Element, outerStory: Story): WordParagraph {
   const { styles } = outerStory.wordDocument;
   const direct = readProperties(getChild(element, 'pPr'));
@@ -65,10 +77,11 @@ export function readParagraph(element: Element, outerStory: Story): WordParagrap
   addHeadingBookmark(properties, reader, story);
 
   const isMarkShown = reader.segments.length === 1 && !isEnabled(markProperties.vanish);
+  const format = replaceTabStops(properties, reader.positionalTabStops);
   const createBox = (inlines: Inline[]): ParagraphBox | undefined => {
-    if (inlines.some(({ kind }) => kind === 'text')) return createParagraphBox(inlines, properties, story);
+    if (inlines.some(({ kind }) => kind === 'text')) return createParagraphBox(inlines, format, story);
     if (inlines.length === 0 && !isMarkShown) return undefined;
-    return createParagraphBox([...inlines, ...createSpans('', markProperties, story)], properties, story);
+    return createParagraphBox([...inlines, ...createSpans('', markProperties, story)], format, story);
   };
   const boxes = reader.segments.map(createBox);
   const box = boxes.find(Boolean);
@@ -78,5 +91,11 @@ export function readParagraph(element: Element, outerStory: Story): WordParagrap
     ...(segmentBox ? [segmentBox] : []),
   ]);
   const frameKey = box?.borders || box?.backgroundColor ? JSON.stringify([box.borders, box.backgroundColor]) : '';
-  return { styleId, properties, blocks: [...blocks, ...reader.textBoxBlocks], box, frameKey };
+  return {
+    styleId,
+    properties,
+    blocks: [...floatMarginFrame(blocks, properties, story), ...reader.textBoxBlocks],
+    box,
+    frameKey,
+  };
 }

@@ -29,7 +29,9 @@ function getVmlLength(style: string, name: string): number | undefined {
 export function readPicture(element: Element, { part, wordDocument }: Story): InlineImage | undefined {
   const findFirst = (name: string): Element | undefined => findDescendants(element, name)[0];
   const { relationships } = part;
-  const path = relationships.getTarget(findFirst('blip'), 'embed') || relationships.getTarget(findFirst('imagedata'));
+  // Of alternate pictures, the last is the fallback that every application reads.
+  const blip = findDescendants(element, 'blip').at(-1);
+  const path = relationships.getTarget(blip, 'embed') || relationships.getTarget(findFirst('imagedata'));
   const ref = wordDocument.pictures.get(path);
   const vmlStyle = findFirst('shape')?.attribs.style ?? '';
   const extent = findFirst('extent')?.attribs;

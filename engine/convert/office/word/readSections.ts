@@ -71,7 +71,7 @@ export function readSections(wordDocument: WordDocument): WordSection[] {
     const pageSetup = readPageSetup(properties);
     const hasLineGrid = properties['docGrid.type']?.startsWith('lines');
     const gridPitch = hasLineGrid ? parseTwips(properties['docGrid.linePitch']) : undefined;
-    const blocks = readBlocks(content, { ...story, gridPitch, pageMargin: pageSetup.margin });
+    const blocks = readBlocks(content, { ...story, gridPitch, pageSetup });
     const previous = sections.at(-1);
     marginParts = readMarginParts(sectionElement, marginParts, wordDocument);
     if (properties.type === 'continuous' && previous?.size.width === pageSetup.size.width) {

@@ -84,7 +84,7 @@ function readCell(cell: GridCell, grid: TableGrid, table: Properties, story: Sto
   const style = createCellStyle({ ...getStyled('tcPr'), ...cell.properties }, cell, grid, table);
   const blocks = story.readBlocks(listContentElements(cell.element), {
     ...story,
-    pageMargin: undefined,
+    pageSetup: undefined,
     tableFormatting: { paragraph: getStyled('pPr'), run: getStyled('rPr') },
     backgroundColor: style.backgroundColor ?? story.backgroundColor,
   });
@@ -122,7 +122,7 @@ export function readTable(element: Element, story: Story): Block[] {
       isHeader: [row, grid.rows[rowIndex - 1] ?? row].every((candidate) => isEnabled(candidate.properties.tblHeader)),
     })),
   };
-  const pageMargin = (table.columnWidths && story.pageMargin) ?? NO_EDGES;
+  const pageMargin = (table.columnWidths && story.pageSetup?.margin) ?? NO_EDGES;
   const left = alignment === 'left' ? getIndent(properties, story) : -pageMargin.left * MAX_OVERHANG_FRACTION;
   const right = { left: -pageMargin.right * MAX_OVERHANG_FRACTION, center: left, right: 0 }[alignment];
   return [{ kind: 'box', blocks: [table], margin: { ...NO_EDGES, left, right } }];

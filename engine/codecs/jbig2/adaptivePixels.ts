@@ -14,6 +14,8 @@ const NOMINAL_PIXELS: Point[] = [
 const MAX_ADAPTED_LENGTH_RATIO = 0.9;
 const SAMPLE_BAND_ROW_COUNT = 48;
 const MAX_HALFTONE_PERIOD = 8;
+/** Text costs less than this, and is not searched for periods. */
+const MIN_HALFTONE_BITS_PER_PIXEL = 0.07;
 const CORRELATION_ROW_STEP = 5;
 const BIT_COUNTS = Uint8Array.from({ length: 256 }, (_, byte) => byte.toString(2).replaceAll('0', '').length);
 
@@ -47,8 +49,9 @@ function findPeriodicPixels(bitmap: BilevelBitmap): Point[] {
 
 export function selectAdaptivePixels(bitmap: BilevelBitmap): Point[] {
   const sample = sampleRowBands(bitmap, SAMPLE_BAND_ROW_COUNT);
+  const nominalLength = encodeGenericRegion(sample, NOMINAL_PIXELS).length;
+  if (nominalLength < sample.data.length * MIN_HALFTONE_BITS_PER_PIXEL) return NOMINAL_PIXELS;
   const periodicPixels = findPeriodicPixels(sample);
-  const lengthRatio =
-    encodeGenericRegion(sample, periodicPixels).length / encodeGenericRegion(sample, NOMINAL_PIXELS).length;
-  return lengthRatio < MAX_ADAPTED_LENGTH_RATIO ? periodicPixels : NOMINAL_PIXELS;
+  const periodicLength = encodeGenericRegion(sample, periodicPixels).length;
+  return periodicLength < nominalLength * MAX_ADAPTED_LENGTH_RATIO ? periodicPixels : NOMINAL_PIXELS;
 }

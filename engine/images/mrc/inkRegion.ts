@@ -34,30 +34,43 @@ export function measureCoverage(mask: BilevelBitmap): Plane {
   return coverage;
 }
 
-export function findInkRegion({ width, height, data: coverage }: Plane): InkRegion {
-  const gridSize = divideSize({ width, height }, BLOCK_SIZE);
-  const membership = new Uint8Array(coverage.length);
-  let sampleCount = 0;
+/** Returns 1 for each covered sample and its eight neighbours. */
+function dilateCoverage({ width, height, data }: Plane): Uint8Array {
+  // A spare row above and below takes the writes from the first and last rows.
+  const padded = new Uint8Array(data.length + 2 * width);
   for (let y = 0, offset = 0; y < height; y++) {
     for (let x = 0; x < width; x++, offset++) {
-      if (coverage[offset] === 0) continue;
-      const [left, right] = [Math.max(0, x - 1), Math.min(width - 1, x + 1)];
-      for (let row = Math.max(0, y - 1); row <= y + 1 && row < height; row++) {
-        for (let index = row * width + left; index <= row * width + right; index++) {
-          sampleCount += 1 - membership[index];
-          membership[index] = 1;
-        }
+      if (data[offset] === 0) continue;
+      const leftStep = x > 0 ? 1 : 0;
+      const rightStep = x < width - 1 ? 1 : 0;
+      for (let middle = offset; middle <= offset + 2 * width; middle += width) {
+        padded[middle - leftStep] = padded[middle] = padded[middle + rightStep] = 1;
       }
     }
   }
-  const offsets = new Int32Array(sampleCount);
-  const blocks = new Int32Array(sampleCount);
+  return padded.subarray(width, width + data.length);
+}
+
+function countMembers(membership: Uint8Array): number {
+  let count = 0;
+  for (let offset = 0; offset < membership.length; offset++) count += membership[offset];
+  return count;
+}
+
+export function findInkRegion(coverage: Plane): InkRegion {
+  const { width, height } = coverage;
+  const gridSize = divideSize(coverage, BLOCK_SIZE);
+  const membership = dilateCoverage(coverage);
+  const offsets = new Int32Array(countMembers(membership));
+  const blocks = new Int32Array(offsets.length);
+  const region = { gridSize, coverage: coverage.data, membership, offsets, blocks };
   for (let y = 0, offset = 0, index = 0; y < height; y++) {
+    const firstBlock = (y >> BLOCK_SHIFT) * gridSize.width;
     for (let x = 0; x < width; x++, offset++) {
       if (membership[offset] === 0) continue;
       offsets[index] = offset;
-      blocks[index++] = (y >> BLOCK_SHIFT) * gridSize.width + (x >> BLOCK_SHIFT);
+      blocks[index++] = firstBlock + (x >> BLOCK_SHIFT);
     }
   }
-  return { gridSize, coverage, membership, offsets, blocks };
+  return region;
 }

@@ -1,5 +1,5 @@
 import type { Plane } from '@/engine/codecs/planes';
-import { BLOCK_SHIFT } from './blocks';
+import { BLOCK_SHIFT, BLOCK_SIZE } from './blocks';
 import { FULL_COVERAGE, type InkRegion } from './inkRegion';
 import { WeightedGrid } from './WeightedGrid';
 
@@ -11,6 +11,7 @@ const UNCOVERED_SAMPLE_WEIGHT = 0.3;
 /** A block fits if no mean residual of 3 x 3 samples exceeds the base plus the share of its ink's contrast. */
 const BASE_TOLERANCE = 10;
 const CONTRAST_TOLERANCE_SHARE = 0.12;
+const CONTRAST_SAMPLE_PERIOD = 31;
 
 /** Luma or one chroma plane, modelled as smooth ink over paper. */
 export interface SeparatedPlane {
@@ -25,15 +26,26 @@ export interface SeparatedPlane {
   meanContrast: number;
 }
 
+interface BlockColors {
+  ink: Uint8Array;
+  paper: Uint8Array;
+}
+
 function estimatePaper({ width, height, data }: Plane, { gridSize, membership }: InkRegion): Uint8Array {
   const grid = new WeightedGrid(gridSize);
   const { sums, weights } = grid;
-  for (let y = 0, offset = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, offset++) {
-      if (membership[offset] !== 0) continue;
-      const block = (y >> BLOCK_SHIFT) * gridSize.width + (x >> BLOCK_SHIFT);
-      sums[block] += data[offset];
-      weights[block]++;
+  for (let y = 0; y < height; y++) {
+    const rowEnd = (y + 1) * width;
+    for (let offset = y * width, block = (y >> BLOCK_SHIFT) * gridSize.width; offset < rowEnd; block++) {
+      let sum = 0;
+      let count = 0;
+      for (const end = Math.min(rowEnd, offset + BLOCK_SIZE); offset < end; offset++) {
+        if (membership[offset] !== 0) continue;
+        sum += data[offset];
+        count++;
+      }
+      sums[block] += sum;
+      weights[block] += count;
     }
   }
   return grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
@@ -60,47 +72,74 @@ function sumNeighbourhood(values: Int16Array, offset: number, width: number): nu
   return sum;
 }
 
-function findMisfits(residuals: Int16Array, width: number, region: InkRegion, contrasts: Int16Array): Uint8Array {
+function findMisfits(residuals: Int16Array, width: number, region: InkRegion, { ink, paper }: BlockColors): Uint8Array {
   const { coverage, offsets, blocks } = region;
-  const hasEdge = new Uint8Array(contrasts.length);
+  const hasEdge = new Uint8Array(ink.length);
   for (let index = 0; index < offsets.length; index++) {
     if (coverage[offsets[index]] < FULL_COVERAGE) hasEdge[blocks[index]] = 1;
   }
-  const misfits = new Uint8Array(contrasts.length);
+  const misfits = new Uint8Array(ink.length);
   for (let index = 0; index < offsets.length; index++) {
     const block = blocks[index];
     // An edge hides errors that would show inside a solid shape.
-    const tolerance = BASE_TOLERANCE + hasEdge[block] * CONTRAST_TOLERANCE_SHARE * Math.abs(contrasts[block]);
+    const tolerance = BASE_TOLERANCE + hasEdge[block] * CONTRAST_TOLERANCE_SHARE * Math.abs(ink[block] - paper[block]);
     if (Math.abs(residuals[offsets[index]]) <= tolerance) continue;
     if (Math.abs(sumNeighbourhood(residuals, offsets[index], width)) > 9 * tolerance) misfits[block] = 1;
   }
   return misfits;
 }
 
-export function separatePlane(source: Plane, region: InkRegion): SeparatedPlane {
-  const { coverage, offsets, blocks } = region;
-  const paper = estimatePaper(source, region);
-  const ink = estimateInk(source, region, paper);
-  const contrasts = new Int16Array(ink.data).map((value, block) => value - paper[block]);
-  const residuals = new Int16Array(source.data.length);
-  let contrastSum = 0;
+function computeResiduals(
+  { data }: Plane,
+  { coverage, offsets, blocks }: InkRegion,
+  { ink, paper }: BlockColors,
+): Int16Array {
+  const residuals = new Int16Array(data.length);
   for (let index = 0; index < offsets.length; index++) {
     const offset = offsets[index];
     const block = blocks[index];
-    residuals[offset] = source.data[offset] - paper[block] - (contrasts[block] * coverage[offset]) / FULL_COVERAGE;
-    contrastSum += Math.abs(contrasts[block]) / Math.max(1, paper[block], ink.data[block]);
+    residuals[offset] = data[offset] - paper[block] - ((ink[block] - paper[block]) * coverage[offset]) / FULL_COVERAGE;
   }
-  const misfits = findMisfits(residuals, source.width, region, contrasts);
-  // In a misfit block the background keeps the residual, such as a faint stroke that touches a dark one.
-  const background = new Uint8ClampedArray(source.data);
+  return residuals;
+}
+
+function measureMeanContrast({ blocks }: InkRegion, { ink, paper }: BlockColors): number {
+  let differenceSum = 0;
+  let lighterSum = 1;
+  for (let index = 0; index < blocks.length; index += CONTRAST_SAMPLE_PERIOD) {
+    differenceSum += Math.abs(ink[blocks[index]] - paper[blocks[index]]);
+    lighterSum += Math.max(ink[blocks[index]], paper[blocks[index]]);
+  }
+  return differenceSum / lighterSum;
+}
+
+/** In a misfit block the background keeps the residual, such as a faint stroke that touches a dark one. */
+function removeInk(
+  source: Plane,
+  { offsets, blocks }: InkRegion,
+  paper: Uint8Array,
+  residuals: Int16Array,
+  misfits: Uint8Array,
+): Plane {
+  const background = { ...source, data: source.data.slice() };
+  const samples = new Uint8ClampedArray(background.data.buffer);
   for (let index = 0; index < offsets.length; index++) {
-    background[offsets[index]] = paper[blocks[index]] + misfits[blocks[index]] * residuals[offsets[index]];
+    samples[offsets[index]] = paper[blocks[index]] + misfits[blocks[index]] * residuals[offsets[index]];
   }
+  return background;
+}
+
+export function separatePlane(source: Plane, region: InkRegion): SeparatedPlane {
+  const paper = estimatePaper(source, region);
+  const ink = estimateInk(source, region, paper);
+  const colors = { ink: ink.data, paper };
+  const residuals = computeResiduals(source, region, colors);
+  const misfits = findMisfits(residuals, source.width, region, colors);
   return {
     source,
-    background: { ...source, data: new Uint8Array(background.buffer) },
+    background: removeInk(source, region, paper, residuals, misfits),
     ink,
     misfits: { ...ink, data: misfits },
-    meanContrast: contrastSum / Math.max(1, offsets.length),
+    meanContrast: measureMeanContrast(region, colors),
   };
 }

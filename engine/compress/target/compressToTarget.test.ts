@@ -1,0 +1,69 @@
+import { PDFDocument } from 'pdf-lib';
+import { MAX_TARGET_PASS_COUNT, getTargetSettings } from '@/domain/compress/settings';
+import { compressBytes, createPhotoPdf, measurePageDifference } from '@/testing/compressFixtures';
+import { encryptPdf } from '@/testing/pdfFixtures';
+
+let photoPdf: Uint8Array;
+beforeAll(async () => {
+  photoPdf = await createPhotoPdf(8);
+});
+
+describe('a reachable target', () => {
+  it.each([0.05, 0.12, 0.3, 0.6])('of %f MB is used to at least 95%% and never exceeded', async (megabytes) => {
+    const { output } = await compressBytes(photoPdf, getTargetSettings(megabytes));
+    expect(output.length).toBeLessThanOrEqual(megabytes * 1_000_000);
+    expect(output.length).toBeGreaterThanOrEqual(megabytes * 950_000);
+  });
+
+  it('is measured after encryption', async () => {
+    const { output } = await compressBytes(await encryptPdf(photoPdf, 'abcd'), getTargetSettings(0.05), {
+      password: 'abcd',
+    });
+    expect(output.length).toBeLessThanOrEqual(50_000);
+  });
+
+  it('gives a lossless result when that fits', async () => {
+    const { output, result } = await compressBytes(photoPdf, getTargetSettings(5));
+    expect(result).toMatchObject({ targetMet: true, chosenDpi: null, chosenQuality: null });
+    expect(await measurePageDifference(photoPdf, output, 600)).toBe(0);
+  });
+
+  it('lowers the quality before the resolution', async () => {
+    const { result } = await compressBytes(photoPdf, getTargetSettings(0.3));
+    expect(result.chosenDpi).toBe(300);
+    expect(result.chosenQuality).toBeLessThan(95);
+  });
+});
+
+describe('a target that vector drawing makes unreachable', () => {
+  let drawingPdf: Uint8Array;
+  beforeAll(async () => {
+    const document = await PDFDocument.load(photoPdf);
+    const segments = Array.from(
+      { length: 20_000 },
+      (_, index) => `${(72 + 70 * Math.sin(index ** 2)).toFixed(2)} ${(72 + 70 * Math.cos(index ** 3)).toFixed(2)} l`,
+    );
+    document
+      .addPage()
+      .node.addContentStream(document.context.register(document.context.stream(`0 0 m ${segments.join(' ')} S`)));
+    drawingPdf = await document.save();
+  });
+
+  it('gives the smallest real output', async () => {
+    const { output, result } = await compressBytes(drawingPdf, getTargetSettings(0.05));
+    expect(result).toMatchObject({ targetMet: false, outputBytes: output.length, chosenDpi: 36, chosenQuality: 30 });
+  });
+
+  it('reports the content as the cause', async () => {
+    const { result } = await compressBytes(drawingPdf, getTargetSettings(0.05));
+    expect(result.outputBreakdown.content).toBeGreaterThan(50_000);
+  });
+
+  it('ends within the pass limit', async () => {
+    const passNumbers: number[] = [];
+    await compressBytes(drawingPdf, getTargetSettings(0.05), {
+      onProgress: ({ passNumber }) => passNumbers.push(passNumber ?? Infinity),
+    });
+    expect(Math.max(...passNumbers)).toBeLessThanOrEqual(MAX_TARGET_PASS_COUNT);
+  });
+});

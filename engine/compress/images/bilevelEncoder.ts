@@ -20,8 +20,8 @@ function isMostlySet({ data }: BilevelBitmap): boolean {
 
 /** Encodes as JBIG2, which loses nothing if `size` is the bitmap's own. */
 function encodeBilevel(bitmap: BilevelBitmap, source: ImageSource, size: Size): Encoding {
-  // Downsampling protects thin strokes of set bits, and the encoder is fastest on clear ones.
-  const isInverted = isMostlySet(bitmap);
+  // Downsampling protects thin strokes only of set bits.
+  const isInverted = size.width * size.height < bitmap.width * bitmap.height && isMostlySet(bitmap);
   const strokes = isInverted ? { ...bitmap, data: mapSamples(bitmap.data, (byte) => ~byte) } : bitmap;
   const decodeRanges = isInverted ? [...(source.decodeRanges ?? [0, 1])].reverse() : source.decodeRanges;
   const layer = {

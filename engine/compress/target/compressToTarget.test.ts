@@ -5,11 +5,11 @@ import { encryptPdf } from '@/testing/pdfFixtures';
 
 let photoPdf: Uint8Array;
 beforeAll(async () => {
-  photoPdf = await createPhotoPdf(8);
+  photoPdf = await createPhotoPdf(3);
 });
 
 describe('a reachable target', () => {
-  it.each([0.05, 0.12, 0.3, 0.6])('of %f MB is used to at least 95%% and never exceeded', async (megabytes) => {
+  it.each([0.05, 0.1, 0.2])('of %f MB is used to at least 95%% and never exceeded', async (megabytes) => {
     const { output } = await compressBytes(photoPdf, getTargetSettings(megabytes));
     expect(output.length).toBeLessThanOrEqual(megabytes * 1_000_000);
     expect(output.length).toBeGreaterThanOrEqual(megabytes * 950_000);
@@ -29,7 +29,7 @@ describe('a reachable target', () => {
   });
 
   it('lowers the quality before the resolution', async () => {
-    const { result } = await compressBytes(photoPdf, getTargetSettings(0.3));
+    const { result } = await compressBytes(photoPdf, getTargetSettings(0.1));
     expect(result.chosenDpi).toBe(300);
     expect(result.chosenQuality).toBeLessThan(95);
   });

@@ -49,7 +49,8 @@ function findUnusedPath(preferredPath: string): string {
   }
 }
 
-async function flushFile(filePath: string): Promise<void> {
+/** Waits until the file's contents are on the disk. */
+export async function flushFile(filePath: string): Promise<void> {
   const handle = await open(filePath, 'r+');
   await handle.sync().finally(() => handle.close());
 }

@@ -22,6 +22,7 @@ buildSync({
   platform: 'node',
   target: 'node20',
   mainFields: ['module', 'main'],
+  loader: { '.node': 'copy' },
   minifyWhitespace: true,
   minifySyntax: true,
   logLevel: 'warning',

@@ -4,6 +4,7 @@ import { existsSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { buildSync, type BuildOptions } from 'esbuild';
+import { getPackedFileName } from '@/domain/engineProtocol';
 import { writeGeneratedFile } from './generatedFiles';
 import {
   ASSET_NAMES,
@@ -73,8 +74,7 @@ export function buildEnginePage(): void {
   ]);
   assets.forEach((contents, name) => packAsset(name, contents));
 
-  const getPackedName = (name: string): string => path.basename(getPackedAssetPath(name));
-  const entries = [...assets.keys()].map((name) => `  '${name}': require('./${getPackedName(name)}'),\n`);
+  const entries = [...assets.keys()].map((name) => `  '${name}': require('./${getPackedFileName(name)}'),\n`);
   const sources = {
     'assets.ts': `export const ENGINE_ASSET_MODULES: Record<string, number> = {\n${entries.join('')}};\n`,
     'page.ts': `export const ENGINE_PAGE_HTML: string = ${JSON.stringify(createPageHtml())};\n`,
@@ -83,7 +83,7 @@ export function buildEnginePage(): void {
     writeGeneratedFile(path.join(ENGINE_PAGE_DIRECTORY, name), source),
   );
 
-  const currentNames = new Set([...[...assets.keys()].map(getPackedName), ...Object.keys(sources)]);
+  const currentNames = new Set([...[...assets.keys()].map(getPackedFileName), ...Object.keys(sources)]);
   const staleNames = readdirSync(ENGINE_PAGE_DIRECTORY).filter((name) => !currentNames.has(name));
   staleNames.forEach((name) => rmSync(path.join(ENGINE_PAGE_DIRECTORY, name)));
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { getPackedFileName } from '@/domain/engineProtocol';
 import { ASSET_PATHS, type AssetName } from '@/engine/assets';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
@@ -12,7 +13,6 @@ export function getInstalledAssetPath(name: AssetName): string {
   return path.join(PROJECT_DIRECTORY, 'node_modules', ASSET_PATHS[name]);
 }
 
-/** Android turns an asset's file name into a resource name, which allows only these characters. */
 export function getPackedAssetPath(name: string): string {
-  return path.join(ENGINE_PAGE_DIRECTORY, `${name.toLowerCase().replace(/[^a-z0-9]/g, '_')}.bin`);
+  return path.join(ENGINE_PAGE_DIRECTORY, getPackedFileName(name));
 }

@@ -2,6 +2,7 @@ import { constants, existsSync, statSync } from 'node:fs';
 import { copyFile, mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { flushFile } from '@/cli/output';
 import { CHUNK_BYTES, type FileChunk } from '@/domain/engineProtocol';
 import { SlimleafError } from '@/domain/errors';
 import { accessFile } from '@/engine/hosts/node/fileErrors';
@@ -41,9 +42,10 @@ export function createNodeFileStore(dataDirectory: string, cacheDirectory: strin
     copyFile: (sourceUri, destinationUri) =>
       writeTo(destinationUri, (filePath) => copyFile(fileURLToPath(sourceUri), filePath, constants.COPYFILE_EXCL)),
     moveFile: (sourceUri, destinationUri) =>
-      writeTo(destinationUri, (filePath) => {
+      writeTo(destinationUri, async (filePath) => {
         if (existsSync(filePath)) throw new SlimleafError('fileExists', `destinationUri ${destinationUri} exists`);
-        return rename(fileURLToPath(sourceUri), filePath);
+        await flushFile(fileURLToPath(sourceUri));
+        await rename(fileURLToPath(sourceUri), filePath);
       }),
     deleteEntry: (uri) => rm(fileURLToPath(uri), { recursive: true, force: true }),
     getImageUri: (uri) => uri,

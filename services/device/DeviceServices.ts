@@ -1,6 +1,7 @@
 import type { AutomationDeviceServices } from '@/services/automation/deviceServices';
 import type { ScanningDeviceServices } from '@/services/scanning/deviceServices';
 import type { SigningDeviceServices } from '@/services/signing/deviceServices';
+import type { DesktopShell } from './DesktopShell';
 import type { EngineTransport } from './EngineTransport';
 import type { Entitlements } from './Entitlements';
 import type { FilePicker } from './FilePicker';
@@ -25,4 +26,5 @@ export interface DeviceServices extends AutomationDeviceServices, ScanningDevice
   entitlements: Entitlements;
   /** Absent on a touch device. */
   hardwareKeyboard?: HardwareKeyboard;
+  desktopShell?: DesktopShell;
 }

@@ -1,6 +1,6 @@
 import type { PickedFile } from './FilePicker';
 
-export type IncomingFilesListener = (files: Promise<PickedFile[]>) => void;
+export type IncomingFilesListener = (files: Promise<PickedFile[]>, origin?: { isDirectory: boolean }) => void;
 
 /** Files that arrive from outside: "Open with" on a phone, a drop on the desktop window. */
 export interface IncomingFiles {

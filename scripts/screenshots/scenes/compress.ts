@@ -39,12 +39,13 @@ export const SCENARIOS: Record<string, Scenario> = {
     await app.selectTab(t('tabs.Tools'));
     const scan = await addSignatureField(await createGuidePdf({ pageCount: 40, dpi: 50 }));
     await app.pickFiles(t('tools.names.targetSize'), { 'Catalogue.pdf': scan });
+    await app.getButton(t('actions.continue')).waitFor();
+    await captureScreen('compress-signed-warning');
+    await app.tapButton(t('actions.continue'));
     await app.getByRole('textbox', t('compressionForm.targetField')).fill('0');
     await captureScreen('compress-target-invalid');
     await app.getByRole('textbox', t('compressionForm.targetField')).fill('0,05');
     await startCompression(context);
-    await captureScreen('compress-signed-warning');
-    await app.tapButton(t('actions.continue'));
     await app.getButton(t('preview.saveAnyway')).waitFor();
     await captureScreen('compress-target-missed');
   },

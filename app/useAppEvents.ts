@@ -6,25 +6,35 @@ import { useAction, useErrorReporter } from '@/hooks/useAction';
 import { useImport } from '@/hooks/useImport';
 import { useServices } from '@/hooks/useServices';
 import { useGlobalShortcut } from '@/hooks/useShortcut';
-import type { PickedFile } from '@/services/device/FilePicker';
+import type { AppServices } from '@/services/AppServices';
+import type { IncomingFilesListener } from '@/services/device/IncomingFiles';
+import { getEditSessions } from '@/services/editSession/EditSessions';
+
+function hasPendingEdits(services: AppServices): boolean {
+  return Object.values(getEditSessions(services).store.getState()).some(({ edits }) => edits.length > 0);
+}
 
 /** Handles the events that belong to no one screen. Call it from the stack's first route. */
 export function useAppEvents(): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { incomingFiles, library, pagePreviews } = useServices();
+  const services = useServices();
+  const { incomingFiles, library, pagePreviews } = services;
   const { openFiles, pickAndOpenFiles } = useImport();
   const reportError = useErrorReporter();
 
-  const receiveFiles = useEffectEvent((files: Promise<PickedFile[]>) => {
-    runWithProgress(t('import.opening'), () => files)
-      .then(openFiles)
+  const receiveFiles = useEffectEvent<IncomingFilesListener>((pendingFiles, origin) => {
+    const isForBatch = origin?.isDirectory || navigation.getState().routes.at(-1)?.name === 'Batch';
+    runWithProgress(t('import.opening'), () => pendingFiles)
+      .then((files) => (isForBatch ? navigation.navigate('Batch', { files }) : openFiles(files)))
       .catch(reportError);
   });
-  useEffect(() => incomingFiles.subscribe((files) => receiveFiles(files)), [incomingFiles]);
+  useEffect(() => incomingFiles.subscribe((files, origin) => receiveFiles(files, origin)), [incomingFiles]);
 
   const [startOpening] = useAction(pickAndOpenFiles);
   useGlobalShortcut('open', startOpening);
+
+  useEffect(() => services.desktopShell?.addCloseGuard(() => hasPendingEdits(services)), [services]);
 
   // Returning to the tabs closes every document, so each is locked again.
   useEffect(

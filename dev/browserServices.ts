@@ -1,7 +1,9 @@
+import { Asset } from 'expo-asset';
+import { ENGINE_ASSET_MODULES } from '@/generated/engine/assets';
 import { desktopImageDecoder } from '@/platform/desktop/desktopImageDecoder';
 import { createDomFilePicker } from '@/platform/desktop/domFilePicker';
 import { createDomKeyboard } from '@/platform/desktop/domKeyboard';
-import { iframeTransport } from '@/platform/desktop/iframeTransport';
+import { createIframeTransport } from '@/platform/desktop/iframeTransport';
 import { PointerSignaturePad } from '@/platform/desktop/signing/PointerSignaturePad';
 import { PHONE_ENGINE_LIMITS } from '@/platform/phone/enginePageSettings';
 import type { DeviceServices } from '@/services/device/DeviceServices';
@@ -19,7 +21,9 @@ import { createKeyValueStandIn, createSecretStandIn } from './standIns/recordSto
 export async function createBrowserServices(): Promise<DeviceServices> {
   const fileStore = registerModes('storage', STORAGE_MODES, new BrowserFileStore());
   await fileStore.restoreFiles();
-  const transport = new FaultyTransport({ ...iframeTransport, limits: PHONE_ENGINE_LIMITS });
+  const transport = new FaultyTransport(
+    createIframeTransport(PHONE_ENGINE_LIMITS, (name) => Asset.fromModule(ENGINE_ASSET_MODULES[name]).uri),
+  );
   const services: DeviceServices = {
     fileStore,
     keyValueStore: createKeyValueStandIn(localStorage),

@@ -30,3 +30,8 @@ export type EngineAppMethods = FileTransferMethods & {
 export function sliceChunk(bytes: Uint8Array, position: number): FileChunk {
   return { base64: fromByteArray(bytes.subarray(position, position + CHUNK_BYTES)), sizeBytes: bytes.length };
 }
+
+/** The name of an asset's compressed file. Android turns it into a resource name, which allows only these characters. */
+export function getPackedFileName(assetName: string): string {
+  return `${assetName.toLowerCase().replace(/[^a-z0-9]/g, '_')}.bin`;
+}

@@ -15,6 +15,7 @@ type CoreErrorCode =
   | 'fileAccessDenied'
   | 'fileExists'
   | 'storageFull'
+  | 'keychainUnavailable'
   | 'unsupportedFile'
   | 'damagedImage'
   | 'imageTooLarge'

@@ -74,6 +74,14 @@ export class AppDriver {
     return this.tapElement(this.getButton(name).first());
   }
 
+  /** Both taps arrive before the screen can react to the first. */
+  doubleTapButton(name: string | RegExp) {
+    return this.getButton(name).evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+  }
+
   selectTab(name: string) {
     return this.tapElement(this.getByRole('tab', name));
   }

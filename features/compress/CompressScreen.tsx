@@ -24,16 +24,23 @@ export function CompressScreen({ route, navigation }: ScreenProps<'Compress'>): 
   const { defaultPreset } = usePreferences();
   const { confirmRewrite } = useDocumentAccess();
   const [form, setForm] = useState(() => createCompressionForm(defaultPreset, mode === 'target'));
+  const [hasConsent, setHasConsent] = useState(false);
   const [job, runJob] = useCompressionJob();
   const input = workingCopy.value;
 
   const [startCompression] = useAction(async () => {
     const settings = getFormSettings(form);
-    if (!input || !settings || !(await confirmRewrite(document))) return;
+    if (!input || !settings || !hasConsent) return;
     outcomeStore.setState({ outcome: await runJob(input, settings) });
     navigation.navigate('CompressionPreview', { documentId });
   });
   useShortcut('compress', startCompression);
+
+  // The warning about a signature comes once, as the screen opens, however often the settings are changed.
+  const requestConsent = useEffectEvent(() => confirmRewrite(document));
+  useEffect(() => {
+    void requestConsent().then((isConfirmed) => (isConfirmed ? setHasConsent(true) : navigation.goBack()));
+  }, [navigation]);
 
   const isOneTapPendingRef = useRef(mode === 'oneTap');
   const startOneTap = useEffectEvent(() => {
@@ -41,8 +48,8 @@ export function CompressScreen({ route, navigation }: ScreenProps<'Compress'>): 
     isOneTapPendingRef.current = false;
   });
   useEffect(() => {
-    if (input) startOneTap();
-  }, [input]);
+    if (input && hasConsent) startOneTap();
+  }, [input, hasConsent]);
 
   if (workingCopy.hasFailed) {
     return (

@@ -15,10 +15,13 @@ import { useAction } from '@/hooks/useAction';
 import { useLibraryContents } from '@/hooks/useDocument';
 import { useDocumentSharing } from '@/hooks/useDocumentSharing';
 import { usePreferences, usePreferencesUpdater } from '@/hooks/usePreferences';
+import { useServices } from '@/hooks/useServices';
+import { FileManagerRow } from './FileManagerRow';
 
 export function GeneralGroup(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { desktopShell } = useServices();
   const { language, appearance } = usePreferences();
   const updatePreferences = usePreferencesUpdater();
   const { documents, missingIds } = useLibraryContents();
@@ -43,6 +46,7 @@ export function GeneralGroup(): ReactElement {
           style={{ marginVertical: SPACING.xs, marginLeft: 'auto' }}
         />
       </PreferenceRow>
+      {desktopShell && <FileManagerRow shell={desktopShell} />}
       <PreferenceRow
         icon={FolderDown}
         color="brandSolid"

@@ -1,0 +1,103 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getInitialURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { createId } from '@/domain/ids';
+import type { PickedFile } from '@/services/device/FilePicker';
+import { createPhoneFilePicker } from './phoneFilePicker';
+import { createPhoneFileStore } from './phoneFileStore';
+import { createPhoneIncomingFiles } from './phoneIncomingFiles';
+import { createPhoneShareTarget } from './phoneShareTarget';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ getInitialURL: jest.fn(), addEventListener: () => ({ remove: jest.fn() }) }));
+
+const fileStore = createPhoneFileStore();
+
+function createFile(directory: Directory, name: string, text = 'contents') {
+  const file = new File(directory, name);
+  directory.create({ intermediates: true, idempotent: true });
+  file.write(text);
+  return file;
+}
+
+async function receiveLaunchUrl(url: string) {
+  jest.mocked(getInitialURL).mockResolvedValue(url);
+  const deliveries: Promise<PickedFile[]>[] = [];
+  createPhoneIncomingFiles(fileStore).subscribe((files) => deliveries.push(files));
+  await getInitialURL();
+  return (await Promise.all(deliveries)).flat();
+}
+
+/** Returns the URL with which the system opens a file. Android copies a content URI under its display name. */
+function createOpenedFileUrl(displayName: string) {
+  if (Platform.OS === 'ios') return createFile(new Directory(Paths.document, 'Inbox'), displayName).uri;
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementationOnce(async (directory) => void createFile(directory, displayName));
+  return 'content://com.example.drive/document/42';
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('"Open with"', () => {
+  it('copies the file to app storage under its display name', async () => {
+    const [{ name, uri }] = await receiveLaunchUrl(createOpenedFileUrl('Tax return.pdf'));
+    expect([name, new File(uri).textSync()]).toEqual(['Tax return.pdf', 'contents']);
+  });
+
+  it.each([
+    `${Paths.document.uri}library/a.b.Private.pdf`,
+    'content://app.slimleaf.FileSystemFileProvider/expo_files/library/a.b.Private.pdf',
+    'content://0@app.slimleaf.SharingFileProvider/expo_files/library/a.b.Private.pdf',
+    'content://app%2Eslimleaf.SharingFileProvider/expo_files/library/a.b.Private.pdf',
+    'slimleaf://open?path=library',
+  ])('ignores %s', async (url) => {
+    expect(await receiveLaunchUrl(url)).toEqual([]);
+  });
+});
+
+describe('the phone file picker', () => {
+  it("takes the picker's cache copy under its display name", async () => {
+    const { uri: copyUri } = createFile(new Directory(Paths.cache, 'DocumentPicker'), '1234.pdf');
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: copyUri, name: 'Lease.pdf' }] });
+    const [{ name, uri }] = await createPhoneFilePicker(fileStore).pickFiles('pdf', { allowsMultiple: false });
+    expect([name, new File(uri).exists, new File(copyUri).exists]).toEqual(['Lease.pdf', true, false]);
+  });
+
+  it('returns no files when the user cancels', async () => {
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+    expect(await createPhoneFilePicker(fileStore).pickFiles('pdf', { allowsMultiple: true })).toEqual([]);
+  });
+});
+
+describe('the phone share target', () => {
+  const shareTarget = createPhoneShareTarget(fileStore);
+  const createOutgoingFile = () => ({
+    uri: createFile(Paths.cache, createId(), 'new').uri,
+    name: 'Report.pdf',
+    mimeType: 'application/pdf',
+  });
+
+  it('shares a copy under the name that the user knows', async () => {
+    await shareTarget.shareFile(createOutgoingFile());
+    expect(new File(jest.mocked(shareAsync).mock.calls[0][0]).name).toBe('Report.pdf');
+  });
+
+  it('saves beside a file of the same name', async () => {
+    const directory = new Directory(Paths.document, createId());
+    createFile(directory, 'Report.pdf', 'old and longer');
+    Directory.pickDirectoryAsync = async () => directory;
+    await shareTarget.saveFiles([createOutgoingFile()]);
+    const contents = Object.fromEntries(directory.list().map((file) => [file.name, file.textSync()]));
+    expect(contents).toEqual({ 'Report.pdf': 'old and longer', 'Report (2).pdf': 'new' });
+  });
+
+  it('returns false when the user cancels the directory picker', async () => {
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    Directory.pickDirectoryAsync = () => Promise.reject(Object.assign(new Error('cancelled'), { code }));
+    expect(await shareTarget.saveFiles([createOutgoingFile()])).toBe(false);
+  });
+});

@@ -12,6 +12,7 @@ import type { Encoding, StreamInput } from './imageTaskTypes';
 import { encodeLosslessly, estimateLosslessBytes } from './losslessEncoding';
 import { encodeAsGraphic, encodeComponents, encodePlanarImage, type LossyOptions } from './lossyEncoding';
 import { estimateFromStrips } from './sampling';
+import { canBeScan, encodeScan, estimateScanBytes } from './scanEncoding';
 import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
 /** One way to encode the image with loss. Given strips of the image, it gives a sample for an estimate. */
@@ -53,6 +54,8 @@ export class ContinuousEncoder implements StreamEncoder {
   }
 
   async encodeLossily(geometry: ImageGeometry, settings: ImageSettings): Promise<Encoding | null> {
+    const scan = canBeScan(this.decoded, this.input) && encodeScan(this.getPlanarImage(), geometry, settings);
+    if (scan) return scan;
     let smallest: Encoding | null = null;
     for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
       const encoding = await encodeImage(this.getPlanarImage(), size);
@@ -62,6 +65,9 @@ export class ContinuousEncoder implements StreamEncoder {
   }
 
   async estimateLossyBytes(geometry: ImageGeometry, settings: ImageSettings): Promise<number> {
+    const scanBytes =
+      canBeScan(this.decoded, this.input) && estimateScanBytes(this.getPlanarImage(), geometry, settings);
+    if (scanBytes) return scanBytes;
     let smallestBytes = Infinity;
     for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
       smallestBytes = Math.min(smallestBytes, await estimateFromStrips(this.getPlanarImage(), size, encodeImage));

@@ -27,7 +27,8 @@ export interface ImageJob {
 /** Returns null for an image that the engine cannot read, which is kept as it is. */
 function readStreamInput(stream: PDFStream, constraint: ColorConstraint): StreamInput | null {
   try {
-    return { source: readImageSource(stream), sourceBytes: stream.getContentsSize(), constraint };
+    const isMasked = ['Mask', 'SMask'].some((key) => getStream(stream.dict, key));
+    return { source: readImageSource(stream), sourceBytes: stream.getContentsSize(), constraint, isMasked };
   } catch {
     return null;
   }

@@ -14,6 +14,8 @@ export interface StreamInput {
   /** The length of the stream in the input file. */
   sourceBytes: number;
   constraint: ColorConstraint;
+  /** It has a /Mask or /SMask, which the layers of a scan could not also have. */
+  isMasked: boolean;
 }
 
 export interface ImageInput {

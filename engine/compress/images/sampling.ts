@@ -25,7 +25,7 @@ function getStripRows(height: number): number[] | null {
   });
 }
 
-function getSampledHeight(height: number): number {
+export function getSampledHeight(height: number): number {
   return STRIP_HEIGHT * (getStripRows(height)?.length ?? height / STRIP_HEIGHT);
 }
 
@@ -37,7 +37,7 @@ export function sampleRows(data: Uint8Array, height: number): { data: Uint8Array
 }
 
 /** Reading the result at `getSampledHeight(height)` gives strips of what reading `image` at `height` would give. */
-function sampleStrips(image: PlanarImage, height: number): PlanarImage {
+export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
   const rows = getStripRows(height);
   if (!rows) return image;
   const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {

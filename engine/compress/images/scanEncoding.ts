@@ -1,10 +1,13 @@
 import type { Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { PlanarImage } from '@/engine/codecs/planes';
+import { getEncodedLength } from '@/engine/images/encodedImage';
 import { encodeScanLayers } from '@/engine/images/mrc/encodeScanLayers';
 import { segmentScan, type SegmentationOptions } from '@/engine/images/mrc/segmentScan';
+import type { ContinuousImage } from '@/engine/images/pdf/decodeImage';
 import type { ImageGeometry, ImageSettings } from './imageSettings';
-import type { Encoding } from './imageTaskTypes';
+import type { Encoding, StreamInput } from './imageTaskTypes';
+import { getSampledHeight, sampleStrips } from './sampling';
 
 type ScanPlan = SegmentationOptions & { quality: number };
 
@@ -19,7 +22,13 @@ const MIN_SOURCE_DPI = 140;
 const MIN_LEGIBLE_JPEG_DPI = 120;
 /** Anything smaller is a logo or an illustration. */
 const MIN_PAGE_SQUARE_INCHES = 15;
+/** A Letter page at 200 DPI. A losslessly stored image that is smaller, or landscape, is likelier a screenshot. */
+const MIN_LOSSLESS_SCAN_PIXEL_COUNT = 3_500_000;
 const MAX_TARGET_QUALITY = 95;
+/** Sampled strips are this many times higher than for a JPEG, so that they hold whole characters. */
+const STRIP_SCALE = 4;
+/** The headers and tables of the two JPEG layers, which do not grow with the image. */
+const LAYER_OVERHEAD_BYTES = 600;
 
 /**
  * The target search raises the resolution before the quality. A mask stops gaining from resolution early, so its
@@ -54,7 +63,14 @@ function planScan({ region, size }: ImageGeometry, settings: ImageSettings): Sca
   };
 }
 
-/** Encodes an opaque grey or RGB image as mixed raster content. Returns null unless it is a scan that gains by it. */
+export function canBeScan(decoded: ContinuousImage, { source, constraint, isMasked }: StreamInput): boolean {
+  const { width, height, colorSpace, decodeRanges } = source;
+  if (isMasked || constraint === 'direct' || decodeRanges || !['grey', 'rgb'].includes(colorSpace.model)) return false;
+  if (decoded.kind === 'samples') return height > width && width * height >= MIN_LOSSLESS_SCAN_PIXEL_COUNT;
+  return decoded.kind === 'jpeg' || !decoded.isConverted;
+}
+
+/** Encodes an image that canBeScan as mixed raster content. Returns null unless it is a scan that gains by it. */
 export function encodeScan(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): Encoding | null {
   const plan = planScan(geometry, settings);
   const layers = plan && segmentScan(image, plan);
@@ -63,4 +79,18 @@ export function encodeScan(image: PlanarImage, geometry: ImageGeometry, settings
     layers: encodeScanLayers(layers, { size: geometry.size, quality: plan.quality }),
     keepsColorSpace: layers.background.length === image.planeCount,
   };
+}
+
+/** Estimates the size of encodeScan's result from strips of the image. */
+export function estimateScanBytes(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): number | null {
+  const plan = planScan(geometry, settings);
+  if (!plan) return null;
+  const { width, height } = plan.maskSize;
+  const maskSize = { width, height: STRIP_SCALE * getSampledHeight(height / STRIP_SCALE) };
+  const layers = segmentScan(sampleStrips(image, height / STRIP_SCALE), { ...plan, maskSize });
+  if (!layers) return null;
+  const fraction = maskSize.height / height;
+  const size = { width: geometry.size.width, height: Math.ceil(geometry.size.height * fraction) };
+  const [background, foreground] = encodeScanLayers(layers, { size, quality: plan.quality }).map(getEncodedLength);
+  return (background + foreground - LAYER_OVERHEAD_BYTES) / fraction + LAYER_OVERHEAD_BYTES;
 }

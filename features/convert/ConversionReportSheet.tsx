@@ -11,7 +11,13 @@ export interface ConversionReport {
 }
 
 /** Lists the files that failed, and what each PDF lacks of its source. */
-export function ConversionReportSheet({ report, onClose }: { report: ConversionReport; onClose: () => void }): ReactElement {
+export function ConversionReportSheet({
+  report,
+  onClose,
+}: {
+  report: ConversionReport;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { results, failures } = report;
   const isSummarized = results.length > 0 && results.length + failures.length > 1;
@@ -27,7 +33,12 @@ export function ConversionReportSheet({ report, onClose }: { report: ConversionR
       {results
         .filter(({ omissions }) => omissions.length > 0)
         .map(({ document, omissions }) => (
-          <InlineBanner key={document.id} tone="warning" title={document.name} message={omissions.map((omission) => t(`omissions.${omission}`)).join('\n')} />
+          <InlineBanner
+            key={document.id}
+            tone="warning"
+            title={document.name}
+            message={omissions.map((omission) => t(`omissions.${omission}`)).join('\n')}
+          />
         ))}
     </ModalSheet>
   );

@@ -42,7 +42,9 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
     const sources = files.filter((file) => getInputFormat(file.name) && !(isArranging && newImages.includes(file)));
     try {
       const imported = await importPdfs(files.filter(({ name }) => !getInputFormat(name)));
-      const converted = await runConversions(sources.map((file) => ({ files: [file], name: splitFileName(file.name).stem })));
+      const converted = await runConversions(
+        sources.map((file) => ({ files: [file], name: splitFileName(file.name).stem })),
+      );
       if (isArranging) return;
       if (converted.length === 0 && files === routeFiles) navigation.goBack();
       else showDocuments([...imported, ...converted]);
@@ -66,7 +68,9 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
   usePreventRemove(hasImages, async ({ data: { action } }) => {
     const text = { title: t('convert.discardTitle'), message: t('convert.discardMessage') };
     // Only the finished PDF's Editor replaces this screen.
-    const mayLeave = action.type === 'REPLACE' || (await confirmAction({ ...text, confirmLabel: t('actions.discard'), isDestructive: true }));
+    const mayLeave =
+      action.type === 'REPLACE' ||
+      (await confirmAction({ ...text, confirmLabel: t('actions.discard'), isDestructive: true }));
     if (mayLeave) navigation.dispatch(action);
   });
 
@@ -77,7 +81,11 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
         subtitle={hasImages ? t('convert.imageCount', { count: images.length }) : t('app.tagline')}
         onBack={navigation.goBack}
       />
-      {hasImages ? <ImageArranger imageList={imageList} onCreatePdf={createPdf} {...pickers} /> : <ConvertStart {...pickers} />}
+      {hasImages ? (
+        <ImageArranger imageList={imageList} onCreatePdf={createPdf} {...pickers} />
+      ) : (
+        <ConvertStart {...pickers} />
+      )}
     </Screen>
   );
 }

@@ -24,7 +24,11 @@ export function ConvertStart({ onPickFiles, onPickPhotos }: PickerProps): ReactE
   const { t } = useTranslation();
   return (
     <ScreenScrollView>
-      <StatusView art={<FannedPages icon={FileInput} color="categoryConvert" />} title={t('convert.startTitle')} message={t('convert.startMessage')}>
+      <StatusView
+        art={<FannedPages icon={FileInput} color="categoryConvert" />}
+        title={t('convert.startTitle')}
+        message={t('convert.startMessage')}
+      >
         <Row gap="sm" style={styles.formats}>
           {[...FORMAT_NAMES, t('convert.formats.text'), t('convert.formats.images')].map((name) => (
             <StatusTag key={name} label={name} />

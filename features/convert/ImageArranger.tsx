@@ -33,10 +33,28 @@ export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhoto
 
   const form = (
     <Column gap="md" style={styles.form}>
-      <FormField label={t('convert.nameLabel')} placeholder={defaultName} value={name} onChangeText={setName} returnKeyType="done" />
+      <FormField
+        label={t('convert.nameLabel')}
+        placeholder={defaultName}
+        value={name}
+        onChangeText={setName}
+        returnKeyType="done"
+      />
       <Row gap="sm" style={styles.buttons}>
-        <AppButton label={t('convert.addPhotos')} icon={Images} variant="tonal" onPress={onPickPhotos} style={styles.button} />
-        <AppButton label={t('convert.addFiles')} icon={FolderOpen} variant="tonal" onPress={onPickFiles} style={styles.button} />
+        <AppButton
+          label={t('convert.addPhotos')}
+          icon={Images}
+          variant="tonal"
+          onPress={onPickPhotos}
+          style={styles.button}
+        />
+        <AppButton
+          label={t('convert.addFiles')}
+          icon={FolderOpen}
+          variant="tonal"
+          onPress={onPickFiles}
+          style={styles.button}
+        />
       </Row>
     </Column>
   );
@@ -58,7 +76,11 @@ export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhoto
         )}
       />
       <ActionFooter>
-        <AppButton label={t('convert.createPdf')} icon={Check} onPress={() => onCreatePdf(name.trim() || defaultName)} />
+        <AppButton
+          label={t('convert.createPdf')}
+          icon={Check}
+          onPress={() => onCreatePdf(name.trim() || defaultName)}
+        />
       </ActionFooter>
     </>
   );

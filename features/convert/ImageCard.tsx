@@ -48,9 +48,24 @@ export function ImageCard({ image, index, imageList }: ImageCardProps): ReactEle
         <FileName name={name} variant="control" />
       </View>
       <Row style={styles.actions}>
-        <IconButton icon={ArrowLeft} label={t('convert.moveEarlier', { name })} disabled={index === 0} onPress={() => imageList.moveImage(image, -1)} />
-        <IconButton icon={Trash} label={t('convert.removeImage', { name })} color="dangerSolid" onPress={() => imageList.removeImage(image)} />
-        <IconButton icon={ArrowRight} label={t('convert.moveLater', { name })} disabled={index === imageList.images.length - 1} onPress={() => imageList.moveImage(image, 1)} />
+        <IconButton
+          icon={ArrowLeft}
+          label={t('convert.moveEarlier', { name })}
+          disabled={index === 0}
+          onPress={() => imageList.moveImage(image, -1)}
+        />
+        <IconButton
+          icon={Trash}
+          label={t('convert.removeImage', { name })}
+          color="dangerSolid"
+          onPress={() => imageList.removeImage(image)}
+        />
+        <IconButton
+          icon={ArrowRight}
+          label={t('convert.moveLater', { name })}
+          disabled={index === imageList.images.length - 1}
+          onPress={() => imageList.moveImage(image, 1)}
+        />
       </Row>
     </Card>
   );

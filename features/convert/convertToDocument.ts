@@ -15,7 +15,11 @@ export interface ConvertedDocument {
 }
 
 /** Has the operating system turn a HEIC photo into a JPEG. Like the engine, it names the file that fails. */
-async function prepareInput({ imageDecoder }: AppServices, file: PickedFile, jpegUri: string): Promise<ConversionInput> {
+async function prepareInput(
+  { imageDecoder }: AppServices,
+  file: PickedFile,
+  jpegUri: string,
+): Promise<ConversionInput> {
   if (!isHeicFile(file.name)) return file;
   await imageDecoder.convertHeicToJpeg(file.uri, jpegUri).catch((error: unknown) => {
     throw attributeToFile(error, file.name);

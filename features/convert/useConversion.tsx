@@ -24,7 +24,10 @@ export function useConversion(): (conversions: Conversion[]) => Promise<LibraryD
   const services = useServices();
   const ensureUnlocked = usePurchaseGate();
 
-  async function convertEach(conversions: Conversion[], { signal, updateProgress }: ProgressJob): Promise<ConversionReport> {
+  async function convertEach(
+    conversions: Conversion[],
+    { signal, updateProgress }: ProgressJob,
+  ): Promise<ConversionReport> {
     const report: ConversionReport = { results: [], failures: [] };
     const total = conversions.length;
     for (const [index, { files, name }] of conversions.entries()) {

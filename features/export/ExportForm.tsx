@@ -58,9 +58,15 @@ export function ExportForm({ source, pageCount, stem, initialGroup }: ExportForm
           value={group}
           onValueChange={form.setGroup}
         />
-        {lacksText && <InlineBanner tone="warning" title={t('errors.noTextFound')} message={t('export.noTextMessage')} />}
-        {lacksImages && <InlineBanner tone="warning" title={t('errors.noImagesFound')} message={t('export.noImagesMessage')} />}
-        {source.password !== undefined && <InlineBanner tone="neutral" icon={LockOpen} message={t('export.unprotectedNote')} />}
+        {lacksText && (
+          <InlineBanner tone="warning" title={t('errors.noTextFound')} message={t('export.noTextMessage')} />
+        )}
+        {lacksImages && (
+          <InlineBanner tone="warning" title={t('errors.noImagesFound')} message={t('export.noImagesMessage')} />
+        )}
+        {source.password !== undefined && (
+          <InlineBanner tone="neutral" icon={LockOpen} message={t('export.unprotectedNote')} />
+        )}
         <FormatList form={form} source={source} imageCount={content?.imageCount} disabled={isEmpty} />
         <PageRangeCard form={form} source={source} />
         {fileCounts[group] > 1 && (
@@ -70,8 +76,19 @@ export function ExportForm({ source, pageCount, stem, initialGroup }: ExportForm
         )}
       </ScreenScrollView>
       <ActionFooter>
-        <AppButton label={t('actions.share')} icon={Share} disabled={disabled} onPress={() => startExport('shareSheet')} />
-        <AppButton label={t('actions.saveToFiles')} icon={FolderDown} variant="plain" disabled={disabled} onPress={() => startExport('files')} />
+        <AppButton
+          label={t('actions.share')}
+          icon={Share}
+          disabled={disabled}
+          onPress={() => startExport('shareSheet')}
+        />
+        <AppButton
+          label={t('actions.saveToFiles')}
+          icon={FolderDown}
+          variant="plain"
+          disabled={disabled}
+          onPress={() => startExport('files')}
+        />
       </ActionFooter>
     </>
   );

@@ -22,7 +22,12 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
     <Screen>
       <ScreenHeader title={t('export.title')} subtitle={name} onBack={navigation.goBack} />
       {workingCopy ? (
-        <ExportForm source={workingCopy.source} pageCount={workingCopy.summary.pageCount} stem={name} initialGroup={group} />
+        <ExportForm
+          source={workingCopy.source}
+          pageCount={workingCopy.summary.pageCount}
+          stem={name}
+          initialGroup={group}
+        />
       ) : (
         <ScreenScrollView>
           {hasFailed ? (

@@ -51,7 +51,14 @@ export function FormatList({ form, source, imageCount, disabled }: FormatListPro
       </RowCard>
       {group === 'pages' && (
         <Card>
-          <LabeledSlider label={t('export.resolution')} value={dpi} valueText={t('export.dpi', { dpi })} range={EXPORT_DPI_RANGE} step={DPI_STEP} onValueChange={form.setDpi} />
+          <LabeledSlider
+            label={t('export.resolution')}
+            value={dpi}
+            valueText={t('export.dpi', { dpi })}
+            range={EXPORT_DPI_RANGE}
+            step={DPI_STEP}
+            onValueChange={form.setDpi}
+          />
         </Card>
       )}
     </>

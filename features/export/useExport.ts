@@ -9,7 +9,9 @@ import { useServices } from '@/hooks/useServices';
 type Destination = 'shareSheet' | 'files';
 
 /** Returns the handler of Share and of Save to Files. */
-export function useExport(settings: Omit<ExportRequest, 'packaging' | 'outputDirectoryUri'>): (destination: Destination) => void {
+export function useExport(
+  settings: Omit<ExportRequest, 'packaging' | 'outputDirectoryUri'>,
+): (destination: Destination) => void {
   const { t } = useTranslation();
   const { engine, shareTarget, temporaryFiles } = useServices();
   const ensureUnlocked = usePurchaseGate();
@@ -27,7 +29,10 @@ export function useExport(settings: Omit<ExportRequest, 'packaging' | 'outputDir
   async function deliverFiles({ files, skippedCount: count }: ExportResult, destination: Destination): Promise<void> {
     if (destination === 'shareSheet') await shareTarget.shareFile(files[0]);
     else if (!(await shareTarget.saveFiles(files))) return;
-    if (count > 0) showSnackbar({ message: t(settings.format === 'images' ? 'export.skippedImages' : 'export.skippedPages', { count }) });
+    if (count > 0)
+      showSnackbar({
+        message: t(settings.format === 'images' ? 'export.skippedImages' : 'export.skippedPages', { count }),
+      });
     else if (destination === 'files') showSnackbar({ message: t('common.savedToFiles') });
   }
 

@@ -33,6 +33,8 @@ const TRANSFORMED_PHONE_PACKAGES = [
 ];
 
 function createPhoneProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
   return {
     ...commonOptions,
     displayName: platform,
@@ -41,7 +43,8 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phoneSetup.tsx'],
     transform: {
-      '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+      '\\.[jt]sx?$': babelTransform,
+      '\\.mjs$': babelTransform,
       '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [

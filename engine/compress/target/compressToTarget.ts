@@ -11,8 +11,8 @@ interface LevelOutput extends PassOutput {
 }
 
 /** Fractions of the target size. */
-const AIMED_USAGE = 0.98;
-const SUFFICIENT_USAGE = 0.955;
+const AIMED_USAGE = 0.975;
+const SUFFICIENT_USAGE = 0.95;
 /** A lossless pass is tried if its estimate is at most this many times the budget. */
 const LOSSLESS_ESTIMATE_MARGIN = 1.15;
 /** Allows for the dictionaries of an image, which differ between its encodings. */

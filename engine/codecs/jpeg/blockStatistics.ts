@@ -10,8 +10,6 @@ export interface BlockStatistics {
 }
 
 const CELL_SIZE = 4;
-/** The variance that halves the visibility of an error, as in the structural similarity index (SSIM). */
-const MASKING_VARIANCE = 45;
 /** The weight, beside 1 for the block itself, of each window that straddles one of its edges. */
 const EDGE_WINDOW_WEIGHT = 0.08;
 
@@ -73,11 +71,9 @@ function getCellStart(cellPosition: number, planeLength: number): number {
   return Math.max(0, Math.min((cellPosition - 1) * CELL_SIZE, planeLength - CELL_SIZE));
 }
 
-function getSensitivity(variance: number): number {
-  return MASKING_VARIANCE / (MASKING_VARIANCE + variance);
-}
-
-export function measureBlocks(plane: Plane, { width, height }: Size): BlockStatistics {
+/** `maskingVariance` halves the visibility of an error, as the contrast constant of the SSIM index does. */
+export function measureBlocks(plane: Plane, { width, height }: Size, maskingVariance: number): BlockStatistics {
+  const getSensitivity = (variance: number): number => maskingVariance / (maskingVariance + variance);
   const cells = new CellGrid(plane, 2 * width + 2, 2 * height + 2);
   const edgeOffsets = [-1, 1, -cells.columnCount, cells.columnCount];
   const [means, variances, sensitivities] = [0, 1, 2].map(() => new Float32Array(width * height));

@@ -3,11 +3,14 @@ import { BlockGrid, INDEX_BITS } from './BlockGrid';
 import { measureBlocks, type BlockStatistics } from './blockStatistics';
 import { getButterflyGain, transformBlock } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
-import { createQuantizationSteps, type PlaneKind } from './quantizationSteps';
+import { createQuantizationSteps, getQualityScale, type PlaneKind } from './quantizationSteps';
 
 /** The squared error of one step, in a block where it shows fully, is worth this many bits. */
 const BITS_PER_SQUARED_STEP = 65;
 const SENSITIVITY_EXPONENT = 0.8;
+/** At quality 80 and above. The larger errors of a lower quality need more contrast to mask them. */
+const MASKING_VARIANCE = 45;
+const MASKING_EXPONENT = 1.5;
 const MAX_DEAD_ZONE = 0.7;
 /** A block whose AC coefficients together are under this many steps is coded as flat, with no transform. */
 const MIN_AC_NORM = 0.9;
@@ -107,7 +110,8 @@ export function quantizePlane(
   quality: number,
 ): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
   const sizeInBlocks = { width: Math.ceil(plane.width / BLOCK_SIZE), height: Math.ceil(plane.height / BLOCK_SIZE) };
-  const statistics = measureBlocks(plane, sizeInBlocks);
+  const maskingVariance = MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT;
+  const statistics = measureBlocks(plane, sizeInBlocks, maskingVariance);
   const quantizationSteps = createQuantizationSteps(kind, quality);
   const blocks = new BlockGrid(sizeInBlocks);
   const quantizer = new PlaneQuantizer(plane, statistics, quantizationSteps, blocks);

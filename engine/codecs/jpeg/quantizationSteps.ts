@@ -2,22 +2,25 @@ import { clampNumber } from '@/domain/numbers';
 import { ZIGZAG_POSITIONS } from './frame';
 
 /**
- * At quality 50. An AC step is `base + slope * frequency`, where the frequency is radial and 1 at the end of an axis.
+ * At quality 80. An AC step is `base + slope * frequency`, where the frequency is radial and 1 at the end of an axis.
  * docs/compression.md says how the values were fitted.
  */
 const STEP_SHAPES = {
-  photo: { dc: 19, base: 20, slope: 80 },
-  text: { dc: 19, base: 22, slope: 45 },
-  chroma: { dc: 20, base: 29, slope: 67 },
-  subsampledChroma: { dc: 11, base: 14, slope: 14 },
+  photo: { dc: 8, base: 8, slope: 32 },
+  text: { dc: 8, base: 9, slope: 18 },
+  chroma: { dc: 8, base: 11.5, slope: 27 },
+  subsampledChroma: { dc: 4.4, base: 5.6, slope: 5.6 },
 };
 const MAX_STEP = 255;
+/** Scaled as fast as libjpeg's, these steeper tables would look worse than it does at a low quality. */
+const LOW_QUALITY_EXPONENT = 0.68;
 
 export type PlaneKind = keyof typeof STEP_SHAPES;
 
-/** libjpeg's scaling of its tables, which is 1 at quality 50. */
+/** Follows libjpeg's scaling of its tables, relative to quality 80. */
 export function getQualityScale(quality: number): number {
-  return quality < 50 ? 50 / quality : 2 - quality / 50;
+  const scale = quality < 50 ? 125 / quality : 5 - quality / 20;
+  return scale <= 1 ? scale : scale ** LOW_QUALITY_EXPONENT;
 }
 
 /** Returns the steps in zigzag order. */

@@ -28,8 +28,8 @@ export interface LossyOptions {
 
 /** A palette has no ringing around text, which is worth some bytes. */
 const GRAPHIC_PALETTE_PREFERENCE = 1.5;
-/** Root mean square errors at quality 50. The maximum is still below that of a JPEG of text. */
-const PALETTE_ERRORS = { aimed: 4.5, max: 8 };
+/** Root mean square errors at quality 80. The maximum is still below that of a JPEG of text. */
+const PALETTE_ERRORS = { aimed: 2.8, max: 5 };
 
 /** Chroma is never subsampled: at these resolutions, quantizing it more coarsely gives the same size with less blur. */
 function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGrey }: LossyOptions): EncodedImage {

@@ -20,9 +20,16 @@ interface Segment {
 const UNICODE_PLATFORM_ID = 0;
 const VARIATION_SEQUENCES_ENCODING_ID = 5;
 export const MACINTOSH_PLATFORM_ID = 1;
+const WINDOWS_PLATFORM_ID = 3;
+const WINDOWS_UNICODE_ENCODING_IDS = [1, 10];
 const LAST_BMP_CODE = 0xffff;
 /** Ranges can overlap and subtables can repeat, so a short table can describe billions of mappings. */
 const MAX_MAPPING_COUNT = 1_000_000;
+
+export function isUnicodeMap({ platformId, encodingId }: CharacterMap): boolean {
+  if (platformId === WINDOWS_PLATFORM_ID) return WINDOWS_UNICODE_ENCODING_IDS.includes(encodingId);
+  return platformId === UNICODE_PLATFORM_ID;
+}
 
 function readSegmentedSubtable(view: DataView, addMapping: AddMapping): void {
   const arrayLength = view.getUint16(6);

@@ -1,7 +1,7 @@
 import { createView } from '@/engine/compress/fonts/binary';
 import { MAC_ROMAN_ENCODING, getCodePoint, listCandidateNames } from '@/engine/compress/fonts/encodings';
 import type { GlyphUse, ShownCharacter } from '@/engine/compress/fonts/GlyphUse';
-import { MACINTOSH_PLATFORM_ID, readCharacterMaps, writeCharacterMaps, type CharacterMap } from './cmap';
+import { MACINTOSH_PLATFORM_ID, isUnicodeMap, readCharacterMaps, writeCharacterMaps, type CharacterMap } from './cmap';
 import { getGlyphCount, readGlyphs, writeGlyphs, type Glyph } from './glyphs';
 import { compactNameTable } from './nameTable';
 import { readTables, writeTables, type Tables } from './sfnt';
@@ -39,7 +39,8 @@ function selectGlyphs(use: GlyphUse, maps: CharacterMap[]): Set<number> | null {
   for (const character of use.characters) {
     for (const map of maps) {
       const matches = listLookupCodes(character, map).flatMap((code) => map.glyphIds.get(code) ?? []);
-      if (matches.length === 0) return null;
+      const codePoint = getCodePoint(character.name ?? '') ?? character.code;
+      if (isUnicodeMap(map) ? !map.glyphIds.has(codePoint) : matches.length === 0) return null;
       matches.forEach((id) => glyphIds.add(id));
     }
   }

@@ -1,4 +1,12 @@
-import { multiplyMatrices, rotateSize, type Matrix, type Rect, type Rotation, type Size } from '@/domain/geometry';
+import {
+  multiplyMatrices,
+  rotateSize,
+  transformRect,
+  type Matrix,
+  type Rect,
+  type Rotation,
+  type Size,
+} from '@/domain/geometry';
 import type { StampEdit } from '@/domain/stamp/edits';
 
 /**
@@ -45,4 +53,19 @@ export function getSourceToDisplayMatrix(page: EditedPage): Matrix {
     270: [0, -1, 1, 0, 0, width],
   };
   return multiplyMatrices([1, 0, 0, 1, -x, -y], rotationMatrices[page.rotation]);
+}
+
+/** Returns the visible part as fractions of the rotated, uncropped page: the form that a crop edit takes. */
+export function getCropFractions(page: EditedPage): Rect {
+  const uncroppedPage = { ...page, cropRect: null };
+  const rect = transformRect(getVisibleRect(page), getSourceToDisplayMatrix(uncroppedPage));
+  return toFractions(rect, getDisplaySize(uncroppedPage));
+}
+
+export function toFractions(rect: Rect, { width, height }: Size): Rect {
+  return { x: rect.x / width, y: rect.y / height, width: rect.width / width, height: rect.height / height };
+}
+
+export function fromFractions(fractions: Rect, { width, height }: Size): Rect {
+  return transformRect(fractions, [width, 0, 0, height, 0, 0]);
 }

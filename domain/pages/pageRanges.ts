@@ -1,4 +1,5 @@
 import { SlimleafError } from '@/domain/errors';
+import { isInRange, parseDecimal } from '@/domain/numbers';
 
 /** Consecutive pages. Both indexes start at 0 and are inclusive. */
 export interface PageRange {
@@ -69,6 +70,12 @@ export function parsePageOrder(text: string, pageCount: number): number[] {
     throw new SlimleafError('invalidPageOrder', message, { pageCount });
   }
   return pageIndexes;
+}
+
+/** Returns null unless `text` is an integer from 1 to `max`. */
+export function parsePageNumber(text: string, max: number): number | null {
+  const value = parseDecimal(text);
+  return value !== null && Number.isInteger(value) && isInRange(value, { min: 1, max }) ? value : null;
 }
 
 /** Returns page numbers, such as "4" or "5-7". */

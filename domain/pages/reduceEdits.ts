@@ -1,6 +1,6 @@
 import { SlimleafError } from '@/domain/errors';
 import { intersectRects, invertMatrix, normalizeRotation, transformRect } from '@/domain/geometry';
-import { getDisplaySize, getSourceToDisplayMatrix, type EditedPage } from './editedPage';
+import { fromFractions, getDisplaySize, getSourceToDisplayMatrix, type EditedPage } from './editedPage';
 import type { CropEdit, Edit, ReorderEdit } from './edits';
 import { assertPageIndex } from './pageRanges';
 
@@ -39,7 +39,7 @@ function deletePages(pages: EditedPage[], pageIndexes: number[]): EditedPage[] {
 function cropPage(page: EditedPage, pageIndex: number, { rect, unit }: CropEdit['payload']): EditedPage {
   const uncroppedPage = { ...page, cropRect: null };
   const { width, height } = getDisplaySize(uncroppedPage);
-  const rectInPoints = unit === 'point' ? rect : transformRect(rect, [width, 0, 0, height, 0, 0]);
+  const rectInPoints = unit === 'point' ? rect : fromFractions(rect, { width, height });
   const visibleRect = intersectRects(rectInPoints, { x: 0, y: 0, width, height });
   if (visibleRect?.width === width && visibleRect.height === height) return uncroppedPage;
   if (!visibleRect || Math.min(visibleRect.width, visibleRect.height) < MIN_PAGE_POINTS) {

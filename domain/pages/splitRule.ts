@@ -15,3 +15,12 @@ export function getSplitRanges(rule: SplitRule, pageCount: number): PageRange[] 
     lastIndex: Math.min((partIndex + 1) * pagesPerPart, pageCount) - 1,
   }));
 }
+
+/** Returns ranges that cover the document, in which each of the ascending `pageIndexes` starts a range. */
+export function getRangesStartingAt(pageIndexes: number[], pageCount: number): PageRange[] {
+  const firstIndexes = [...new Set([0, ...pageIndexes])];
+  return firstIndexes.map((firstIndex, index) => ({
+    firstIndex,
+    lastIndex: (firstIndexes[index + 1] ?? pageCount) - 1,
+  }));
+}

@@ -1,1 +1,4 @@
-export const EDITOR_SCREENS = {};
+import { CropScreen } from './CropScreen';
+import { EditorScreen } from './EditorScreen';
+
+export const EDITOR_SCREENS = { Editor: EditorScreen, Crop: CropScreen };

@@ -1,1 +1,3 @@
-export const MERGE_SCREENS = {};
+import { MergeScreen } from './MergeScreen';
+
+export const MERGE_SCREENS = { Merge: MergeScreen };

@@ -1,1 +1,3 @@
-export const PROTECT_SCREENS = {};
+import { ProtectScreen } from './ProtectScreen';
+
+export const PROTECT_SCREENS = { Protect: ProtectScreen };

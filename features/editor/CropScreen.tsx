@@ -1,0 +1,107 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppButton } from '@/components/AppButton';
+import { ControlPanel } from '@/components/ControlPanel';
+import { InlineBanner } from '@/components/InlineBanner';
+import { PageStepper } from '@/components/page/PageStepper';
+import { Screen } from '@/components/Screen';
+import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader';
+import { SegmentedPicker } from '@/components/SegmentedPicker';
+import { Skeleton } from '@/components/Skeleton';
+import { Row } from '@/components/Stack';
+import { SPACING } from '@/constants/theme';
+import type { Rect } from '@/domain/geometry';
+import { getCropFractions } from '@/domain/pages/editedPage';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useDocument, useDocumentSource } from '@/hooks/useDocument';
+import { useEditedPages, useEditSessions } from '@/hooks/useEditSession';
+import { CropCanvas } from './CropCanvas';
+
+const WHOLE_PAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
+export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactElement {
+  const { documentId, pageIndexes: selectedIndexes } = route.params;
+  const { t } = useTranslation();
+  const sessions = useEditSessions();
+  const source = useDocumentSource(useDocument(documentId));
+  const pages = useEditedPages(documentId).value;
+  const [scope, setScope] = useState<'selected' | 'all'>('selected');
+  const [chosenFractions, setChosenFractions] = useState<Rect>();
+  const [previewedIndex, setPreviewedIndex] = useState(selectedIndexes[0]);
+
+  const fractions = chosenFractions ?? (pages ? getCropFractions(pages[selectedIndexes[0]]) : WHOLE_PAGE);
+  const pageIndexes = scope === 'all' && pages ? [...pages.keys()] : selectedIndexes;
+  const position = Math.max(0, pageIndexes.indexOf(previewedIndex));
+  const isWholePage = fractions.width === 1 && fractions.height === 1;
+  const changesPages = !isWholePage || pageIndexes.some((pageIndex) => pages?.[pageIndex].cropRect);
+
+  // iOS's back swipe would take the drag of a handle near the left edge.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  function applyCrop(): void {
+    if (!navigation.isFocused()) return;
+    sessions.addEdit(documentId, { type: 'crop', pageIndexes, payload: { rect: fractions, unit: 'fraction' } });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('tools.names.crop')}
+        subtitle={t('common.pageNumber', { number: pageIndexes[position] + 1 })}
+        onClose={navigation.goBack}
+        trailing={<HeaderAction label={t('actions.apply')} disabled={!changesPages} onPress={applyCrop} />}
+      />
+      {pages ? (
+        <CropCanvas
+          source={source}
+          page={pages[pageIndexes[position]]}
+          pageIndex={pageIndexes[position]}
+          pageCount={pages.length}
+          fractions={fractions}
+          onFractionsChange={setChosenFractions}
+        />
+      ) : (
+        <Skeleton style={styles.skeleton} />
+      )}
+      <Row gap="md" style={styles.controls}>
+        {pageIndexes.length > 1 && (
+          <PageStepper
+            pageIndex={position}
+            pageCount={pageIndexes.length}
+            onPageIndexChange={(newPosition) => setPreviewedIndex(pageIndexes[newPosition])}
+          />
+        )}
+        <AppButton
+          label={t('actions.reset')}
+          icon={RotateCcw}
+          variant="plain"
+          disabled={isWholePage}
+          onPress={() => setChosenFractions(WHOLE_PAGE)}
+        />
+      </Row>
+      <ControlPanel>
+        {pages?.length !== selectedIndexes.length && (
+          <SegmentedPicker
+            label={t('crop.scope')}
+            segments={[
+              { value: 'selected', label: t('crop.selectedPages', { count: selectedIndexes.length }) },
+              { value: 'all', label: t('crop.allPages') },
+            ]}
+            value={scope}
+            onValueChange={setScope}
+          />
+        )}
+        <InlineBanner icon={EyeOff} message={t('crop.notice')} />
+      </ControlPanel>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, margin: SPACING.md },
+  controls: { minHeight: 46, justifyContent: 'center', marginBottom: SPACING.md },
+});

@@ -1,0 +1,114 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePageGrid } from '@/components/page/usePageGrid';
+import { DragController } from '@/components/reorder/DragController';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
+import type { Move } from '@/components/reorder/slots';
+import { useMoveActions } from '@/components/reorder/useMoveActions';
+import { TouchArea } from '@/components/TouchArea';
+import type { LibraryDocument } from '@/domain/document';
+import { createEditedPages, type EditedPage } from '@/domain/pages/editedPage';
+import { createDragEdit } from '@/domain/pages/pageMoves';
+import { useDocumentSource } from '@/hooks/useDocument';
+import { useEditSessions } from '@/hooks/useEditSession';
+import { useServices } from '@/hooks/useServices';
+import { EditorPageTile, LiftedPage, PageDropSlot } from './EditorPageTile';
+import { useDoubleTap } from './useDoubleTap';
+import type { Selection } from './usePageSelection';
+
+interface EditorPageGridProps {
+  document: LibraryDocument;
+  /** Undefined while the page sizes load. */
+  pages: EditedPage[] | undefined;
+  selection: Selection;
+  isSelecting: boolean;
+  bottomClearance: number;
+  onPageOpen: (pageIndex: number) => void;
+  onMenuRequest: (pageIndex: number) => void;
+}
+
+const SKELETON_PAGE_SIZE = { width: 1, height: Math.SQRT2 };
+
+function getPageKey(page: EditedPage): string {
+  return `${page.sourceIndex}`;
+}
+
+export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
+  const { document, pages, selection, isSelecting, bottomClearance, onPageOpen, onMenuRequest } = props;
+  const { t } = useTranslation();
+  const { hardwareKeyboard } = useServices();
+  const sessions = useEditSessions();
+  const source = useDocumentSource(document);
+  const grid = usePageGrid();
+  const [controller] = useState(() => new DragController());
+  const recordTap = useDoubleTap(onPageOpen);
+  // Skeletons fill the same list, so it keeps its scroll position while a newly saved file loads.
+  const items = useMemo(
+    () => pages ?? createEditedPages(Array(document.pageCount).fill(SKELETON_PAGE_SIZE)),
+    [pages, document.pageCount],
+  );
+  const selectedIndexes = new Set(selection.pageIndexes);
+  const sharedProps = { grid, source, pageCount: items.length };
+
+  function movePage({ fromIndex, targetIndex }: Move): void {
+    if (pages) sessions.addEdit(document.id, createDragEdit(fromIndex, targetIndex, selection.pageIndexes));
+  }
+  const getMoveActions = useMoveActions(items.length, movePage);
+
+  /** Selecting does not wait for a possible second tap: that one toggles the page back. */
+  function handlePress(pageIndex: number): void {
+    if (!pages || controller.isDragging()) return;
+    if (hardwareKeyboard?.getModifierKeys().extendsRange) return selection.extendToPage(pageIndex);
+    selection.togglePage(pageIndex);
+    recordTap(pageIndex);
+  }
+
+  return (
+    <ReorderableList
+      items={items}
+      getKey={getPageKey}
+      grid={grid}
+      controller={controller}
+      bottomClearance={bottomClearance}
+      onMove={movePage}
+      renderItem={(page, pageIndex, slotIndex) => (
+        <TouchArea
+          role="checkbox"
+          aria-label={t('common.pageNumber', { number: pageIndex + 1 })}
+          aria-checked={selectedIndexes.has(pageIndex)}
+          disabled={!pages}
+          {...getMoveActions(pageIndex)}
+          onPress={() => handlePress(pageIndex)}
+          onMenuRequest={() => !controller.isDragging() && onMenuRequest(pageIndex)}
+          // A long press lifts the page, so only a right click opens the menu.
+          onLongPress={undefined}
+          style={styles.target}
+        >
+          <EditorPageTile
+            {...sharedProps}
+            page={page}
+            pageIndex={pageIndex}
+            pageNumber={slotIndex + 1}
+            isLoading={!pages}
+            isSelecting={isSelecting}
+            isSelected={selectedIndexes.has(pageIndex)}
+          />
+        </TouchArea>
+      )}
+      renderLiftedItem={(page, { fromIndex }) => (
+        <LiftedPage
+          {...sharedProps}
+          page={page}
+          pageIndex={fromIndex}
+          movedCount={selectedIndexes.has(fromIndex) ? selectedIndexes.size : 1}
+        />
+      )}
+      renderDropSlot={(page, slotIndex) => <PageDropSlot grid={grid} page={page} pageNumber={slotIndex + 1} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { alignItems: 'center', pointerEvents: 'box-only' },
+});

@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { EditedPageImage, type EditedPageImageProps } from '@/components/page/EditedPageImage';
+import { PageFrame } from '@/components/page/PageFrame';
+import { PageTile } from '@/components/page/PageTile';
+import { CELL_PADDING, type PageGrid } from '@/components/page/usePageGrid';
+import { SelectionMark } from '@/components/SelectionMark';
+import { Skeleton } from '@/components/Skeleton';
+import { StatusTag } from '@/components/StatusTag';
+import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
+import { RADII, SHADOWS, SPACING } from '@/constants/theme';
+import { fitSize } from '@/domain/geometry';
+import { getDisplaySize, type EditedPage } from '@/domain/pages/editedPage';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+interface GridPageProps extends Omit<EditedPageImageProps, 'size'> {
+  grid: PageGrid;
+}
+
+interface EditorPageTileProps extends GridPageProps {
+  pageNumber: number;
+  isLoading: boolean;
+  isSelecting: boolean;
+  isSelected: boolean;
+}
+
+export const EditorPageTile = memo(function EditorPageTile(props: EditorPageTileProps): ReactElement {
+  const { grid, pageNumber, isLoading, isSelecting, isSelected, ...imageProps } = props;
+  return (
+    <PageTile
+      grid={grid}
+      pageNumber={pageNumber}
+      pageSize={getDisplaySize(props.page)}
+      isSelected={isSelected}
+      badge={isSelecting && <SelectionMark isSelected={isSelected} />}
+    >
+      {(size) =>
+        isLoading ? (
+          <Skeleton style={StyleSheet.absoluteFill} />
+        ) : (
+          <EditedPageImage {...imageProps} size={size} longEdge={grid.pageBounds.height} />
+        )
+      }
+    </PageTile>
+  );
+});
+
+/** The page under the pointer. `movedCount` includes the other selected pages that move with it. */
+export function LiftedPage({ grid, movedCount, ...imageProps }: GridPageProps & { movedCount: number }): ReactElement {
+  const styles = useStyles();
+  const size = fitSize(getDisplaySize(imageProps.page), grid.pageBounds);
+  return (
+    <View style={[styles.pageBox, grid.pageBounds]}>
+      <View style={styles.lifted}>
+        <PageFrame size={size}>
+          <EditedPageImage {...imageProps} size={size} longEdge={grid.pageBounds.height} />
+        </PageFrame>
+        <View style={styles.count}>{movedCount > 1 && <StatusTag label={`${movedCount}`} tone="brand" isSolid />}</View>
+      </View>
+    </View>
+  );
+}
+
+export function PageDropSlot({
+  grid,
+  page,
+  pageNumber,
+}: {
+  grid: PageGrid;
+  page: EditedPage;
+  pageNumber: number;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <View style={[styles.pageBox, grid.pageBounds]}>
+        <View style={[styles.slot, fitSize(getDisplaySize(page), grid.pageBounds)]} />
+      </View>
+      <AppText variant="label" color="brandSolid" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.number}>
+        {pageNumber}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { alignItems: 'center' },
+  pageBox: { margin: CELL_PADDING, alignItems: 'center', justifyContent: 'center' },
+  lifted: {
+    padding: 3,
+    borderRadius: RADII.page + 3,
+    backgroundColor: colors.brandSolid,
+    boxShadow: SHADOWS.floating,
+    transform: [{ rotate: '4deg' }, { scale: 1.08 }],
+  },
+  count: { position: 'absolute', top: -SPACING.sm, right: -SPACING.sm },
+  slot: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderRadius: RADII.page,
+    borderColor: colors.brandSolid,
+    backgroundColor: colors.brandSubtle,
+  },
+  number: { marginTop: 2 },
+}));

@@ -1,0 +1,72 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '@/components/AppButton';
+import { Card } from '@/components/Card';
+import { showSnackbar } from '@/components/overlay/overlayStore';
+import { runWithProgress } from '@/components/overlay/ProgressSheet';
+import { PasswordField } from '@/components/PasswordField';
+import type { LibraryDocument } from '@/domain/document';
+import { hasErrorCode } from '@/domain/errors';
+import { useAction } from '@/hooks/useAction';
+import { useRewriteConsent } from '@/hooks/useRewriteConsent';
+import { useServices } from '@/hooks/useServices';
+import { removeDocumentPassword } from '@/services/editSession/editedOutputs';
+import { ProtectLayout } from './ProtectLayout';
+
+export function RemovePasswordForm({
+  document,
+  onDone,
+}: {
+  document: LibraryDocument;
+  onDone: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const requestConsent = useRewriteConsent();
+  const [password, setPassword] = useState('');
+  const [rejectedPassword, setRejectedPassword] = useState<string>();
+
+  const [submitForm, isSubmitting] = useAction(async () => {
+    const hasConsented = rejectedPassword !== undefined;
+    if (password === '' || !(hasConsented || (await requestConsent(document)))) return;
+    try {
+      await runWithProgress(t('protect.remove.running'), ({ signal }) =>
+        removeDocumentPassword(services, document.id, { password, signal }),
+      );
+    } catch (error) {
+      if (hasErrorCode(error, 'wrongPassword')) return setRejectedPassword(password);
+      throw error;
+    }
+    showSnackbar({ message: t('protect.remove.done') });
+    onDone();
+  });
+
+  return (
+    <ProtectLayout
+      document={document}
+      subtitle={t('protect.remove.subtitle')}
+      button={
+        <AppButton
+          label={t('protect.remove.submit')}
+          icon={LockOpen}
+          disabled={password === ''}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Card>
+        <PasswordField
+          label={t('protect.remove.currentPassword')}
+          value={password}
+          hint={t('protect.remove.hint')}
+          error={password === rejectedPassword ? t('errors.wrongPassword') : undefined}
+          enterKeyHint="done"
+          onChangeText={setPassword}
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
+    </ProtectLayout>
+  );
+}

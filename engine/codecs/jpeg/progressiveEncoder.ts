@@ -7,7 +7,9 @@ import type { ScanWriter } from './ScanWriter';
 const LAST_INDEX = BLOCK_LENGTH - 1;
 const MAX_SHIFT = 3;
 const SPLIT_INDEXES = [2, 5, 9, 20];
-const SAMPLE_BLOCK_COUNT = 1500;
+/** The search codes its sample about ten times. */
+const MIN_SAMPLE_PERIOD = 11;
+const MAX_SAMPLE_BLOCK_COUNT = 1500;
 
 function writeFirstBits(writer: ScanWriter, blocks: BlockGrid, band: Band, blockIndex: number): void {
   const { acEntries } = blocks;
@@ -76,7 +78,8 @@ export function writeAcBand(writer: ScanWriter, blocks: BlockGrid, band: Band): 
 
 /** Finds, on a sample of the blocks, the division into scans that takes the fewest bytes. */
 export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): { bands: Band[]; estimatedBytes: number } {
-  const sample = blocks.sampleRows(Math.min(blocks.rowCount, Math.ceil(blocks.blockCount / SAMPLE_BLOCK_COUNT)));
+  const rowPeriod = Math.max(MIN_SAMPLE_PERIOD, Math.ceil(blocks.blockCount / MAX_SAMPLE_BLOCK_COUNT));
+  const sample = blocks.sampleRows(Math.min(blocks.rowCount, rowPeriod));
   const measureBands = (bands: Band[]): number =>
     bands.reduce((total, band) => {
       writeAcBand(writer, sample, band);

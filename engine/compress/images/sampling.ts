@@ -9,7 +9,7 @@ import { getEncodingBytes } from './streamEncoder';
 const JPEG_OVERHEAD_BYTES = 400;
 /** Whole rows of JPEG blocks, so that no block spans two strips. */
 const STRIP_HEIGHT = 16;
-const SAMPLED_FRACTION = 1 / 14;
+const SAMPLED_FRACTION = 1 / 22;
 const MIN_STRIP_COUNT = 5;
 /** Fractional multiples of the golden ratio vary the spacing, so that strips do not all fall between lines of text. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;

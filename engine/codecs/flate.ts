@@ -13,18 +13,38 @@ export function encodeFlate(bytes: Uint8Array, level = DEFAULT_FLATE_LEVEL): Uin
   return zlib(bytes, level);
 }
 
-/** Ignores the Adler-32 checksum, as viewers do. Throws on corrupt or truncated data and past MAX_EXPANDED_BYTES. */
-export function decodeFlate(bytes: Uint8Array): Uint8Array {
+/** Yields the decoded bytes in chunks. Ignores the Adler-32 checksum, as viewers do. */
+function* inflateChunks(bytes: Uint8Array): Generator<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  let decodedLength = 0;
-  const inflater = new Inflate((chunk) => {
-    decodedLength += chunk.length;
-    assertFileSize(decodedLength, MAX_EXPANDED_BYTES);
-    chunks.push(chunk);
-  });
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
   for (let offset = ZLIB_HEADER_LENGTH; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
     const end = offset + INPUT_CHUNK_BYTES;
     inflater.push(bytes.subarray(offset, end), end >= bytes.length);
+    yield* chunks.splice(0);
+  }
+}
+
+/** Throws on corrupt or truncated data and past MAX_EXPANDED_BYTES. */
+export function decodeFlate(bytes: Uint8Array): Uint8Array {
+  const chunks: Uint8Array[] = [];
+  let decodedLength = 0;
+  for (const chunk of inflateChunks(bytes)) {
+    decodedLength += chunk.length;
+    assertFileSize(decodedLength, MAX_EXPANDED_BYTES);
+    chunks.push(chunk);
   }
   return chunks.length === 1 ? chunks[0] : concatBytes(chunks);
+}
+
+/** Stops after `maxLength` bytes. Knowing the length, it needs half the memory that `decodeFlate` does. */
+export function decodeFlatePrefix(bytes: Uint8Array, maxLength: number): Uint8Array {
+  assertFileSize(maxLength, MAX_EXPANDED_BYTES);
+  const output = new Uint8Array(maxLength);
+  let length = 0;
+  for (const chunk of inflateChunks(bytes)) {
+    output.set(chunk.subarray(0, maxLength - length), length);
+    length += chunk.length;
+    if (length >= maxLength) break;
+  }
+  return output.subarray(0, length);
 }

@@ -31,29 +31,36 @@ export function mapSamples(samples: Uint8Array, mapValue: (value: number) => num
   return mapped;
 }
 
-function gatherSamples(samples: Uint8Array, stride: number, output: Uint8Array): void {
-  for (let index = 0, offset = 0; index < output.length; index++, offset += stride) output[index] = samples[offset];
+/** `samples` holds `planeCount` interleaved bytes for each pixel. */
+export function extractPlane(
+  samples: Uint8Array,
+  { width, height }: Size,
+  planeCount: number,
+  planeIndex: number,
+): Plane {
+  if (planeCount === 1) return { width, height, channelCount: 1, data: samples };
+  const plane = createBitmap({ width, height }, 1);
+  const { data } = plane;
+  for (let index = 0, offset = planeIndex; index < data.length; index++, offset += planeCount) {
+    data[index] = samples[offset];
+  }
+  return plane;
 }
 
-/** `samples` holds `planeCount` interleaved bytes for each pixel. */
-export function splitPlanes(samples: Uint8Array, { width, height }: Size, planeCount: number): Plane[] {
-  if (planeCount === 1) return [{ width, height, channelCount: 1, data: samples }];
-  return Array.from({ length: planeCount }, (_, planeIndex) => {
-    const plane = createBitmap({ width, height }, 1);
-    gatherSamples(samples.subarray(planeIndex), planeCount, plane.data);
-    return plane;
-  });
+export function splitPlanes(samples: Uint8Array, size: Size, planeCount: number): Plane[] {
+  return Array.from({ length: planeCount }, (_, planeIndex) => extractPlane(samples, size, planeCount, planeIndex));
+}
+
+function insertPlane({ data: samples, channelCount }: Bitmap, { data }: Plane, planeIndex: number): void {
+  for (let index = 0, offset = planeIndex; index < data.length; index++, offset += channelCount) {
+    samples[offset] = data[index];
+  }
 }
 
 export function interleavePlanes(planes: Plane[]): Bitmap {
   if (planes.length === 1) return planes[0];
   const bitmap = createBitmap(planes[0], planes.length as Bitmap['channelCount']);
-  const { data: samples, channelCount } = bitmap;
-  planes.forEach(({ data }, planeIndex) => {
-    for (let index = 0, offset = planeIndex; index < data.length; index++, offset += channelCount) {
-      samples[offset] = data[index];
-    }
-  });
+  planes.forEach((plane, planeIndex) => insertPlane(bitmap, plane, planeIndex));
   return bitmap;
 }
 

@@ -41,27 +41,28 @@ function unfilterRow(filterType: number, row: Uint8Array, above: Uint8Array, ste
 
 function reversePngPredictor(bytes: Uint8Array, rowLength: number, step: number): Uint8Array {
   const rowCount = Math.ceil(bytes.length / (rowLength + 1));
-  const output = new Uint8Array(bytes.length - rowCount);
-  let above = new Uint8Array(Math.min(rowLength, output.length));
+  const output = bytes.subarray(0, bytes.length - rowCount);
+  let above: Uint8Array = new Uint8Array(Math.min(rowLength, output.length));
   for (let y = 0; y < rowCount; y++) {
     const offset = y * (rowLength + 1);
     const row = output.subarray(y * rowLength, (y + 1) * rowLength);
-    row.set(bytes.subarray(offset + 1, offset + 1 + rowLength));
-    unfilterRow(bytes[offset], row, above, step);
+    const filterType = bytes[offset];
+    bytes.copyWithin(y * rowLength, offset + 1, offset + 1 + rowLength);
+    unfilterRow(filterType, row, above, step);
     above = row;
   }
   return output;
 }
 
 function reverseTiffPredictor(bytes: Uint8Array, rowLength: number, step: number): Uint8Array {
-  const output = bytes.slice();
-  for (let offset = 0; offset < output.length; offset += rowLength) {
-    const row = output.subarray(offset, offset + rowLength);
+  for (let offset = 0; offset < bytes.length; offset += rowLength) {
+    const row = bytes.subarray(offset, offset + rowLength);
     unfilterRow(1, row, row, step);
   }
-  return output;
+  return bytes;
 }
 
+/** Overwrites `bytes`, and returns a view of it. */
 export function reversePredictor(bytes: Uint8Array, parameters: PredictorParameters): Uint8Array {
   const { predictor, colors, bitsPerComponent, columns } = parameters;
   if (predictor <= 1) return bytes;

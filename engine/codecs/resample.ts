@@ -2,7 +2,7 @@ import type { Rect, Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from './bitmap';
 import { createBitmap } from './channels';
-import { getBounds, interleavePlanes, splitPlanes, type PlanarImage, type Plane } from './planes';
+import { extractPlane, getBounds, interleavePlanes, splitPlanes, type PlanarImage, type Plane } from './planes';
 
 /** For each output sample: `tapCount` fixed-point weights for the source samples from `starts[index]`. */
 interface Filter {
@@ -146,6 +146,19 @@ export function cropBitmap(bitmap: Bitmap, { x, y, width, height }: Rect): Bitma
     cropped.data.set(bitmap.data.subarray(offset, offset + rowLength), row * rowLength);
   }
   return cropped;
+}
+
+/** Wraps interleaved components. It separates only the rows of the one plane that is being read. */
+export function createInterleavedImage(samples: Uint8Array, { width, height }: Size, planeCount: number): PlanarImage {
+  const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
+    const margin = KERNEL_RADIUS * Math.max(1, region.height / size.height);
+    const top = Math.max(0, Math.floor(region.y - margin));
+    const bottom = Math.min(height, Math.ceil(region.y + region.height + margin));
+    const rows = samples.subarray(top * width * planeCount, bottom * width * planeCount);
+    const plane = extractPlane(rows, { width, height: bottom - top }, planeCount, planeIndex);
+    return resamplePlane(plane, size, { ...region, y: region.y - top });
+  };
+  return { width, height, planeCount, isYcc: false, readPlane };
 }
 
 /** Wraps colour components that are already decoded. */

@@ -2,6 +2,7 @@ import type { CompressProgress, CompressRequest } from '@/domain/compress/operat
 import type { ByteBreakdown, CompressionResult } from '@/domain/compress/result';
 import { assertCompressionSettings, type CompressionSettings } from '@/domain/compress/settings';
 import { throwIfCancelled } from '@/domain/errors';
+import { removePdfaClaim } from '@/engine/pdf/conformance';
 import { deduplicateObjects } from '@/engine/pdf/deduplicate';
 import { loadPdfForRewrite, writePdf } from '@/engine/pdf/storage';
 import type { OperationContext } from '@/engine/runtime/operation';
@@ -58,6 +59,8 @@ export async function compressPdf(
   const sizesBefore = measurePageSizes(analysis, sourceSizes);
 
   tracker.startStep('images');
+  // PDF/A allows DeviceGray only with an output intent.
+  if (settings.grayscale) removePdfaClaim(file.document);
   const isLossless = targetBytes === null ? settings.preset === 'lossless' : originalBytes <= targetBytes;
   const isForScreen = !isLossless && settings.preset !== 'print';
   const structureOptimization = optimizeStructure(file.document, analysis, { isLossless, isForScreen }, context);

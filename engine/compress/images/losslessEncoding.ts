@@ -42,16 +42,11 @@ function encodeSamples(samples: Uint8Array, { source, constraint }: StreamInput)
   return indexed ? encodeIndexedImage(indexed) : encodeDirectImage(bitmap);
 }
 
-/** An EncodedImage cannot describe a palette of two components. */
-function isEncodable({ source }: StreamInput): boolean {
-  return !(source.colorSpace.palette && source.colorSpace.componentCount === 2);
-}
-
 /** Returns null if the original stream is the only lossless form. */
 export function encodeLosslessly(image: ContinuousImage, input: StreamInput): Encoding | null {
   const { source } = input;
   const { componentCount } = source.colorSpace;
-  if (image.kind === 'pixels' || !isEncodable(input)) return null;
+  if (image.kind === 'pixels') return null;
   const encoded =
     image.kind === 'jpeg'
       ? createJpegImage(writeJpeg(image.frame), source, componentCount)
@@ -61,7 +56,7 @@ export function encodeLosslessly(image: ContinuousImage, input: StreamInput): En
 }
 
 export function estimateLosslessBytes(image: ContinuousImage, input: StreamInput): number {
-  if (image.kind === 'pixels' || !isEncodable(input)) return input.sourceBytes;
+  if (image.kind === 'pixels') return input.sourceBytes;
   if (image.kind === 'jpeg') return estimateJpegLength(image.frame);
   const { data, height } = sampleRows(image.samples, input.source.height);
   const encoded = encodeSamples(data, { ...input, source: { ...input.source, height } });

@@ -1,13 +1,13 @@
 import type { Size } from '@/domain/geometry';
 import { thresholdBitmap } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap, Bitmap } from '@/engine/codecs/bitmap';
-import { decodeFlate } from '@/engine/codecs/flate';
+import { decodeFlatePrefix } from '@/engine/codecs/flate';
 import { openJpegFrame } from '@/engine/codecs/jpeg/decodeJpeg';
 import type { JpegFrame } from '@/engine/codecs/jpeg/frame';
 import { readJpeg } from '@/engine/codecs/jpeg/readJpeg';
-import { mapSamples, splitPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { mapSamples, type PlanarImage, type Plane } from '@/engine/codecs/planes';
 import { reversePredictor } from '@/engine/codecs/predictorDecoder';
-import { createPlanarImage } from '@/engine/codecs/resample';
+import { createInterleavedImage, createPlanarImage } from '@/engine/codecs/resample';
 import type { AssetLoader } from '@/engine/runtime/host';
 import type { ImageSource } from './imageSource';
 
@@ -32,11 +32,17 @@ function assertLayout(source: ImageSource, { width, height }: Size, hasExpectedC
   throw new Error(`the ${source.filter} data does not match the size or colour space of its dictionary`);
 }
 
+function inflateSamples({ data, predictor }: ImageSource, length: number): Uint8Array {
+  const predictorRowLength = Math.ceil((predictor.columns * predictor.colors * predictor.bitsPerComponent) / 8);
+  const maxFilterByteCount = predictor.predictor > 1 ? Math.ceil(length / predictorRowLength) : 0;
+  return reversePredictor(decodeFlatePrefix(data, length + maxFilterByteCount), predictor);
+}
+
 function decodeSamples(source: ImageSource): DecodedImage {
   const { width, height, filter, data } = source;
   const bitsPerPixel = getSamplesPerPixel(source) * source.bitsPerComponent;
   const length = Math.ceil((width * bitsPerPixel) / 8) * height;
-  const bytes = filter ? reversePredictor(decodeFlate(data), source.predictor) : data;
+  const bytes = filter ? inflateSamples(source, length) : data;
   if (bytes.length < length) throw new Error(`the image has ${bytes.length} bytes, expected ${length}`);
   const samples = bytes.subarray(0, length);
   if (bitsPerPixel > 1) return { kind: 'samples', samples };
@@ -105,27 +111,28 @@ export function unpackSamples(samples: Uint8Array, source: ImageSource): Uint8Ar
   return unpacked;
 }
 
-function readSamplePlanes(samples: Uint8Array, source: ImageSource): Plane[] {
+function openSamples(samples: Uint8Array, source: ImageSource): PlanarImage {
   const { width, height, bitsPerComponent } = source;
   const { componentCount, palette } = source.colorSpace;
   const values = unpackSamples(samples, source);
   const maxValue = 2 ** Math.min(8, bitsPerComponent) - 1;
   if (!palette) {
     const scaled = maxValue === 255 ? values : mapSamples(values, (value) => (value * 255) / maxValue);
-    return splitPlanes(scaled, source, componentCount);
+    return createInterleavedImage(scaled, source, componentCount);
   }
   const [start, end] = source.decodeRanges ?? [0, maxValue];
   const getIndex = (value: number): number =>
     Math.min(Math.round(start + ((end - start) * value) / maxValue), palette.length / componentCount - 1);
-  return Array.from({ length: componentCount }, (_, component) => {
+  const planes = Array.from({ length: componentCount }, (_, component): Plane => {
     const data = mapSamples(values, (value) => palette[getIndex(value) * componentCount + component]);
     return { width, height, channelCount: 1, data };
   });
+  return createPlanarImage(planes);
 }
 
 /** Returns 8-bit components, with any palette applied. */
 export function openPlanes(image: ContinuousImage, source: ImageSource): PlanarImage {
   if (image.kind === 'jpeg') return openJpegFrame(image.frame);
-  if (image.kind === 'samples') return createPlanarImage(readSamplePlanes(image.samples, source));
-  return createPlanarImage(splitPlanes(image.bitmap.data, image.bitmap, image.bitmap.channelCount));
+  if (image.kind === 'samples') return openSamples(image.samples, source);
+  return createInterleavedImage(image.bitmap.data, image.bitmap, image.bitmap.channelCount);
 }

@@ -59,6 +59,7 @@ function readColorSpace(colorSpace: PDFObject | undefined): SourceColorSpace {
   const [family, baseColorSpace, maxIndex, table] = splitColorSpace(colorSpace);
   if (family !== 'Indexed') return readBaseColorSpace(colorSpace);
   const base = readBaseColorSpace(baseColorSpace);
+  if (base.componentCount === 2) throw new Error('a palette of 2 components is not supported');
   return { ...base, palette: readPalette(table, (Math.min(255, Number(maxIndex)) + 1) * base.componentCount) };
 }
 

@@ -16,8 +16,6 @@ export interface PlanarImage extends Size {
 
 const FRACTION_BITS = 16;
 const HALF = 1 << (FRACTION_BITS - 1);
-/** One less than 128.5, so that the largest chroma rounds to 255. */
-const CHROMA_OFFSET = (128 << FRACTION_BITS) + HALF - 1;
 
 export function getBounds({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };
@@ -64,28 +62,27 @@ export function interleavePlanes(planes: Plane[]): Bitmap {
   return bitmap;
 }
 
-/** Converts RGB to YCbCr, or CMYK to YCCK, which inverts the first three components and keeps the fourth. */
-export function convertToYcc(planes: Plane[]): Plane[] {
-  const inversion = planes.length === 4 ? 0xff : 0;
-  const [red, green, blue] = planes.map(({ data }) => data);
-  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
-  const [luma, blueChroma, redChroma] = converted.map(({ data }) => data);
+function writeYcc(
+  [red, green, blue]: Uint8Array[],
+  [luma, blueChroma, redChroma]: Uint8ClampedArray[],
+  inversion: number,
+): void {
   for (let index = 0; index < luma.length; index++) {
     const r = red[index] ^ inversion;
     const g = green[index] ^ inversion;
     const b = blue[index] ^ inversion;
     luma[index] = (19595 * r + 38470 * g + 7471 * b + HALF) >> FRACTION_BITS;
-    blueChroma[index] = (32768 * b - 11059 * r - 21709 * g + CHROMA_OFFSET) >> FRACTION_BITS;
-    redChroma[index] = (32768 * r - 27439 * g - 5329 * b + CHROMA_OFFSET) >> FRACTION_BITS;
+    blueChroma[index] = 128 + ((32768 * b - 11059 * r - 21709 * g + HALF) >> FRACTION_BITS);
+    redChroma[index] = 128 + ((32768 * r - 27439 * g - 5329 * b + HALF) >> FRACTION_BITS);
   }
-  return [...converted, ...planes.slice(3)];
 }
 
-export function convertFromYcc(planes: Plane[]): Plane[] {
-  const [inversion, sign] = planes.length === 4 ? [0xff, -1] : [0, 1];
-  const [luma, blueChroma, redChroma] = planes.map(({ data }) => data);
-  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
-  const [red, green, blue] = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
+function writeRgb(
+  [luma, blueChroma, redChroma]: Uint8Array[],
+  [red, green, blue]: Uint8ClampedArray[],
+  inversion: number,
+): void {
+  const sign = inversion ? -1 : 1;
   for (let index = 0; index < luma.length; index++) {
     const y = ((luma[index] ^ inversion) << FRACTION_BITS) + HALF;
     const cb = Math.imul(blueChroma[index] - 128, sign);
@@ -94,7 +91,24 @@ export function convertFromYcc(planes: Plane[]): Plane[] {
     green[index] = (y - 22554 * cb - 46802 * cr) >> FRACTION_BITS;
     blue[index] = (y + 116130 * cb) >> FRACTION_BITS;
   }
+}
+
+/** With four planes, YCCK inverts the first three components and keeps the fourth. */
+function convertPlanes(planes: Plane[], writeSamples: typeof writeYcc): Plane[] {
+  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
+  const inputs = planes.map(({ data }) => data);
+  const outputs = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
+  writeSamples(inputs, outputs, planes.length === 4 ? 0xff : 0);
   return [...converted, ...planes.slice(3)];
+}
+
+/** Converts RGB to YCbCr, or CMYK to YCCK. */
+export function convertToYcc(planes: Plane[]): Plane[] {
+  return convertPlanes(planes, writeYcc);
+}
+
+export function convertFromYcc(planes: Plane[]): Plane[] {
+  return convertPlanes(planes, writeRgb);
 }
 
 export function readPlanes(image: PlanarImage, size: Size, region: Rect): Plane[] {

@@ -19,7 +19,7 @@ export class BlockGrid {
   acEntries: Int32Array;
   acEntryCount = 0;
 
-  constructor(sizeInBlocks: Size, acEntries: Int32Array = new Int32Array(sizeInBlocks.width * sizeInBlocks.height)) {
+  constructor(sizeInBlocks: Size, acEntries: Int32Array = new Int32Array(0)) {
     this.columnCount = sizeInBlocks.width;
     this.rowCount = sizeInBlocks.height;
     this.blockCount = this.columnCount * this.rowCount;
@@ -56,7 +56,7 @@ export class BlockGrid {
   }
 
   private growEntries(): void {
-    const entries = new Int32Array(2 * (this.acEntryCount + INDEX_MASK));
+    const entries = new Int32Array(2 * (this.acEntryCount + INDEX_MASK) + this.blockCount);
     entries.set(this.acEntries.subarray(0, this.acEntryCount));
     this.acEntries = entries;
   }

@@ -1,6 +1,6 @@
 import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
-import { measureBlocks, type BlockStatistics } from './blockStatistics';
+import { BlockStatistics } from './BlockStatistics';
 import { getButterflyGain, transformBlock } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
 import { createQuantizationSteps, getQualityScale, type PlaneKind } from './quantizationSteps';
@@ -41,14 +41,14 @@ class PlaneQuantizer {
   quantizeBlock(column: number, row: number): void {
     const { blocks, statistics, factors } = this;
     const blockIndex = row * blocks.columnCount + column;
-    const mean = statistics.means[blockIndex];
-    if (statistics.variances[blockIndex] < this.minVariance) {
+    const mean = statistics.getMean(column, row);
+    if (statistics.getVariance(column, row) < this.minVariance) {
       blocks.endBlock(blockIndex, roundFlatBlock(mean, factors[0]), blocks.acEntryCount);
       return;
     }
     this.loadBlock(column * BLOCK_SIZE, row * BLOCK_SIZE, mean);
     transformBlock(this.block);
-    const acEnd = this.quantizeAcValues(statistics.sensitivities[blockIndex]);
+    const acEnd = this.quantizeAcValues(statistics.getSensitivity(column, row));
     blocks.endBlock(blockIndex, Math.round(this.block[0] * factors[0]) | 0, acEnd);
   }
 
@@ -100,8 +100,8 @@ class PlaneQuantizer {
 /** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
 function roundFlatBlock(mean: number, dcFactor: number): number {
   const value = (mean - LEVEL_SHIFT) * BLOCK_LENGTH * dcFactor;
-  if (mean === 255) return Math.ceil(value);
-  return (mean === 0 ? Math.floor(value) : Math.round(value)) | 0;
+  const rounding = 0.5 + 0.499 * (Number(mean === 255) - Number(mean === 0));
+  return Math.floor(value + rounding) | 0;
 }
 
 export function quantizePlane(
@@ -111,7 +111,7 @@ export function quantizePlane(
 ): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
   const sizeInBlocks = { width: Math.ceil(plane.width / BLOCK_SIZE), height: Math.ceil(plane.height / BLOCK_SIZE) };
   const maskingVariance = MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT;
-  const statistics = measureBlocks(plane, sizeInBlocks, maskingVariance);
+  const statistics = new BlockStatistics(plane, sizeInBlocks, maskingVariance);
   const quantizationSteps = createQuantizationSteps(kind, quality);
   const blocks = new BlockGrid(sizeInBlocks);
   const quantizer = new PlaneQuantizer(plane, statistics, quantizationSteps, blocks);

@@ -1,12 +1,14 @@
 import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
 import { MARKERS, type JpegFrame } from './frame';
 import { selectAcBands, writeAcBand } from './progressiveEncoder';
-import { getScanOrder, type Band } from './scan';
+import { getScanOrder, type Band, type ScanOrder } from './scan';
 import { ScanWriter, type EncodedScan } from './ScanWriter';
 import { MARKER_PREFIX, createSegment, encodeUint16 } from './segments';
 
 const JFIF_BODY = [...encodeLatin1('JFIF\0'), 1, 1, 0, 0, 1, 0, 1, 0, 0];
 const ADOBE_PREFIX = [...encodeLatin1('Adobe'), 0, 100, 0, 0, 0, 0];
+/** By component: chroma has a table of its own. */
+const DC_TABLE_IDS = [0, 1, 1, 0];
 const DC_BAND: Band = { start: 0, end: 0, shift: 0, isRefinement: false };
 
 function formatQuantizationTable(steps: Uint16Array, tableId: number): number[] {
@@ -42,22 +44,29 @@ function createScanSegments({ huffmanCodes, data }: EncodedScan, selectors: numb
   ];
 }
 
+function writeDcValues(
+  writer: ScanWriter,
+  { componentIndexes, blockIndexes }: ScanOrder,
+  valuesByComponent: Int16Array[],
+): void {
+  const previousValues = new Int32Array(valuesByComponent.length);
+  for (let position = 0; position < blockIndexes.length; position++) {
+    const componentIndex = componentIndexes[position % componentIndexes.length];
+    const values = valuesByComponent[componentIndex];
+    const previousValue = previousValues[componentIndex];
+    const isPadding = blockIndexes[position] === values.length - 1;
+    const value = isPadding ? previousValue : values[blockIndexes[position]];
+    writer.writeValue(value - previousValue, 0, DC_TABLE_IDS[componentIndex]);
+    previousValues[componentIndex] = value;
+  }
+}
+
 /** The components share one DC scan, because some decoders reject separate ones. */
 function createDcSegments(writer: ScanWriter, frame: JpegFrame): Uint8Array[] {
   const { components } = frame;
-  const { componentIndexes, blockIndexes } = getScanOrder(frame, components);
-  const grids = components.map(({ blocks }) => blocks);
-  const tableIds = [0, 1, 1, 0];
-  const previousValues = new Int32Array(components.length);
-  for (let position = 0; position < blockIndexes.length; position++) {
-    const componentIndex = componentIndexes[position % componentIndexes.length];
-    const { dcValues, blockCount } = grids[componentIndex];
-    const previousValue = previousValues[componentIndex];
-    const value = blockIndexes[position] < blockCount ? dcValues[blockIndexes[position]] : previousValue;
-    writer.writeValue(value - previousValue, 0, tableIds[componentIndex]);
-    previousValues[componentIndex] = value;
-  }
-  const selectors = components.map(({ id }, index) => [id, tableIds[index] << 4]);
+  const valuesByComponent = components.map(({ blocks }) => blocks.dcValues);
+  writeDcValues(writer, getScanOrder(frame, components), valuesByComponent);
+  const selectors = components.map(({ id }, index) => [id, DC_TABLE_IDS[index] << 4]);
   return createScanSegments(writer.finishScan(Math.min(2, components.length)), selectors, DC_BAND);
 }
 

@@ -10,6 +10,13 @@ export interface ColorTable {
   colors: Uint8Array;
 }
 
+/** One component's samples and, for each sample value, the offset of the grid point below it and its sort key. */
+interface Axis {
+  data: Uint8Array;
+  offsets: Int32Array;
+  keys: Int32Array;
+}
+
 /** By component count. Each length less one divides 255, so that every grid point is an 8-bit sample. */
 const GRID_LENGTHS = [0, 256, 52, 52, 16];
 const WEIGHT_BITS = 8;
@@ -54,8 +61,7 @@ export async function loadColorTable(source: ImageSource, assets: AssetLoader): 
   return cachedTable.table;
 }
 
-/** For each sample value of one component: the offset of the grid point below it, and its sort key. */
-function createAxis(gridLength: number, stride: number): { offsets: Int32Array; keys: Int32Array } {
+function createAxis(data: Uint8Array, gridLength: number, stride: number): Axis {
   const offsets = new Int32Array(256);
   const keys = new Int32Array(256);
   for (let value = 0; value < 256; value++) {
@@ -64,14 +70,11 @@ function createAxis(gridLength: number, stride: number): { offsets: Int32Array; 
     offsets[value] = cell * stride;
     keys[value] = (Math.round((position - cell) * (1 << WEIGHT_BITS)) << STRIDE_BITS) | stride;
   }
-  return { offsets, keys };
+  return { data, offsets, keys };
 }
 
 /** Simplex interpolation: from the grid point below a colour, steps along the axes in order of decreasing weight. */
-export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable): Plane[] {
-  const axes = planes.map(({ data }, component) => ({ data, ...createAxis(gridLength, 3 * gridLength ** component) }));
-  const converted = [0, 1, 2].map(() => createBitmap(planes[0], 1));
-  const [reds, greens, blues] = converted.map(({ data }) => data);
+function interpolateColors(axes: Axis[], colors: Uint8Array, [reds, greens, blues]: Uint8Array[]): void {
   const sortedKeys = new Int32Array(axes.length + 1);
   for (let index = 0; index < reds.length; index++) {
     let offset = 0;
@@ -99,5 +102,12 @@ export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable
     greens[index] = green >> WEIGHT_BITS;
     blues[index] = blue >> WEIGHT_BITS;
   }
+}
+
+export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable): Plane[] {
+  const axes = planes.map(({ data }, component) => createAxis(data, gridLength, 3 * gridLength ** component));
+  const converted = [0, 1, 2].map(() => createBitmap(planes[0], 1));
+  const outputs = converted.map(({ data }) => data);
+  interpolateColors(axes, colors, outputs);
   return converted;
 }

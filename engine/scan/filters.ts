@@ -1,22 +1,5 @@
 import type { Size } from '@/domain/geometry';
-import type { Bitmap } from '@/engine/codecs/bitmap';
-
-export interface RgbBitmap extends Bitmap {
-  channelCount: 3;
-}
-
-export function createRgbBitmap({ width, height }: Size): RgbBitmap {
-  return { width, height, channelCount: 3, data: new Uint8Array(width * height * 3) };
-}
-
-/** ITU-R BT.601 luma. */
-export function getLuma(red: number, green: number, blue: number): number {
-  return 0.299 * red + 0.587 * green + 0.114 * blue;
-}
-
-export function getPixelLuma({ data }: RgbBitmap, pixelIndex: number): number {
-  return getLuma(data[pixelIndex * 3], data[pixelIndex * 3 + 1], data[pixelIndex * 3 + 2]);
-}
+import { createRgbBitmap, type RgbBitmap } from './rgbBitmap';
 
 /** Takes the maximum of each channel over a horizontal window, and swaps rows with columns. */
 function dilateAndTranspose({ width, height, data }: RgbBitmap, radius: number): RgbBitmap {

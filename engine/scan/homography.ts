@@ -1,4 +1,5 @@
-import type { Point } from '@/domain/geometry';
+import type { Point, Size } from '@/domain/geometry';
+import { clampNumber } from '@/domain/numbers';
 import type { Quad } from '@/domain/scan/quad';
 
 /** Maps (u, v) to ((a u + b v + c) / w, (d u + e v + f) / w), where w = g u + h v + 1. */
@@ -28,4 +29,21 @@ export function createHomography([topLeft, topRight, bottomRight, bottomLeft]: Q
 export function projectPoint({ a, b, c, d, e, f, g, h }: Homography, u: number, v: number): Point {
   const scale = 1 / (g * u + h * v + 1);
   return { x: (a * u + b * v + c) * scale, y: (d * u + e * v + f) * scale };
+}
+
+/** Divides the page at `quad` into `gridSize` rows and columns, and returns the pixel nearest to each cell's centre. */
+export function listGridPixels(quad: Quad, imageSize: Size, gridSize: number): number[] {
+  const homography = createHomography(quad);
+  const pixelIndexes: number[] = [];
+  for (let row = 0; row < gridSize; row++) {
+    for (let column = 0; column < gridSize; column++) {
+      const point = projectPoint(homography, (column + 0.5) / gridSize, (row + 0.5) / gridSize);
+      pixelIndexes.push(getNearestPixelIndex(point, imageSize));
+    }
+  }
+  return pixelIndexes;
+}
+
+export function getNearestPixelIndex({ x, y }: Point, { width, height }: Size): number {
+  return clampNumber(Math.floor(y), 0, height - 1) * width + clampNumber(Math.floor(x), 0, width - 1);
 }

@@ -1,5 +1,6 @@
 import type { Point, Size } from '@/domain/geometry';
-import { blurPlane, closeBitmap, getPixelLuma, type RgbBitmap } from '@/engine/scan/filters';
+import { blurPlane, closeBitmap } from '@/engine/scan/filters';
+import { getPixelLuma, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { saturateValue } from '@/engine/scan/statistics';
 
 /** Removes print and cables, whose edges would outnumber those of the page. */

@@ -1,5 +1,5 @@
 import { getQuadArea, type Quad } from '@/domain/scan/quad';
-import { createHomography, projectPoint } from '@/engine/scan/homography';
+import { listGridPixels } from '@/engine/scan/homography';
 import { estimatePagePose } from '@/engine/scan/pagePose';
 import { getMean, saturateValue } from '@/engine/scan/statistics';
 import type { EdgeMap } from './edgeMap';
@@ -14,24 +14,12 @@ const MAX_LIGHTNESS = 400;
 /** Legal paper is 1.65 times as long as it is wide. */
 const MAX_COMMON_ELONGATION = Math.log(1.65);
 
-function listInteriorPixels({ width, height }: EdgeMap, quad: Quad): number[] {
-  const homography = createHomography(quad);
-  const pixelIndexes: number[] = [];
-  for (let row = 0; row < GRID_SIZE; row++) {
-    for (let column = 0; column < GRID_SIZE; column++) {
-      const { x, y } = projectPoint(homography, (column + 0.5) / GRID_SIZE, (row + 0.5) / GRID_SIZE);
-      if (x >= 0 && y >= 0 && x < width && y < height) pixelIndexes.push(Math.floor(y) * width + Math.floor(x));
-    }
-  }
-  return pixelIndexes;
-}
-
 export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
   const sides = quad.flatMap((corner, index) => measureSide(edges, corner, quad[(index + 1) % 4]) ?? []);
   const getSideMean = (name: keyof SideEvidence): number => getMean(sides.map((side) => side[name]));
   const getSideMinimum = (name: keyof SideEvidence): number => Math.min(1, ...sides.map((side) => side[name]));
   const getSideMaximum = (name: keyof SideEvidence): number => Math.max(0, ...sides.map((side) => side[name]));
-  const interior = listInteriorPixels(edges, quad);
+  const interior = listGridPixels(quad, edges, GRID_SIZE);
   const getInteriorMean = (getValue: (index: number) => number): number => getMean(interior.map(getValue));
   const [lightness, redness, yellowness] = edges.channels;
   const { aspectRatio, skew } = estimatePagePose(quad, edges);

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geometry';
 import { getDistance, interpolatePoint, isConvexQuad, mapQuad, type Quad } from '@/domain/scan/quad';
-import type { RgbBitmap } from '@/engine/scan/filters';
+import type { RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { getQuantile, saturateValue } from '@/engine/scan/statistics';
 import { getPixelIndex } from './edgeMap';
 import { createLine, getLinePoint, intersectLines, type Line } from './lines';

@@ -1,0 +1,70 @@
+import { TONE_RANGE, type ScanAppearance } from '@/domain/scan/page';
+import type { Bitmap } from '@/engine/codecs/bitmap';
+import { createBitmap } from '@/engine/codecs/channels';
+import { createField, createRowSampler, type Field } from './field';
+import { PAPER_LEVEL } from './illumination';
+import type { Levels } from './tone';
+
+/** Makes a block about 0.7 mm wide on A4. */
+const BLOCKS_PER_LONG_EDGE = 440;
+/** Where the threshold lies between the darkest ink nearby (0) and the paper (1). Brightness moves it. */
+const THRESHOLD_POSITION = 0.55;
+const THRESHOLD_POSITION_RANGE = 0.3;
+/** How far below the white level a mark must reach to count as ink. Full contrast divides it by the range. */
+const MIN_INK_DEPTH = 0.045 * PAPER_LEVEL;
+const INK_DEPTH_RANGE = 5;
+
+/** Returns the darkest value of each block. */
+function findBlockMinimums({ width, height, data }: Bitmap): Field {
+  const blockSize = Math.ceil(Math.max(width, height) / BLOCKS_PER_LONG_EDGE);
+  const blocks = createField({ width: Math.ceil(width / blockSize), height: Math.ceil(height / blockSize) }, 255);
+  const { values } = blocks;
+  const columns = Int32Array.from({ length: width }, (_, x) => ((x + 0.5) * blocks.width) / width);
+  for (let y = 0; y < height; y++) {
+    const blockRow = Math.floor(((y + 0.5) * blocks.height) / height) * blocks.width;
+    for (let x = 0, index = y * width; x < width; x++, index++) {
+      if (data[index] < values[blockRow + columns[x]]) values[blockRow + columns[x]] = data[index];
+    }
+  }
+  return blocks;
+}
+
+function getNeighbourhoodMinimum({ width, height, values }: Field, x: number, y: number): number {
+  let minimum = 255;
+  for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
+    for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
+      minimum = Math.min(minimum, values[row * width + column]);
+    }
+  }
+  return minimum;
+}
+
+function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightness }: ScanAppearance): Field {
+  const position = THRESHOLD_POSITION - (THRESHOLD_POSITION_RANGE * brightness) / TONE_RANGE.max;
+  const maxThreshold = white - MIN_INK_DEPTH * INK_DEPTH_RANGE ** (-contrast / TONE_RANGE.max);
+  const minimums = findBlockMinimums(page);
+  const thresholds = createField(minimums);
+  for (let y = 0, index = 0; y < minimums.height; y++) {
+    for (let x = 0; x < minimums.width; x++, index++) {
+      const ink = getNeighbourhoodMinimum(minimums, x, y);
+      thresholds.values[index] = Math.min(maxThreshold, ink + position * (PAPER_LEVEL - ink));
+    }
+  }
+  return thresholds;
+}
+
+/**
+ * Returns a grey bitmap of the values 0 and 255 from an evenly lit grey page.
+ * The threshold follows the ink nearby, so pencil survives without black print becoming bold.
+ */
+export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance): Bitmap {
+  const { width, height, data } = page;
+  const sampleThresholds = createRowSampler(computeThresholds(page, levels, appearance), page);
+  const output = createBitmap(page, 1);
+  const outputData = output.data;
+  for (let y = 0; y < height; y++) {
+    const thresholds = sampleThresholds(y);
+    for (let x = 0, index = y * width; x < width; x++, index++) outputData[index] = data[index] < thresholds[x] ? 0 : 255;
+  }
+  return output;
+}

@@ -42,7 +42,7 @@ export const registerScanCommand: RegisterCommands = (program, { engine, signal 
       pages.forEach(({ corners }, index) => {
         if (!corners) printNotice(`no page edges found in ${imagePaths[index]}; the whole photo was used`);
       });
-      const { sizeBytes } = result;
+      const { sizeBytes } = result.summary;
       printResult(options, { outputPath, sizeBytes, pages }, `${outputPath} (${formatByteSize(sizeBytes)})`);
     });
 };

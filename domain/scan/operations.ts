@@ -33,7 +33,8 @@ export interface ScanInput extends Omit<ScanPage, 'corners'> {
   corners: Quad | null;
 }
 
-export interface ScanResult extends PdfSummary {
+export interface ScanResult {
+  summary: PdfSummary;
   pages: PhotoAnalysis[];
 }
 

@@ -58,5 +58,5 @@ export async function createScanPdf(request: OperationRequest<'scan.createPdf'>,
   const { document } = file;
   for (const { paperSize, image } of pages) addImagePage(document, paperSize, embedImage(document.context, image));
   const summary = await savePdf(context.host, request.outputUri, file);
-  return { ...summary, pages: pages.map(({ imageSize, corners }) => ({ imageSize, corners })) };
+  return { summary, pages: pages.map(({ imageSize, corners }) => ({ imageSize, corners })) };
 }

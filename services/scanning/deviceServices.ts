@@ -1,1 +1,5 @@
-export type ScanningDeviceServices = Record<never, never>;
+import type { CameraSource } from './CameraSource';
+
+export interface ScanningDeviceServices {
+  cameraSource: CameraSource;
+}

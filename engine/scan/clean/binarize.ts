@@ -3,16 +3,21 @@ import type { Bitmap } from '@/engine/codecs/bitmap';
 import { createBitmap } from '@/engine/codecs/channels';
 import { createField, createRowSampler, type Field } from './field';
 import { PAPER_LEVEL } from './illumination';
+import { sharpenPage } from './sharpen';
 import type { Levels } from './tone';
 
 /** Makes a block about 0.7 mm wide on A4. */
 const BLOCKS_PER_LONG_EDGE = 440;
 /** Where the threshold lies between the darkest ink nearby (0) and the paper (1). Brightness moves it. */
-const THRESHOLD_POSITION = 0.55;
+const THRESHOLD_POSITION = 0.54;
 const THRESHOLD_POSITION_RANGE = 0.3;
-/** How far below the white level a mark must reach to count as ink. Full contrast divides it by the range. */
-const MIN_INK_DEPTH = 0.045 * PAPER_LEVEL;
+/** How far below the white level ink reaches, in widths of the paper's noise. Full contrast divides it by the range. */
+const MIN_INK_DEPTH = 0.8;
 const INK_DEPTH_RANGE = 5;
+/** Keeps the threshold of a blank block clear of the noise that sharpening amplifies. */
+const BLANK_THRESHOLD_SHARE = 0.8;
+/** A threshold closes the counters of small letters unless their contrast is restored first. */
+const SHARPEN_AMOUNT = 1.5;
 
 /** Returns the darkest value of each block. */
 function findBlockMinimums({ width, height, data }: Bitmap): Field {
@@ -41,13 +46,14 @@ function getNeighbourhoodMinimum({ width, height, values }: Field, x: number, y:
 
 function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightness }: ScanAppearance): Field {
   const position = THRESHOLD_POSITION - (THRESHOLD_POSITION_RANGE * brightness) / TONE_RANGE.max;
-  const maxThreshold = white - MIN_INK_DEPTH * INK_DEPTH_RANGE ** (-contrast / TONE_RANGE.max);
+  const maxInk = white - (PAPER_LEVEL - white) * MIN_INK_DEPTH * INK_DEPTH_RANGE ** (-contrast / TONE_RANGE.max);
+  const maxThreshold = (maxInk + white) / 2;
   const minimums = findBlockMinimums(page);
   const thresholds = createField(minimums);
   for (let y = 0, index = 0; y < minimums.height; y++) {
     for (let x = 0; x < minimums.width; x++, index++) {
       const ink = getNeighbourhoodMinimum(minimums, x, y);
-      thresholds.values[index] = Math.min(maxThreshold, ink + position * (PAPER_LEVEL - ink));
+      thresholds.values[index] = ink < maxInk ? Math.min(maxThreshold, ink + position * (PAPER_LEVEL - ink)) : ink * BLANK_THRESHOLD_SHARE;
     }
   }
   return thresholds;
@@ -57,8 +63,8 @@ function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightne
  * Returns a grey bitmap of the values 0 and 255 from an evenly lit grey page.
  * The threshold follows the ink nearby, so pencil survives without black print becoming bold.
  */
-export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance): Bitmap {
-  const { width, height, data } = page;
+export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance, sharpenRadius: number): Bitmap {
+  const { width, height, data } = sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT);
   const sampleThresholds = createRowSampler(computeThresholds(page, levels, appearance), page);
   const output = createBitmap(page, 1);
   const outputData = output.data;

@@ -9,15 +9,13 @@ import type { Photo } from '@/engine/scan/Photo';
 import { scaleToLongEdge, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { binarizePage } from './binarize';
 import type { Field } from './field';
-import { ANALYSIS_LONG_EDGE, divideByIllumination, estimateIllumination, type Illumination } from './illumination';
+import { ANALYSIS_LONG_EDGE, divideByIllumination, estimateBilevelWhite, estimateIllumination, type Illumination } from './illumination';
 import { measureMargins, whitenMargins } from './margins';
 import { sharpenPage } from './sharpen';
-import { FULL_LEVELS, applyTone, measureLevels } from './tone';
+import { applyTone, measureLevels, measurePhotoLevels } from './tone';
 import { warpPage } from './warp';
 
-const SHARPEN_AMOUNT = 0.8;
-/** A threshold closes the counters of small letters unless their contrast is restored first. */
-const BILEVEL_SHARPEN_AMOUNT = 1.6;
+const SHARPEN_AMOUNT = 1;
 const MAX_SHARPEN_RADIUS = 4;
 
 /** What is known about a page in a photo, whatever its appearance and output size. */
@@ -37,14 +35,15 @@ export function analyzePage(photo: Photo, corners: Quad): PageAnalysis {
   const paperSize = estimatePaperSize(corners, photo.size);
   const longEdgePixels = Math.max(...getSideLengths(scaleQuad(corners, photo.size)));
   const source = photo.getBitmap(ANALYSIS_LONG_EDGE / longEdgePixels);
-  const illumination = estimateIllumination(warpPage(source, corners, scaleToLongEdge(paperSize, ANALYSIS_LONG_EDGE)));
+  const page = warpPage(source, corners, scaleToLongEdge(paperSize, ANALYSIS_LONG_EDGE));
+  const illumination = estimateIllumination(page, longEdgePixels);
   const margins = measureMargins(source, corners, illumination.paperColor);
   return { photo, corners, paperSize, longEdgePixels, illumination, margins };
 }
 
 function flattenPage({ corners, illumination }: PageAnalysis, source: RgbBitmap, size: Size, mode: ScanMode): Bitmap {
   const page = warpPage(mode === 'color' ? source : convertToGrey(source), corners, size);
-  const greyLevels = mode === 'bw' ? illumination.backgroundLuma : illumination.paperLuma;
+  const greyLevels = mode === 'bw' ? estimateBilevelWhite(illumination) : illumination.paperLuma;
   divideByIllumination(page, mode === 'color' ? illumination.paperColor : [greyLevels]);
   return page;
 }
@@ -54,14 +53,17 @@ export function cleanPage(analysis: PageAnalysis, appearance: ScanAppearance, lo
   const scale = longEdgePixels / analysis.longEdgePixels;
   const source = analysis.photo.getBitmap(scale);
   const size = scaleToLongEdge(analysis.paperSize, longEdgePixels);
-  if (appearance.mode === 'photo') return applyTone(warpPage(source, analysis.corners, size), FULL_LEVELS, appearance);
+  if (appearance.mode === 'photo') {
+ const page = warpPage(source, analysis.corners, size);
+return applyTone(page, measurePhotoLevels(page), appearance);
+}
 
   const page = flattenPage(analysis, source, size, appearance.mode);
   const levels = measureLevels(page);
   const sharpenRadius = clampNumber(Math.ceil(scale), 1, MAX_SHARPEN_RADIUS);
   const output =
     appearance.mode === 'bw'
-      ? binarizePage(sharpenPage(page, sharpenRadius, BILEVEL_SHARPEN_AMOUNT), levels, appearance)
+      ? binarizePage(page, levels, appearance, sharpenRadius)
       : applyTone(sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT), levels, appearance);
   whitenMargins(output, analysis.margins);
   return output;

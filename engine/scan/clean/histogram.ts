@@ -2,6 +2,7 @@ import type { Bitmap } from '@/engine/codecs/bitmap';
 import { computeLuma } from '@/engine/codecs/channels';
 
 const MAX_SAMPLE_COUNT = 200_000;
+const PEAK_QUANTILE = 0.995;
 
 /** Counts evenly spaced pixels of a grey or RGB bitmap by their luma. */
 export function computeLumaHistogram({ width, height, channelCount, data }: Bitmap): Uint32Array {
@@ -17,4 +18,9 @@ export function computeLumaHistogram({ width, height, channelCount, data }: Bitm
 export function getHistogramQuantile(histogram: Uint32Array, fraction: number): number {
   let remainingCount = fraction * histogram.reduce((sum, count) => sum + count, 0);
   return histogram.findIndex((count) => (remainingCount -= count) <= 0);
+}
+
+/** The lightest luma, ignoring specks of glare. */
+export function getPeakLuma(bitmap: Bitmap): number {
+  return getHistogramQuantile(computeLumaHistogram(bitmap), PEAK_QUANTILE);
 }

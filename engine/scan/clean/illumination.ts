@@ -1,34 +1,35 @@
+import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { computeLuma } from '@/engine/codecs/channels';
 import { blurPlane, closeBitmap } from '@/engine/scan/filters';
 import { getPixelLuma, shrinkBitmap, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { createField, createRowSampler, fillFieldGaps, type Field } from './field';
-import { computeLumaHistogram, getHistogramQuantile } from './histogram';
+import { getPeakLuma } from './histogram';
 import { findPaperMask } from './paperMask';
 
 /** The long edge of the page that estimateIllumination takes: paper still shows between the lines of small print. */
 export const ANALYSIS_LONG_EDGE = 720;
 /** The value of paper after divideByIllumination. The range above it keeps the paper's noise measurable. */
 export const PAPER_LEVEL = 224;
-/** Covers strokes up to 3 mm wide on A4. */
-const TEXT_CLOSING_RADIUS = 3;
+/** Covers strokes up to 3 mm wide on A4. A page of fewer pixels has blurred strokes, and needs more. */
+const MIN_CLOSING_RADIUS = 3;
+const MAX_CLOSING_RADIUS = 8;
+const MIN_RESOLVED_LONG_EDGE = 1100;
 /** A page with less bare paper than this, or darker paper, is a cover or a card: its colours are not lighting. */
 const MIN_PAPER_FRACTION = 0.03;
 const MIN_PAPER_SHARE_OF_PEAK = 0.5;
-const PEAK_QUANTILE = 0.99;
 /** In black and white, a fill lighter than this fraction of the paper turns white, so that its text stays legible. */
-const MIN_WHITE_FILL = 0.55;
+const MIN_WHITE_FILL = 0.5;
+/** A fill narrower than about 13 mm may be a large letter, so only a highlight as light as this turns white. */
+const MIN_WHITE_NARROW_FILL = 0.78;
+const NARROW_FILL_RADIUS = 8;
 
 export interface Illumination {
   /** The red, green and blue that bare paper would have at each point. */
   paperColor: Field[];
   paperLuma: Field;
-  /** The luma behind the text: that of the paper, or of a light fill. */
-  backgroundLuma: Field;
-}
-
-function getPeakLuma(page: RgbBitmap): number {
-  return getHistogramQuantile(computeLumaHistogram(page), PEAK_QUANTILE);
+  /** The page without its text. */
+  background: RgbBitmap;
 }
 
 function hasBarePaper(background: RgbBitmap, mask: Float32Array, peakLuma: number): boolean {
@@ -48,8 +49,10 @@ function estimatePaperChannel(background: RgbBitmap, mask: Float32Array, channel
 }
 
 /** Measures shadows, the colour of the light and the yellowing of the paper, all of which multiply the print. */
-export function estimateIllumination(page: RgbBitmap): Illumination {
-  const background = shrinkBitmap(closeBitmap(page, TEXT_CLOSING_RADIUS), ANALYSIS_LONG_EDGE / 2);
+export function estimateIllumination(page: RgbBitmap, sourceLongEdge: number): Illumination {
+  const radius = Math.round((MIN_CLOSING_RADIUS * MIN_RESOLVED_LONG_EDGE) / sourceLongEdge);
+  const closed = closeBitmap(page, clampNumber(radius, MIN_CLOSING_RADIUS, MAX_CLOSING_RADIUS));
+  const background = shrinkBitmap(closed, ANALYSIS_LONG_EDGE / 2);
   const mask = findPaperMask(background);
   const peakLuma = getPeakLuma(page);
   const isPaper = hasBarePaper(background, mask, peakLuma);
@@ -57,13 +60,19 @@ export function estimateIllumination(page: RgbBitmap): Illumination {
     isPaper ? estimatePaperChannel(background, mask, channel) : createField(background, peakLuma),
   );
   const [red, green, blue] = paperColor.map(({ values }) => values);
-  const [paperLuma, backgroundLuma] = [createField(background), createField(background)];
-  for (let index = 0; index < mask.length; index++) {
-    const luma = computeLuma(red[index], green[index], blue[index]);
-    paperLuma.values[index] = luma;
-    backgroundLuma.values[index] = Math.max(MIN_WHITE_FILL * luma, getPixelLuma(background, index));
-  }
-  return { paperColor, paperLuma, backgroundLuma };
+  const paperLuma = createField(background);
+  for (let index = 0; index < mask.length; index++) paperLuma.values[index] = computeLuma(red[index], green[index], blue[index]);
+  return { paperColor, paperLuma, background };
+}
+
+/** Returns the luma that becomes white in black and white: that of the paper, or of a light fill. */
+export function estimateBilevelWhite({ paperLuma, background }: Illumination): Field {
+  const wideFills = closeBitmap(background, NARROW_FILL_RADIUS);
+  const values = paperLuma.values.map((paper, index) => {
+    const wideLuma = Math.max(MIN_WHITE_FILL * paper, MIN_WHITE_NARROW_FILL * getPixelLuma(wideFills, index));
+    return Math.max(wideLuma, getPixelLuma(background, index));
+  });
+  return { ...paperLuma, values };
 }
 
 function divideRow(samples: Uint8Array, start: number, stride: number, levels: Float32Array): void {

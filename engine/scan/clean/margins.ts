@@ -15,8 +15,8 @@ const DESK_DEPTH = -0.006;
 const EDGE_DEPTH = 0.005;
 /** A sliver narrows towards the corners, which a band printed up to the edge does not. */
 const MAX_CORNER_DEPTH = 0.012;
-const MAX_DEPTH_SLOPE = 0.3;
-const MAX_DEPTH = 0.1;
+const MAX_DEPTH_SLOPE = 0.4;
+const MAX_DEPTH = 0.14;
 const MAX_UNBOUNDED_FRACTION = 0.2;
 const MEDIAN_RADIUS = 2;
 /** A colour within this fraction of the paper's is paper. */
@@ -46,7 +46,8 @@ function measureSideDepths(getPaperDifference: (position: number, depth: number)
     const maxDepth = Math.min(MAX_DEPTH, MAX_CORNER_DEPTH + MAX_DEPTH_SLOPE * Math.min(position, 1 - position));
     return measureDepth((depth) => getPaperDifference(position, depth), maxDepth);
   });
-  const isPrinted = depths.filter((depth) => depth === null).length > MAX_UNBOUNDED_FRACTION * STATION_COUNT;
+  const unboundedFraction = depths.filter((depth) => depth === null).length / STATION_COUNT;
+  const isPrinted = unboundedFraction > MAX_UNBOUNDED_FRACTION || (depths[0] === null && depths.at(-1) === null);
   const values = Float32Array.from(depths, (_, index) => {
     const neighbours = depths.slice(Math.max(0, index - MEDIAN_RADIUS), index + MEDIAN_RADIUS + 1).map(Number);
     return isPrinted ? 0 : getQuantile(neighbours, 0.5);

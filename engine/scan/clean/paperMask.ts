@@ -12,9 +12,10 @@ const DARK_OFFSET = 12;
 /** How far a shadow or a second lamp can move the paper's colour, in log chromaticity and in luma. */
 const MAX_TINT_DISTANCE = 0.3;
 const MIN_SHADOW_RATIO = 0.22;
-/** A region that print cuts off from the main one is paper if it is this similar to it. */
-const MAX_REGION_TINT_DISTANCE = 0.07;
-const MIN_REGION_RATIO = 0.93;
+/** How similar to the main region another one must be to count as paper. */
+const ENCLOSED_LIMITS = { minLumaRatio: 0.93, maxTintDistance: 0.07 };
+/** Print seldom reaches two borders of the page, whereas a fold or a hard shadow does. */
+const BORDERING_LIMITS = { minLumaRatio: 0.65, maxTintDistance: 0.14 };
 const MIN_REGION_AREA = 0.002;
 
 interface Color {
@@ -93,6 +94,22 @@ function findRegions(page: RgbBitmap): Region[] {
   return regions.filter(({ pixelIndexes }) => pixelIndexes.length >= MIN_REGION_AREA * smooth.length);
 }
 
+function countTouchedBorders({ pixelIndexes }: Region, { width, height }: RgbBitmap): number {
+  const inset = 2 * WIDE_RADIUS;
+  const borderTests = [
+    (index: number) => index < inset * width,
+    (index: number) => index >= (height - inset) * width,
+    (index: number) => index % width < inset,
+    (index: number) => index % width >= width - inset,
+  ];
+  return borderTests.filter((isNearBorder) => pixelIndexes.some(isNearBorder)).length;
+}
+
+function isPaperRegion(region: Region, paper: Color, page: RgbBitmap): boolean {
+  const { minLumaRatio, maxTintDistance } = countTouchedBorders(region, page) >= 2 ? BORDERING_LIMITS : ENCLOSED_LIMITS;
+  return region.color.luma >= minLumaRatio * paper.luma && getTintDistance(region.color, paper) <= maxTintDistance;
+}
+
 /** Lightness counts for much more than area, so that a white margin outranks the large picture inside it. */
 function getPaperLikelihood({ pixelIndexes, color }: Region): number {
   return pixelIndexes.length * color.luma ** 4;
@@ -105,10 +122,10 @@ function getPaperLikelihood({ pixelIndexes, color }: Region): number {
 export function findPaperMask(page: RgbBitmap): Float32Array {
   const mask = new Float32Array(page.width * page.height);
   const regions = findRegions(page).sort((first, second) => getPaperLikelihood(second) - getPaperLikelihood(first));
-  for (const { pixelIndexes, color } of regions) {
+  for (const region of regions) {
     const paper = regions[0].color;
-    if (color.luma < MIN_REGION_RATIO * paper.luma || getTintDistance(color, paper) > MAX_REGION_TINT_DISTANCE) continue;
-    for (const index of pixelIndexes) {
+    if (!isPaperRegion(region, paper, page)) continue;
+    for (const index of region.pixelIndexes) {
       const pixel = createColor(getPixelLuma(page, index), page.data[index * 3], page.data[index * 3 + 2]);
       mask[index] = Number(pixel.luma > MIN_SHADOW_RATIO * paper.luma && getTintDistance(pixel, paper) < MAX_TINT_DISTANCE);
     }

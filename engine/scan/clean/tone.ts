@@ -2,7 +2,7 @@ import { clampNumber } from '@/domain/numbers';
 import { TONE_RANGE, type ScanAppearance } from '@/domain/scan/page';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { mapSamples } from '@/engine/codecs/planes';
-import { computeLumaHistogram, getHistogramQuantile } from './histogram';
+import { computeLumaHistogram, getHistogramQuantile, getPeakLuma } from './histogram';
 import { PAPER_LEVEL } from './illumination';
 
 /** Closing overestimates noisy paper, so its peak in the histogram lies somewhere above this. */
@@ -17,6 +17,9 @@ const INK_QUANTILE = 0.003;
 /** On a page with only faint ink, a higher black level would mostly amplify noise. */
 const MAX_BLACK_LEVEL = 0.35 * PAPER_LEVEL;
 const BLACK_SHARE_OF_INK = 0.8;
+/** One channel of a tinted white exceeds its luma, and must not clip. */
+const PHOTO_HEADROOM = 1.15;
+const MIN_PHOTO_WHITE = 150;
 /** The slope of the curve at full contrast, and its exponent at the lowest brightness. */
 const MAX_CONTRAST_SLOPE = 2.5;
 const MAX_BRIGHTNESS_EXPONENT = 3;
@@ -27,12 +30,15 @@ export interface Levels {
   white: number;
 }
 
-export const FULL_LEVELS: Levels = { black: 0, white: 255 };
+/** Corrects underexposure only, and keeps the colours and the shading as photographed. */
+export function measurePhotoLevels(page: Bitmap): Levels {
+  return { black: 0, white: clampNumber(PHOTO_HEADROOM * getPeakLuma(page), MIN_PHOTO_WHITE, 255) };
+}
 
 /** Sets white just below the noise of the paper, so that the paper is even and faint ink remains. */
 export function measureLevels(page: Bitmap): Levels {
   const histogram = computeLumaHistogram(page);
-  const paperCounts = histogram.subarray(MIN_PAPER_PEAK, 255);
+  const paperCounts = histogram.subarray(MIN_PAPER_PEAK, PAPER_LEVEL + 1);
   const paper = MIN_PAPER_PEAK + paperCounts.indexOf(Math.max(...paperCounts));
   // Ink adds to the dark side of the peak only, so the light side shows the noise alone.
   const noise = getHistogramQuantile(histogram.subarray(paper), ONE_SIGMA_QUANTILE);

@@ -7,15 +7,18 @@ import {
   scaleQuad,
   type Quad,
 } from '@/domain/scan/quad';
+import { MAX_CORNER_COSINE, findCornerQuads } from './cornerCandidates';
 import { getEdgeSupport, type EdgeMap } from './edgeMap';
 import { createLine, getLineCosine, getLinePoint, getLinePosition, intersectLines, type Line } from './lines';
+import { mergeSegments, type Segment } from './segments';
 
-const MAX_CANDIDATE_COUNT = 60;
-/** Adjacent sides meet at 50 degrees or more, and opposite sides at 40 or less. */
-const MAX_ADJACENT_COSINE = 0.64;
+const MAX_CANDIDATE_COUNT = 50;
+const MAX_CORNER_QUAD_COUNT = 10;
+/** Opposite sides differ by at most 40 degrees. */
 const MIN_OPPOSITE_COSINE = 0.77;
+const SUPPORT_RADIUS = 2;
 const MIN_SIDE_LENGTH = 24;
-const MIN_SIDE_SUPPORT = 0.14;
+const MIN_SIDE_SUPPORT = 0.1;
 const MIN_AREA_FRACTION = 0.025;
 /** How far a corner may lie outside the image, as a fraction of the image's size. */
 const MAX_CORNER_OVERHANG = 0.08;
@@ -47,13 +50,13 @@ function findCrossings(edges: EdgeMap, line: Line, lines: Line[], isBorder: bool
   const extent = Math.ceil(Math.hypot(edges.width, edges.height) * (1 + MAX_CORNER_OVERHANG));
   const supportSums = new Float32Array(2 * extent + 1);
   for (let index = 1; index < supportSums.length; index++) {
-    const support = isBorder
-      ? BORDER_SUPPORT
-      : getEdgeSupport(edges, getLinePoint(line, index - extent), line.normal, 2);
-    supportSums[index] = supportSums[index - 1] + support;
+    const point = getLinePoint(line, index - extent);
+    supportSums[index] = supportSums[index - 1];
+    if (!isNearImage(point, edges)) continue;
+    supportSums[index] += isBorder ? BORDER_SUPPORT : getEdgeSupport(edges, point, line.normal, SUPPORT_RADIUS);
   }
   return lines.map((other) => {
-    if (getLineCosine(line, other) > MAX_ADJACENT_COSINE) return null;
+    if (getLineCosine(line, other) > MAX_CORNER_COSINE) return null;
     const point = intersectLines(line, other);
     if (!isNearImage(point, edges)) return null;
     const position = getLinePosition(line, point);
@@ -114,19 +117,20 @@ function isDuplicate(first: Quad, second: Quad): boolean {
   );
 }
 
-function selectDistinctQuads(candidates: Candidate[], { width, height }: Size): Quad[] {
+function selectDistinctQuads(candidates: Quad[], { width, height }: Size): Quad[] {
   const quads: Quad[] = [];
-  for (const candidate of candidates.sort((first, second) => second.score - first.score)) {
-    if (Math.abs(getQuadArea(candidate.quad)) < MIN_AREA_FRACTION * width * height) continue;
-    const quad = orderCorners(candidate.quad);
+  for (const candidate of candidates) {
+    if (Math.abs(getQuadArea(candidate)) < MIN_AREA_FRACTION * width * height) continue;
+    const quad = orderCorners(candidate);
     if (isConvexQuad(quad) && !quads.some((other) => isDuplicate(quad, other))) quads.push(quad);
     if (quads.length === MAX_CANDIDATE_COUNT) break;
   }
   return quads;
 }
 
-/** Returns the convex quadrilaterals that the edges along `edgeLines` support best. */
-export function findCandidates(edges: EdgeMap, edgeLines: Line[]): Quad[] {
+/** Returns the convex quadrilaterals that the edges support best. */
+export function findCandidates(edges: EdgeMap, segments: Segment[]): Quad[] {
+  const edgeLines = mergeSegments(edges, segments);
   const frame = scaleQuad(FULL_FRAME, edges);
   const lines = [...edgeLines, ...frame.map((corner, index) => createLine(corner, frame[(index + 1) % 4]))];
   const crossings = lines.map((line, index) => findCrossings(edges, line, lines, index >= edgeLines.length));
@@ -137,5 +141,7 @@ export function findCandidates(edges: EdgeMap, edgeLines: Line[]): Quad[] {
       candidates.push(...listOutlines(lines, crossings, first, third));
     }
   }
-  return selectDistinctQuads(candidates, edges);
+  const lineQuads = candidates.sort((first, second) => second.score - first.score).map(({ quad }) => quad);
+  const cornerQuads = findCornerQuads(edges, segments).slice(0, MAX_CORNER_QUAD_COUNT);
+  return selectDistinctQuads([...cornerQuads, ...lineQuads], edges);
 }

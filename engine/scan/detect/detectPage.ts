@@ -3,12 +3,13 @@ import { isConvexQuad, mapQuad, normalizeQuad, scaleQuad, type Quad } from '@/do
 import type { Photo } from '@/engine/scan/Photo';
 import { findCandidates } from './candidates';
 import { computeEdgeMap, type EdgeMap } from './edgeMap';
-import { findLines } from './lines';
 import { scorePage } from './pageScore';
 import { refineCorners, type RefinementSearch } from './refineCorners';
+import { findSegments } from './segments';
 
 /** The pixel distances in this directory are chosen for an edge map of this size. */
 const EDGE_MAP_LONG_EDGE = 400;
+const MIN_PAGE_ODDS = 0.3;
 /** Finds the real corners of a curled or folded page, which lie off its straight sides. */
 const CURL_SEARCH: RefinementSearch = { stepCount: 14, stepPixels: 1, sideFraction: 0.3, minGain: 1.4 };
 /** Covers this many pixels of the edge map on each side of an edge. */
@@ -19,13 +20,12 @@ export function computePhotoEdges(photo: Photo): EdgeMap {
   return computeEdgeMap(photo.shrinkTo(EDGE_MAP_LONG_EDGE));
 }
 
+/** The odds of all candidates add up, because a pile of sheets has several plausible outlines and is still a page. */
 function selectPage(edges: EdgeMap): Quad | null {
-  let best: { quad: Quad | null; score: number } = { quad: null, score: 0 };
-  for (const quad of findCandidates(edges, findLines(edges))) {
-    const score = scorePage(edges, quad);
-    if (score > best.score) best = { quad, score };
-  }
-  return best.quad;
+  const candidates = findCandidates(edges, findSegments(edges));
+  const scores = candidates.map((quad) => scorePage(edges, quad));
+  const pageOdds = scores.reduce((sum, score) => sum + Math.exp(score), 0);
+  return pageOdds >= MIN_PAGE_ODDS ? candidates[scores.indexOf(Math.max(...scores))] : null;
 }
 
 function createFineSearch(photo: Photo, edges: EdgeMap): RefinementSearch {

@@ -10,11 +10,17 @@ const LUMA_OFFSET = 60;
 /** Makes one unit of lightness about one grey level on paper. */
 const LIGHTNESS_GAIN = 240;
 /** White paper on a pale desk often differs from it only in tint. */
-const CHROMA_GAIN = 2.2 * LIGHTNESS_GAIN;
+const CHROMA_GAIN = 1.5 * LIGHTNESS_GAIN;
 const MIN_GRADIENT = 1.6;
 const HALF_STRENGTH_GRADIENT = 4;
+/** Gradients below the mean of their surroundings are noise or texture. Strong edges add at most the maximum to it. */
+const TEXTURE_RADIUS = 10;
+const MAX_TEXTURE_GRADIENT = 12;
+const TEXTURE_FACTOR = 1.5;
 /** An edge supports a line when their normals are within 20 degrees. */
 const MIN_NORMAL_COSINE = 0.94;
+
+const LIGHTNESS_BY_LUMA = Float32Array.from({ length: 256 }, (_, luma) => LIGHTNESS_GAIN * Math.log(1 + luma / LUMA_OFFSET));
 
 export interface EdgeMap extends Size {
   /** The image without its thin dark marks. */
@@ -37,7 +43,7 @@ function splitChannels(image: RgbBitmap, closed: RgbBitmap): Pick<EdgeMap, 'chan
     const green = data[index * 3 + 1];
     const luma = getPixelLuma(closed, index);
     const scale = 1 / (luma + LUMA_OFFSET);
-    lightness[index] = LIGHTNESS_GAIN * Math.log(1 + luma / LUMA_OFFSET);
+    lightness[index] = LIGHTNESS_BY_LUMA[luma];
     redness[index] = CHROMA_GAIN * (red - green) * scale;
     yellowness[index] = CHROMA_GAIN * ((red + green) / 2 - data[index * 3 + 2]) * scale;
     ink[index] = (luma - getPixelLuma(image, index)) * scale;
@@ -76,17 +82,25 @@ function computeGradient(channels: Float32Array[], { width, height }: Size): Flo
   return [magnitude, normalX, normalY];
 }
 
+function measureTexture(magnitude: Float32Array, size: Size): Float32Array {
+  const limited = new Float32Array(magnitude.length);
+  for (let index = 0; index < limited.length; index++) limited[index] = Math.min(MAX_TEXTURE_GRADIENT, magnitude[index]);
+  return blurPlane(limited, size, TEXTURE_RADIUS);
+}
+
 export function computeEdgeMap(image: RgbBitmap): EdgeMap {
   const { width, height } = image;
   const closed = closeBitmap(image, CLOSING_RADIUS);
   const { channels, ink } = splitChannels(image, closed);
   const [magnitude, normalX, normalY] = computeGradient(channels, image);
+  const texture = measureTexture(magnitude, image);
   const strength = new Float32Array(magnitude.length);
   for (let index = 0; index < magnitude.length; index++) {
-    if (magnitude[index] === 0) continue;
+    const excess = magnitude[index] - Math.max(MIN_GRADIENT, TEXTURE_FACTOR * texture[index]);
+    if (excess <= 0) continue;
     const step = Math.round(normalY[index]) * width + Math.round(normalX[index]);
     const isCrest = magnitude[index] >= magnitude[index - step] && magnitude[index] > magnitude[index + step];
-    if (isCrest) strength[index] = saturateValue(magnitude[index], HALF_STRENGTH_GRADIENT);
+    if (isCrest) strength[index] = saturateValue(excess, HALF_STRENGTH_GRADIENT);
   }
   return { width, height, closed, channels, ink, strength, normalX, normalY };
 }

@@ -29,6 +29,8 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     straightSupport: getSideMean('straightSupport'),
     curvedSupport: getSideMean('curvedSupport'),
     minCurvedSupport: getSideMinimum('curvedSupport'),
+    bow: getSideMean('bow'),
+    maxOvershoot: getSideMaximum('overshoot'),
     coverage: getSideMean('coverage'),
     minCoverage: getSideMinimum('coverage'),
     overshoot: getSideMean('overshoot'),

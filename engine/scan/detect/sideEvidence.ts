@@ -7,10 +7,18 @@ import { createLine, getLinePoint, type Line } from './lines';
 const SAMPLE_COUNT = 24;
 /** Distances from the side, in pixels of the edge map. */
 const STRAIGHT_RADIUS = 1;
-const CURVED_RADIUS = 5;
+const CURVED_RADIUS = 3;
 const COLOR_DISTANCE = 3.5;
 const OUTSIDE_INK_DISTANCES = [6, 11, 16];
 const OVERSHOOT_DISTANCES = [5, 8, 11, 14, 17];
+/** The edge of a curled or folded page can bow away from its side by this fraction of the side's length. */
+const MAX_BOW = 0.12;
+const BOW_STEP = 3;
+const BOW_FRACTIONS = [0.15, 0.27, 0.4, 0.6, 0.73, 0.85];
+const MIN_BOW_GAIN = 1.5;
+/** Between the shapes of a fold (1) and of a curl (2). */
+const BOW_EXPONENT = 1.4;
+const HALF_BOW = 0.05;
 const HALF_CONTRAST = 8;
 const HALF_INK = 0.08;
 
@@ -19,6 +27,7 @@ export interface SideEvidence {
   straightSupport: number;
   /** Also counts the edge of a page that curls away from the side. */
   curvedSupport: number;
+  bow: number;
   /** The fraction of the side that has an edge of any strength. */
   coverage: number;
   /** Edge support past the corners, where the edge of a real page stops. */
@@ -31,6 +40,38 @@ export interface SideEvidence {
   stepConsistency: number;
   marginInk: number;
   outsideInk: number;
+}
+
+/** Returns the tangent at `fraction` of a side whose middle bows outwards by `depth` pixels. */
+function getBowTangent(side: Line, length: number, depth: number, fraction: number): Line {
+  const { x, y } = getLinePoint(side, fraction * length);
+  const { normal } = side;
+  if (depth === 0) return { origin: { x, y }, normal };
+  const centered = 2 * fraction - 1;
+  const power = Math.abs(centered) ** BOW_EXPONENT;
+  const offset = depth * (1 - power);
+  const slope = (2 * BOW_EXPONENT * depth * power) / (centered * length);
+  const scale = 1 / Math.sqrt(1 + slope * slope);
+  return {
+    origin: { x: x + normal.x * offset, y: y + normal.y * offset },
+    normal: { x: (normal.x - normal.y * slope) * scale, y: (normal.y + normal.x * slope) * scale },
+  };
+}
+
+function findBowDepth(edges: EdgeMap, side: Line, length: number): number {
+  const getBowSupport = (depth: number): number =>
+    BOW_FRACTIONS.reduce((sum, fraction) => {
+      const { origin, normal } = getBowTangent(side, length, depth, fraction);
+      return sum + getEdgeSupport(edges, origin, normal, BOW_STEP - 1) / BOW_FRACTIONS.length;
+    }, 0);
+  let best = { depth: 0, support: MIN_BOW_GAIN * getBowSupport(0) };
+  for (let distance = BOW_STEP; distance <= MAX_BOW * length && best.support < 1; distance += BOW_STEP) {
+    for (const depth of [-distance, distance]) {
+      const support = getBowSupport(depth);
+      if (support > best.support) best = { depth, support };
+    }
+  }
+  return best.depth;
 }
 
 function measureOvershoot(edges: EdgeMap, line: Line, length: number): number {
@@ -57,27 +98,29 @@ export function measureSide(edges: EdgeMap, start: Point, end: Point): SideEvide
   const length = getDistance(start, end);
   const [lightness, redness, yellowness] = edges.channels;
   const sums = { straight: 0, curved: 0, covered: 0, lighter: 0, redder: 0, bluer: 0, marginInk: 0, outsideInk: 0 };
+  const bowDepth = findBowDepth(edges, line, length);
   let count = 0;
   for (let sampleIndex = 0; sampleIndex < SAMPLE_COUNT; sampleIndex++) {
-    const point = getLinePoint(line, (length * (sampleIndex + 0.5)) / SAMPLE_COUNT);
-    const inside = getPixelIndex(edges, point, line.normal, -COLOR_DISTANCE);
-    const outside = getPixelIndex(edges, point, line.normal, COLOR_DISTANCE);
+    const { origin: point, normal } = getBowTangent(line, length, bowDepth, (sampleIndex + 0.5) / SAMPLE_COUNT);
+    const inside = getPixelIndex(edges, point, normal, -COLOR_DISTANCE);
+    const outside = getPixelIndex(edges, point, normal, COLOR_DISTANCE);
     if (inside < 0 || outside < 0) continue;
-    const support = getEdgeSupport(edges, point, line.normal, STRAIGHT_RADIUS);
+    const support = getEdgeSupport(edges, point, normal, STRAIGHT_RADIUS);
     count++;
     sums.straight += support;
     sums.covered += Math.sign(support);
-    sums.curved += getEdgeSupport(edges, point, line.normal, CURVED_RADIUS);
+    sums.curved += getEdgeSupport(edges, point, normal, CURVED_RADIUS);
     sums.lighter += saturateValue(lightness[inside] - lightness[outside], HALF_CONTRAST);
     sums.redder += saturateValue(redness[inside] - redness[outside], HALF_CONTRAST);
     sums.bluer += saturateValue(yellowness[outside] - yellowness[inside], HALF_CONTRAST);
     sums.marginInk += saturateValue(edges.ink[inside], HALF_INK);
-    sums.outsideInk += measureOutsideInk(edges, point, line.normal);
+    sums.outsideInk += measureOutsideInk(edges, point, normal);
   }
   if (count < SAMPLE_COUNT / 4) return null;
   return {
     straightSupport: sums.straight / count,
     curvedSupport: sums.curved / count,
+    bow: saturateValue(Math.abs(bowDepth) / length, HALF_BOW),
     coverage: sums.covered / count,
     overshoot: measureOvershoot(edges, line, length),
     lighterInside: sums.lighter / count,

@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { createId } from '@/domain/ids';
+import type { CountProgress } from '@/domain/operations';
+import type { CallOptions } from '@/domain/rpc';
+import type { ScanAppearance, ScanPage } from '@/domain/scan/page';
+import { FULL_FRAME } from '@/domain/scan/quad';
+import { sessionPageSchema, type SessionPage } from '@/domain/scan/sessionPage';
+import { createServiceGetter, type AppServices } from '@/services/AppServices';
+import { joinUri } from '@/services/device/FileStore';
+import type { FinishedPdf } from '@/services/library/DocumentLibrary';
+import { StoredValue } from '@/services/StoredValue';
+
+const DIRECTORY_NAME = 'scan';
+const PHOTO_FILE_NAME = 'photo';
+const DISPLAY_FILE_NAME = 'display.jpg';
+
+type SessionServices = Pick<AppServices, 'engine' | 'fileStore' | 'keyValueStore' | 'temporaryFiles'>;
+
+export type PageChanges = Partial<Omit<ScanPage, 'imageUri'>>;
+
+/** The scan in progress. A page is stored before it is analysed, so that it survives the app being killed. */
+export class ScanSession {
+  readonly pages: StoredValue<SessionPage[]>;
+  private readonly directoryUri: string;
+  private restoration: Promise<void> | null = null;
+
+  constructor(private readonly services: SessionServices) {
+    this.pages = new StoredValue(services.keyValueStore, 'scanSession', z.array(sessionPageSchema), []);
+    this.directoryUri = joinUri(services.fileStore.dataDirectoryUri, DIRECTORY_NAME);
+  }
+
+  /** Loads the pages of an earlier launch and finishes their analysis. A call after a failure tries again. */
+  restorePages(): Promise<void> {
+    this.restoration ??= this.reconcilePages().catch((error: unknown) => {
+      this.restoration = null;
+      throw error;
+    });
+    return this.restoration;
+  }
+
+  /** Moves the photo at `photoUri` into the session as its last page, and returns the page's ID. */
+  async storePhoto(photoUri: string, { mode, contrast, brightness }: ScanAppearance): Promise<string> {
+    await this.restorePages();
+    const id = createId();
+    await this.services.fileStore.moveFile(photoUri, this.getPhotoUri(id));
+    const geometry = { imageSize: null, detectedCorners: null, corners: FULL_FRAME, rotation: 0 } as const;
+    await this.pages.updateValue((pages) => [...pages, { id, ...geometry, mode, contrast, brightness }]);
+    return id;
+  }
+
+  /** Finds the corners of a stored page. If the photo cannot be read, deletes the page and rejects. */
+  async analyzePage(pageId: string): Promise<void> {
+    const request = { imageUri: this.getPhotoUri(pageId), outputUri: this.getDisplayUri(pageId) };
+    try {
+      const { imageSize, corners } = await this.services.engine.run('scan.preparePhoto', request);
+      await this.mergePage(pageId, { imageSize, detectedCorners: corners, corners: corners ?? FULL_FRAME });
+    } catch (error) {
+      await this.deletePage(pageId);
+      throw error;
+    }
+  }
+
+  updatePage(pageId: string, changes: PageChanges): Promise<void> {
+    return this.mergePage(pageId, changes);
+  }
+
+  applyToAllPages({ mode, contrast, brightness }: ScanAppearance): Promise<void> {
+    return this.pages.updateValue((pages) => pages.map((page) => ({ ...page, mode, contrast, brightness })));
+  }
+
+  movePage(pageId: string, targetIndex: number): Promise<void> {
+    return this.pages.updateValue((pages) => {
+      const otherPages = pages.filter(({ id }) => id !== pageId);
+      otherPages.splice(targetIndex, 0, ...pages.filter(({ id }) => id === pageId));
+      return otherPages;
+    });
+  }
+
+  /** Completes a retake: the new page takes the position of the old one, which is deleted. */
+  async replacePage(oldPageId: string, newPageId: string): Promise<void> {
+    const oldIndex = this.pages.getValue().findIndex(({ id }) => id === oldPageId);
+    if (oldIndex < 0) return;
+    await this.movePage(newPageId, oldIndex);
+    await this.deletePage(oldPageId);
+  }
+
+  async deletePage(pageId: string): Promise<void> {
+    await this.pages.updateValue((pages) => pages.filter(({ id }) => id !== pageId));
+    await this.services.temporaryFiles.discardEntry(joinUri(this.directoryUri, pageId));
+  }
+
+  async deleteAllPages(): Promise<void> {
+    await this.pages.updateValue(() => []);
+    await this.services.temporaryFiles.discardEntry(this.directoryUri);
+  }
+
+  /** The screen-sized copy of a page's photo, which exists once the page has been analysed. */
+  getDisplayUri(pageId: string): string {
+    return joinUri(this.directoryUri, pageId, DISPLAY_FILE_NAME);
+  }
+
+  /** Keeps the pages: the caller deletes them once the PDF is in the library. */
+  async createPdf(outputUri: string, options?: CallOptions<CountProgress>): Promise<FinishedPdf> {
+    const pages = this.pages.getValue().map((page) => ({ ...page, imageUri: this.getPhotoUri(page.id) }));
+    const result = await this.services.engine.run('scan.createPdf', { pages, outputUri }, options);
+    return { uri: outputUri, summary: result.summary };
+  }
+
+  private getPhotoUri(pageId: string): string {
+    return joinUri(this.directoryUri, pageId, PHOTO_FILE_NAME);
+  }
+
+  private mergePage(pageId: string, changes: Partial<SessionPage>): Promise<void> {
+    return this.pages.updateValue((pages) => pages.map((page) => (page.id === pageId ? { ...page, ...changes } : page)));
+  }
+
+  private async reconcilePages(): Promise<void> {
+    const { fileStore } = this.services;
+    const pages = await this.pages.loadValue();
+    for (const name of await fileStore.listNames(this.directoryUri)) {
+      if (!pages.some(({ id }) => id === name)) await this.deletePage(name);
+    }
+    for (const { id, imageSize } of pages) {
+      if (!(await fileStore.getInfo(this.getPhotoUri(id)))) await this.deletePage(id);
+      else if (!imageSize) await this.analyzePage(id);
+    }
+  }
+}
+
+export const getScanSession = createServiceGetter((services) => new ScanSession(services));

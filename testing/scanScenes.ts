@@ -2,6 +2,7 @@
 import type { Point, Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import { FULL_FRAME, mapQuad } from '@/domain/scan/quad';
+import type { Bitmap } from '@/engine/codecs/bitmap';
 
 type Color = readonly number[];
 /** The colour at a point given in fractions of the sheet, or of the photo. */
@@ -33,6 +34,13 @@ export function createTextPrint(seed = 1): Texture {
     const line = Math.floor(y * 45);
     const isInLine = line > 3 && line < 41 && (y * 45) % 1 < 0.4 && x > 0.1 && x < 0.9 - 0.6 * getNoise(line, seed) ** 3;
     return isInLine && (x * 110) % 1 < 0.4 && getNoise(Math.floor(x * 55), line + 50 * seed) > 0.2 ? INK : WHITE;
+  };
+}
+
+export function createBitmapTexture({ width, height, channelCount, data }: Bitmap): Texture {
+  return (x, y) => {
+    const offset = (Math.floor(y * height) * width + Math.floor(x * width)) * channelCount;
+    return [data[offset], data[offset + 1], data[offset + 2]];
   };
 }
 

@@ -28,6 +28,12 @@ export interface PhotoAnalysis {
   corners: Quad | null;
 }
 
+export interface ScanPreview {
+  /** A data URI. */
+  imageUri: string;
+  size: Size;
+}
+
 export interface ScanInput extends Omit<ScanPage, 'corners'> {
   /** Null detects the corners, and uses the whole photo if there are none. */
   corners: Quad | null;
@@ -43,7 +49,6 @@ export type ScanOperations = {
   'scan.analyzeFrame': { request: { jpegBase64: string }; result: FrameAnalysis };
   /** Also writes to `outputUri` an upright, screen-sized JPEG of the photo, for display and previews. */
   'scan.preparePhoto': { request: { imageUri: string; outputUri: string }; result: PhotoAnalysis };
-  /** The result is a data URI. */
-  'scan.renderPreview': { request: { page: ScanPage; longEdgePixels: number }; result: { imageUri: string; size: Size } };
+  'scan.renderPreview': { request: { page: ScanPage; longEdgePixels: number }; result: ScanPreview };
   'scan.createPdf': { request: { pages: ScanInput[]; outputUri: string }; result: ScanResult; progress: CountProgress };
 };

@@ -75,3 +75,16 @@ export function orderCorners(quad: Quad): Quad {
 export function getQuadDistance(first: Quad, second: Quad): number {
   return Math.max(...first.map((corner) => Math.min(...second.map((other) => getDistance(corner, other)))));
 }
+
+/** Converts fractions of an image to points of a view that shows the image's centre, scaled to cover the view. */
+export function mapToCoveredView(quad: Quad, imageSize: Size, viewSize: Size): Quad {
+  const scale = Math.max(viewSize.width / imageSize.width, viewSize.height / imageSize.height);
+  return mapQuad(quad, ({ x, y }) => ({
+    x: viewSize.width / 2 + (x - 0.5) * imageSize.width * scale,
+    y: viewSize.height / 2 + (y - 0.5) * imageSize.height * scale,
+  }));
+}
+
+export function isFullFrame(quad: Quad): boolean {
+  return getQuadDistance(quad, FULL_FRAME) === 0;
+}

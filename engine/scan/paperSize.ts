@@ -1,6 +1,6 @@
 import { POINTS_PER_INCH, fitSize, rotateSize, type Size } from '@/domain/geometry';
 import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
-import { FULL_FRAME, getQuadDistance, scaleQuad, type Quad } from '@/domain/scan/quad';
+import { isFullFrame, scaleQuad, type Quad } from '@/domain/scan/quad';
 import { estimatePagePose } from './pagePose';
 
 /** Just over half of the difference between the aspect ratios of A4 and Letter. */
@@ -24,6 +24,6 @@ function getPortraitSize(elongation: number, tolerance: number): Size {
 /** Returns the size in points of the page at `corners`. A photo has no scale, so the size follows from the shape. */
 export function estimatePaperSize(corners: Quad, imageSize: Size): Size {
   const { aspectRatio } = estimatePagePose(scaleQuad(corners, imageSize), imageSize);
-  const tolerance = getQuadDistance(corners, FULL_FRAME) === 0 ? FULL_FRAME_TOLERANCE : OUTLINE_TOLERANCE;
+  const tolerance = isFullFrame(corners) ? FULL_FRAME_TOLERANCE : OUTLINE_TOLERANCE;
   return rotateSize(getPortraitSize(Math.max(aspectRatio, 1 / aspectRatio), tolerance), aspectRatio > 1 ? 90 : 0);
 }

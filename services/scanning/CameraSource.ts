@@ -41,8 +41,8 @@ export interface CameraSource {
   /** Never prompts. */
   getAccess(): Promise<CameraAccess>;
   requestAccess(): Promise<CameraAccess>;
-  /** The cameras that the user can choose from. Empty where the app chooses. */
-  listDevices(): Promise<CameraDevice[]>;
+  /** Lists the cameras to choose from, the default first. Null where the app always uses the same one. */
+  listDevices: (() => Promise<CameraDevice[]>) | null;
   /** Opens the page on which access is granted. Null where an app cannot open it. */
   openSettings: (() => Promise<void>) | null;
 }

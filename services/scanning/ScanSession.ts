@@ -1,20 +1,21 @@
 import { z } from 'zod';
+import type { LibraryDocument } from '@/domain/document';
 import { createId } from '@/domain/ids';
 import type { CountProgress } from '@/domain/operations';
 import type { CallOptions } from '@/domain/rpc';
+import type { PhotoAnalysis } from '@/domain/scan/operations';
 import type { ScanAppearance, ScanPage } from '@/domain/scan/page';
 import { FULL_FRAME } from '@/domain/scan/quad';
 import { sessionPageSchema, type SessionPage } from '@/domain/scan/sessionPage';
 import { createServiceGetter, type AppServices } from '@/services/AppServices';
 import { joinUri } from '@/services/device/FileStore';
-import type { FinishedPdf } from '@/services/library/DocumentLibrary';
 import { StoredValue } from '@/services/StoredValue';
 
 const DIRECTORY_NAME = 'scan';
 const PHOTO_FILE_NAME = 'photo';
 const DISPLAY_FILE_NAME = 'display.jpg';
 
-type SessionServices = Pick<AppServices, 'engine' | 'fileStore' | 'keyValueStore' | 'temporaryFiles'>;
+type SessionServices = Pick<AppServices, 'engine' | 'fileStore' | 'keyValueStore' | 'library' | 'temporaryFiles'>;
 
 export type PageChanges = Partial<Omit<ScanPage, 'imageUri'>>;
 
@@ -50,9 +51,8 @@ export class ScanSession {
 
   /** Finds the corners of a stored page. If the photo cannot be read, deletes the page and rejects. */
   async analyzePage(pageId: string): Promise<void> {
-    const request = { imageUri: this.getPhotoUri(pageId), outputUri: this.getDisplayUri(pageId) };
     try {
-      const { imageSize, corners } = await this.services.engine.run('scan.preparePhoto', request);
+      const { imageSize, corners } = await this.preparePhoto(pageId);
       await this.mergePage(pageId, { imageSize, detectedCorners: corners, corners: corners ?? FULL_FRAME });
     } catch (error) {
       await this.deletePage(pageId);
@@ -99,15 +99,28 @@ export class ScanSession {
     return joinUri(this.directoryUri, pageId, DISPLAY_FILE_NAME);
   }
 
-  /** Keeps the pages: the caller deletes them once the PDF is in the library. */
-  async createPdf(outputUri: string, options?: CallOptions<CountProgress>): Promise<FinishedPdf> {
+  /** Adds the scan to the library. The pages stay until the caller deletes them. */
+  saveDocument(name: string, options?: CallOptions<CountProgress>): Promise<LibraryDocument> {
+    const { engine, library, temporaryFiles } = this.services;
     const pages = this.pages.getValue().map((page) => ({ ...page, imageUri: this.getPhotoUri(page.id) }));
-    const result = await this.services.engine.run('scan.createPdf', { pages, outputUri }, options);
-    return { uri: outputUri, summary: result.summary };
+    return temporaryFiles.withFileUri(async (outputUri) => {
+      const { summary } = await engine.run('scan.createPdf', { pages, outputUri }, options);
+      return library.addDocument({ uri: outputUri, summary }, name, 'scan');
+    });
   }
 
   private getPhotoUri(pageId: string): string {
     return joinUri(this.directoryUri, pageId, PHOTO_FILE_NAME);
+  }
+
+  private preparePhoto(pageId: string): Promise<PhotoAnalysis> {
+    const { engine, fileStore, temporaryFiles } = this.services;
+    return temporaryFiles.withFileUri(async (outputUri) => {
+      const analysis = await engine.run('scan.preparePhoto', { imageUri: this.getPhotoUri(pageId), outputUri });
+      await fileStore.deleteEntry(this.getDisplayUri(pageId));
+      await fileStore.moveFile(outputUri, this.getDisplayUri(pageId));
+      return analysis;
+    }, 'jpg');
   }
 
   private mergePage(pageId: string, changes: Partial<SessionPage>): Promise<void> {

@@ -12,7 +12,7 @@ import { getEdgeSupport, type EdgeMap } from './edgeMap';
 import { createLine, getLineCosine, getLinePoint, getLinePosition, intersectLines, type Line } from './lines';
 import { mergeSegments, type Segment } from './segments';
 
-const MAX_CANDIDATE_COUNT = 50;
+const MAX_CANDIDATE_COUNT = 100;
 const MAX_CORNER_QUAD_COUNT = 10;
 /** Opposite sides differ by at most 40 degrees. */
 const MIN_OPPOSITE_COSINE = 0.77;
@@ -25,7 +25,7 @@ const MAX_CORNER_OVERHANG = 0.08;
 /** The image's border stands in, with this support, for one side of a page that the frame cuts off. */
 const BORDER_SUPPORT = 0.25;
 /** Candidates whose corners are all this close, in pixels, are duplicates. */
-const DUPLICATE_DISTANCE = 4;
+const DUPLICATE_DISTANCE = 6;
 
 interface Crossing {
   point: Point;

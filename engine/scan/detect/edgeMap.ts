@@ -4,19 +4,19 @@ import { getPixelLuma, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { saturateValue } from '@/engine/scan/statistics';
 
 /** Removes print and cables, whose edges would outnumber those of the page. */
-const CLOSING_RADIUS = 2;
+const CLOSING_RADIUS = 3;
 /** Limits how much the ratios below amplify noise in dark areas. */
 const LUMA_OFFSET = 60;
 /** Makes one unit of lightness about one grey level on paper. */
 const LIGHTNESS_GAIN = 240;
 /** White paper on a pale desk often differs from it only in tint. */
-const CHROMA_GAIN = 1.5 * LIGHTNESS_GAIN;
+const CHROMA_GAIN = 2.4 * LIGHTNESS_GAIN;
 const MIN_GRADIENT = 1.6;
 const HALF_STRENGTH_GRADIENT = 4;
 /** Gradients below the mean of their surroundings are noise or texture. Strong edges add at most the maximum to it. */
 const TEXTURE_RADIUS = 10;
-const MAX_TEXTURE_GRADIENT = 12;
-const TEXTURE_FACTOR = 1.5;
+const MAX_TEXTURE_GRADIENT = 6;
+const TEXTURE_FACTOR = 1.25;
 /** An edge supports a line when their normals are within 20 degrees. */
 const MIN_NORMAL_COSINE = 0.94;
 
@@ -48,7 +48,9 @@ function splitChannels(image: RgbBitmap, closed: RgbBitmap): Pick<EdgeMap, 'chan
     yellowness[index] = CHROMA_GAIN * ((red + green) / 2 - data[index * 3 + 2]) * scale;
     ink[index] = (luma - getPixelLuma(image, index)) * scale;
   }
-  return { channels: [lightness, redness, yellowness].map((channel) => blurPlane(channel, closed, 1)), ink };
+  // Chroma is noisier than lightness, so it is blurred twice.
+  const channels = [lightness, blurPlane(redness, closed, 1), blurPlane(yellowness, closed, 1)];
+  return { channels: channels.map((channel) => blurPlane(channel, closed, 1)), ink };
 }
 
 /** Di Zenzo's colour gradient: the principal axis of the channels' summed structure tensors. */

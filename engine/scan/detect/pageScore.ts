@@ -1,3 +1,4 @@
+import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
 import { getQuadArea, type Quad } from '@/domain/scan/quad';
 import { listGridPixels } from '@/engine/scan/homography';
 import { estimatePagePose } from '@/engine/scan/pagePose';
@@ -11,8 +12,9 @@ const MIN_PRINT_INK = 0.04;
 const HALF_CHROMA = 80;
 const HALF_SKEW = 0.1;
 const MAX_LIGHTNESS = 400;
-/** Legal paper is 1.65 times as long as it is wide. */
-const MAX_COMMON_ELONGATION = Math.log(1.65);
+const HALF_RATIO_ERROR = 0.08;
+const A4_ELONGATION = Math.log(A4_SIZE.height / A4_SIZE.width);
+const LETTER_ELONGATION = Math.log(LETTER_SIZE.height / LETTER_SIZE.width);
 
 export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
   const sides = quad.flatMap((corner, index) => measureSide(edges, corner, quad[(index + 1) % 4]) ?? []);
@@ -23,19 +25,18 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
   const getInteriorMean = (getValue: (index: number) => number): number => getMean(interior.map(getValue));
   const [lightness, redness, yellowness] = edges.channels;
   const { aspectRatio, skew } = estimatePagePose(quad, edges);
+  const elongation = Math.abs(Math.log(aspectRatio));
   const centerX = getMean(quad.map(({ x }) => x / edges.width));
   const centerY = getMean(quad.map(({ y }) => y / edges.height));
   return {
-    straightSupport: getSideMean('straightSupport'),
-    curvedSupport: getSideMean('curvedSupport'),
-    minCurvedSupport: getSideMinimum('curvedSupport'),
+    support: getSideMean('support'),
+    minSupport: getSideMinimum('support'),
     bow: getSideMean('bow'),
     maxOvershoot: getSideMaximum('overshoot'),
     coverage: getSideMean('coverage'),
     minCoverage: getSideMinimum('coverage'),
     overshoot: getSideMean('overshoot'),
     lighterInside: getSideMean('lighterInside'),
-    minLighterInside: getSideMinimum('lighterInside'),
     bluerInside: getSideMean('bluerInside'),
     stepConsistency: getSideMean('stepConsistency'),
     minStepConsistency: getSideMinimum('stepConsistency'),
@@ -46,8 +47,8 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     size: Math.sqrt(getQuadArea(quad) / (edges.width * edges.height)),
     centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
     skew: saturateValue(skew, HALF_SKEW),
-    elongation: Math.max(0, Math.abs(Math.log(aspectRatio)) - MAX_COMMON_ELONGATION),
-    paperRatioError: saturateValue(Math.max(0, Math.abs(Math.abs(Math.log(aspectRatio)) - 0.305) - 0.05), 0.08),
+    elongation: Math.max(0, elongation - A4_ELONGATION),
+    paperRatioError: saturateValue(Math.max(0, LETTER_ELONGATION - elongation, elongation - A4_ELONGATION), HALF_RATIO_ERROR),
     interiorLightness: getInteriorMean((index) => lightness[index]) / MAX_LIGHTNESS,
     interiorChroma: saturateValue(
       getInteriorMean((index) => Math.abs(redness[index]) + Math.abs(yellowness[index])),

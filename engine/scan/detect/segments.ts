@@ -1,7 +1,7 @@
 import type { EdgeMap } from './edgeMap';
 import { getLineCosine, getLinePosition, getSignedDistance, type Line } from './lines';
 
-const MAX_LINE_COUNT = 48;
+const MAX_LINE_COUNT = 64;
 const MAX_SEGMENT_COUNT = 300;
 const MIN_SEGMENT_PIXEL_COUNT = 8;
 /** A pixel joins a segment when their normals are within 18 degrees. */
@@ -23,7 +23,7 @@ function fitSegment({ width, strength }: EdgeMap, pixelIndexes: number[]): Segme
   for (const index of pixelIndexes) {
     const x = (index % width) + 0.5;
     const y = Math.floor(index / width) + 0.5;
-    const pixelWeight = strength[index] * strength[index];
+    const pixelWeight = strength[index];
     weight += pixelWeight;
     sumX += pixelWeight * x;
     sumY += pixelWeight * y;

@@ -6,8 +6,8 @@ import { createLine, getLinePoint, type Line } from './lines';
 
 const SAMPLE_COUNT = 24;
 /** Distances from the side, in pixels of the edge map. */
-const STRAIGHT_RADIUS = 1;
-const CURVED_RADIUS = 3;
+const COVERAGE_RADIUS = 1;
+const SUPPORT_RADIUS = 3;
 const COLOR_DISTANCE = 3.5;
 const OUTSIDE_INK_DISTANCES = [6, 11, 16];
 const OVERSHOOT_DISTANCES = [5, 8, 11, 14, 17];
@@ -17,16 +17,16 @@ const BOW_STEP = 3;
 const BOW_FRACTIONS = [0.15, 0.27, 0.4, 0.6, 0.73, 0.85];
 const MIN_BOW_GAIN = 1.5;
 /** Between the shapes of a fold (1) and of a curl (2). */
-const BOW_EXPONENT = 1.4;
+const BOW_EXPONENT = 1.5;
 const HALF_BOW = 0.05;
 const HALF_CONTRAST = 8;
 const HALF_INK = 0.08;
 
 /** Means along one side of a candidate outline. The signed ones compare the inside with the outside. */
 export interface SideEvidence {
-  straightSupport: number;
-  /** Also counts the edge of a page that curls away from the side. */
-  curvedSupport: number;
+  /** The strength of the edge. */
+  support: number;
+  /** How far the edge curves away from the side. */
   bow: number;
   /** The fraction of the side that has an edge of any strength. */
   coverage: number;
@@ -77,8 +77,8 @@ function findBowDepth(edges: EdgeMap, side: Line, length: number): number {
 function measureOvershoot(edges: EdgeMap, line: Line, length: number): number {
   let sum = 0;
   for (const distance of OVERSHOOT_DISTANCES) {
-    sum += getEdgeSupport(edges, getLinePoint(line, -distance), line.normal, STRAIGHT_RADIUS);
-    sum += getEdgeSupport(edges, getLinePoint(line, length + distance), line.normal, STRAIGHT_RADIUS);
+    sum += getEdgeSupport(edges, getLinePoint(line, -distance), line.normal, COVERAGE_RADIUS);
+    sum += getEdgeSupport(edges, getLinePoint(line, length + distance), line.normal, COVERAGE_RADIUS);
   }
   return sum / (2 * OVERSHOOT_DISTANCES.length);
 }
@@ -97,7 +97,7 @@ export function measureSide(edges: EdgeMap, start: Point, end: Point): SideEvide
   const line = createLine(start, end);
   const length = getDistance(start, end);
   const [lightness, redness, yellowness] = edges.channels;
-  const sums = { straight: 0, curved: 0, covered: 0, lighter: 0, redder: 0, bluer: 0, marginInk: 0, outsideInk: 0 };
+  const sums = { support: 0, covered: 0, lighter: 0, redder: 0, bluer: 0, marginInk: 0, outsideInk: 0 };
   const bowDepth = findBowDepth(edges, line, length);
   let count = 0;
   for (let sampleIndex = 0; sampleIndex < SAMPLE_COUNT; sampleIndex++) {
@@ -105,11 +105,9 @@ export function measureSide(edges: EdgeMap, start: Point, end: Point): SideEvide
     const inside = getPixelIndex(edges, point, normal, -COLOR_DISTANCE);
     const outside = getPixelIndex(edges, point, normal, COLOR_DISTANCE);
     if (inside < 0 || outside < 0) continue;
-    const support = getEdgeSupport(edges, point, normal, STRAIGHT_RADIUS);
     count++;
-    sums.straight += support;
-    sums.covered += Math.sign(support);
-    sums.curved += getEdgeSupport(edges, point, normal, CURVED_RADIUS);
+    sums.covered += Math.sign(getEdgeSupport(edges, point, normal, COVERAGE_RADIUS));
+    sums.support += getEdgeSupport(edges, point, normal, SUPPORT_RADIUS);
     sums.lighter += saturateValue(lightness[inside] - lightness[outside], HALF_CONTRAST);
     sums.redder += saturateValue(redness[inside] - redness[outside], HALF_CONTRAST);
     sums.bluer += saturateValue(yellowness[outside] - yellowness[inside], HALF_CONTRAST);
@@ -118,8 +116,7 @@ export function measureSide(edges: EdgeMap, start: Point, end: Point): SideEvide
   }
   if (count < SAMPLE_COUNT / 4) return null;
   return {
-    straightSupport: sums.straight / count,
-    curvedSupport: sums.curved / count,
+    support: sums.support / count,
     bow: saturateValue(Math.abs(bowDepth) / length, HALF_BOW),
     coverage: sums.covered / count,
     overshoot: measureOvershoot(edges, line, length),

@@ -50,7 +50,7 @@ export function createPhoneCameraSource(fileStore: FileStore): CameraSource {
       return !permission.granted && permission.canAskAgain ? 'undetermined' : toCameraAccess(permission);
     },
     requestAccess: async () => toCameraAccess(await Camera.requestCameraPermissionsAsync()),
-    listDevices: async () => [],
+    listDevices: null,
     openSettings,
   };
 }

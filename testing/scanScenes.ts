@@ -32,7 +32,8 @@ export const BLANK_PRINT: Texture = () => WHITE;
 export function createTextPrint(seed = 1): Texture {
   return (x, y) => {
     const line = Math.floor(y * 45);
-    const isInLine = line > 3 && line < 41 && (y * 45) % 1 < 0.4 && x > 0.1 && x < 0.9 - 0.6 * getNoise(line, seed) ** 3;
+    const isInLine =
+      line > 3 && line < 41 && (y * 45) % 1 < 0.4 && x > 0.1 && x < 0.9 - 0.6 * getNoise(line, seed) ** 3;
     return isInLine && (x * 110) % 1 < 0.4 && getNoise(Math.floor(x * 55), line + 50 * seed) > 0.2 ? INK : WHITE;
   };
 }

@@ -15,7 +15,14 @@ interface ScanOptions extends OutputOptions, ScanAppearance {
 }
 
 function createScanInput(imagePath: string, { mode, contrast, brightness, crop }: ScanOptions): ScanInput {
-  return { imageUri: path.resolve(imagePath), corners: crop ? null : FULL_FRAME, rotation: 0, mode, contrast, brightness };
+  return {
+    imageUri: path.resolve(imagePath),
+    corners: crop ? null : FULL_FRAME,
+    rotation: 0,
+    mode,
+    contrast,
+    brightness,
+  };
 }
 
 function printScanProgress({ completedCount, totalCount }: CountProgress): void {
@@ -38,7 +45,9 @@ export const registerScanCommand: RegisterCommands = (program, { engine, signal 
       const { outputPath, result } = await writeOutput(target, options, (outputUri) =>
         engine.run('scan.createPdf', { pages: inputs, outputUri }, { signal, onProgress: printScanProgress }),
       );
-      const pages = result.pages.map(({ corners, imageSize }) => ({ corners: corners && scaleQuad(corners, imageSize) }));
+      const pages = result.pages.map(({ corners, imageSize }) => ({
+        corners: corners && scaleQuad(corners, imageSize),
+      }));
       pages.forEach(({ corners }, index) => {
         if (!corners) printNotice(`no page edges found in ${imagePaths[index]}; the whole photo was used`);
       });

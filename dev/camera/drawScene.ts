@@ -29,7 +29,14 @@ function createContext(width: number, height: number): CanvasRenderingContext2D 
   return context;
 }
 
-function drawText(sheet: CanvasRenderingContext2D, text: string, x: number, y: number, font = '24px', color = INK): void {
+function drawText(
+  sheet: CanvasRenderingContext2D,
+  text: string,
+  x: number,
+  y: number,
+  font = '24px',
+  color = INK,
+): void {
   Object.assign(sheet, { font: `${font} sans-serif`, fillStyle: color }).fillText(text, x, y);
 }
 
@@ -39,7 +46,9 @@ function drawInvoice(sheet: CanvasRenderingContext2D): void {
   sheet.fillRect(70, 370, 700, 56);
   drawText(sheet, 'Billed to', 70, 250, 'bold 24px');
   drawText(sheet, 'Studio 4, Mill Yard, 12 Sample Street', 70, 288);
-  ['Item', 'Qty', 'Price', 'Amount'].forEach((text, index) => drawText(sheet, text, columnLefts[index], 407, 'bold 22px', 'white'));
+  ['Item', 'Qty', 'Price', 'Amount'].forEach((text, index) =>
+    drawText(sheet, text, columnLefts[index], 407, 'bold 22px', 'white'),
+  );
   INVOICE_ROWS.forEach((row, rowIndex) =>
     row.forEach((text, index) => drawText(sheet, text, columnLefts[index], 480 + rowIndex * 62)),
   );
@@ -51,7 +60,8 @@ function drawInvoice(sheet: CanvasRenderingContext2D): void {
 
 function drawLetter(sheet: CanvasRenderingContext2D): void {
   drawText(sheet, 'Delivery note', 80, 150, 'bold 48px');
-  for (let index = 0; index < 18; index++) drawText(sheet, LETTER_LINES[index % LETTER_LINES.length], 80, 240 + index * 42);
+  for (let index = 0; index < 18; index++)
+    drawText(sheet, LETTER_LINES[index % LETTER_LINES.length], 80, 240 + index * 42);
   drawText(sheet, 'A. Moor', 80, 1060, 'italic 52px', '#2440B0');
 }
 
@@ -60,7 +70,11 @@ function createPrint(drawSheet: (sheet: CanvasRenderingContext2D) => void): Text
   const sheet = createContext(width, height);
   Object.assign(sheet, { fillStyle: 'white' }).fillRect(0, 0, width, height);
   drawSheet(sheet);
-  return createBitmapTexture({ ...SHEET_SIZE, channelCount: 4, data: new Uint8Array(sheet.getImageData(0, 0, width, height).data.buffer) });
+  return createBitmapTexture({
+    ...SHEET_SIZE,
+    channelCount: 4,
+    data: new Uint8Array(sheet.getImageData(0, 0, width, height).data.buffer),
+  });
 }
 
 function getSceneOptions(name: SceneName): SceneOptions {

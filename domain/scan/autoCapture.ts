@@ -22,7 +22,8 @@ export interface AutoCaptureState {
   page: PageSighting | null;
   /** Where the page was, or that there was none, when the view last changed, and the time of that frame. */
   anchor: { corners: Quad | null; timestampMs: number } | null;
-  lastCapture: { fingerprint: number[]; hasLeftView: boolean } | null;
+  /** The fingerprint is null if the shutter came before a detection: the next page seen is then taken for it. */
+  lastCapture: { fingerprint: number[] | null; hasLeftView: boolean } | null;
 }
 
 export const INITIAL_CAPTURE_STATE: AutoCaptureState = {
@@ -41,6 +42,7 @@ export function compareFingerprints(first: number[], second: number[]): number {
 
 function isAlreadyCaptured({ lastCapture }: AutoCaptureState, page: PageSighting): boolean {
   if (!lastCapture) return false;
+  if (!lastCapture.fingerprint) return !lastCapture.hasLeftView;
   const minSimilarity = lastCapture.hasLeftView ? RETURNED_PAGE_SIMILARITY : SAME_PAGE_SIMILARITY;
   return compareFingerprints(lastCapture.fingerprint, page.fingerprint) >= minSimilarity;
 }
@@ -60,7 +62,8 @@ export function observeFrame(
 ): AutoCaptureState {
   if (!page) return observeEmptyFrame(state, timestampMs);
   if (state.lastCapture && isAlreadyCaptured(state, page)) {
-    return { status: 'captured', page, anchor: null, lastCapture: { ...state.lastCapture, hasLeftView: false } };
+    const fingerprint = state.lastCapture.fingerprint ?? page.fingerprint;
+    return { status: 'captured', page, anchor: null, lastCapture: { fingerprint, hasLeftView: false } };
   }
   const anchor =
     state.anchor?.corners && getQuadDistance(state.anchor.corners, page.corners) <= MAX_CORNER_DRIFT
@@ -72,7 +75,6 @@ export function observeFrame(
 
 /** Records that the page in view was photographed, automatically or with the shutter. */
 export function markCaptured(state: AutoCaptureState): AutoCaptureState {
-  if (!state.page) return state;
-  const lastCapture = { fingerprint: state.page.fingerprint, hasLeftView: false };
-  return { status: 'captured', page: state.page, anchor: null, lastCapture };
+  const lastCapture = { fingerprint: state.page?.fingerprint ?? null, hasLeftView: false };
+  return { status: state.page ? 'captured' : 'searching', page: state.page, anchor: null, lastCapture };
 }

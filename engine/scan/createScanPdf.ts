@@ -50,7 +50,10 @@ async function scanPages(inputs: ScanInput[], context: Context): Promise<Scanned
   return pages;
 }
 
-export async function createScanPdf(request: OperationRequest<'scan.createPdf'>, context: Context): Promise<ScanResult> {
+export async function createScanPdf(
+  request: OperationRequest<'scan.createPdf'>,
+  context: Context,
+): Promise<ScanResult> {
   if (request.pages.length === 0) throw new SlimleafError('invalidRequest', 'pages is empty');
   assertPageCount(request.pages.length);
   const pages = await scanPages(request.pages, context);

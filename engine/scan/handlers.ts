@@ -6,7 +6,8 @@ import { decodePhoto } from './Photo';
 import { preparePhoto, renderPreview } from './previews';
 
 export const handlers: OperationHandlers<'scan'> = {
-  'scan.analyzeFrame': async ({ jpegBase64 }, { host }) => analyzeFrame(await decodePhoto(toByteArray(jpegBase64), host)),
+  'scan.analyzeFrame': async ({ jpegBase64 }, { host }) =>
+    analyzeFrame(await decodePhoto(toByteArray(jpegBase64), host)),
   'scan.preparePhoto': (request, { host }) => preparePhoto(request, host),
   'scan.renderPreview': (request, { host }) => renderPreview(request, host),
   'scan.createPdf': createScanPdf,

@@ -8,6 +8,7 @@ import type { SessionPage } from '@/domain/scan/sessionPage';
 import { SerialQueue } from '@/domain/SerialQueue';
 import { useTheme } from '@/hooks/useTheme';
 import { useScanPreview } from './useScanPreview';
+import { useHasAnalysisFailed } from './useScanSession';
 
 const THUMBNAIL_LONG_EDGE = 110;
 const thumbnailQueue = new SerialQueue();
@@ -16,9 +17,18 @@ export function PendingIndicator(): ReactElement {
   return <ActivityIndicator aria-hidden color={useTheme().colors.contentSecondary} />;
 }
 
-/** A cleaned page that covers its parent. The parent centres its children. */
-export function ScanThumbnail({ page }: { page: SessionPage }): ReactElement {
+function CleanedThumbnail({ page }: { page: SessionPage }): ReactElement {
   const preview = useScanPreview(page, THUMBNAIL_LONG_EDGE, { isPaused: !useIsFocused(), queue: thumbnailQueue });
   if (preview.hasFailed) return <AppIcon icon={FileX} color="contentSecondary" />;
-  return preview.lastValue ? <PreviewImage uri={preview.lastValue.imageUri} contentFit="cover" /> : <PendingIndicator />;
+  return preview.lastValue ? (
+    <PreviewImage uri={preview.lastValue.imageUri} contentFit="cover" />
+  ) : (
+    <PendingIndicator />
+  );
+}
+
+/** A cleaned page that covers its parent. The parent centres its children. */
+export function ScanThumbnail({ page }: { page: SessionPage }): ReactElement {
+  if (useHasAnalysisFailed(page.id)) return <AppIcon icon={FileX} color="dangerSolid" />;
+  return page.imageSize ? <CleanedThumbnail page={page} /> : <PendingIndicator />;
 }

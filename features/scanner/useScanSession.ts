@@ -13,6 +13,10 @@ export function useScanPages(): SessionPage[] {
   return useStore(useScanSession().pages.store, (state) => state.value);
 }
 
+export function useHasAnalysisFailed(pageId: string): boolean {
+  return useStore(useScanSession().failedPageIds, (ids) => ids.includes(pageId));
+}
+
 /** Returns a function that asks, and then deletes a page. */
 export function usePageDeletion(): (pageId: string) => Promise<void> {
   const { t } = useTranslation();

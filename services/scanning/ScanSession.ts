@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import type { LibraryDocument } from '@/domain/document';
+import { hasErrorCode, type ErrorCode } from '@/domain/errors';
 import { createId } from '@/domain/ids';
 import type { CountProgress } from '@/domain/operations';
 import type { CallOptions } from '@/domain/rpc';
@@ -14,6 +16,7 @@ import { StoredValue } from '@/services/StoredValue';
 const DIRECTORY_NAME = 'scan';
 const PHOTO_FILE_NAME = 'photo';
 const DISPLAY_FILE_NAME = 'display.jpg';
+const UNUSABLE_IMAGE_CODES: ErrorCode[] = ['unsupportedFile', 'damagedImage', 'imageTooLarge', 'heicNotSupported'];
 
 type SessionServices = Pick<AppServices, 'engine' | 'fileStore' | 'keyValueStore' | 'library' | 'temporaryFiles'>;
 
@@ -22,6 +25,7 @@ export type PageChanges = Partial<Omit<ScanPage, 'imageUri'>>;
 /** The scan in progress. A page is stored before it is analysed, so that it survives the app being killed. */
 export class ScanSession {
   readonly pages: StoredValue<SessionPage[]>;
+  readonly failedPageIds = createStore<string[]>(() => []);
   private readonly directoryUri: string;
   private restoration: Promise<void> | null = null;
 
@@ -49,13 +53,18 @@ export class ScanSession {
     return id;
   }
 
-  /** Finds the corners of a stored page. If the photo cannot be read, deletes the page and rejects. */
+  /**
+   * Finds the corners of a stored page. A page whose file is not a usable image is deleted; after any other
+   * failure it stays, listed in `failedPageIds`, and can be analysed again.
+   */
   async analyzePage(pageId: string): Promise<void> {
+    this.failedPageIds.setState((ids) => ids.filter((id) => id !== pageId), true);
     try {
       const { imageSize, corners } = await this.preparePhoto(pageId);
       await this.mergePage(pageId, { imageSize, detectedCorners: corners, corners: corners ?? FULL_FRAME });
     } catch (error) {
-      await this.deletePage(pageId);
+      if (hasErrorCode(error, ...UNUSABLE_IMAGE_CODES)) await this.deletePage(pageId);
+      else this.failedPageIds.setState((ids) => [...ids, pageId], true);
       throw error;
     }
   }
@@ -102,7 +111,9 @@ export class ScanSession {
   /** Adds the scan to the library. The pages stay until the caller deletes them. */
   saveDocument(name: string, options?: CallOptions<CountProgress>): Promise<LibraryDocument> {
     const { engine, library, temporaryFiles } = this.services;
-    const pages = this.pages.getValue().map((page) => ({ ...page, imageUri: this.getPhotoUri(page.id) }));
+    const pages = this.pages
+      .getValue()
+      .map((page) => ({ ...page, imageUri: this.getPhotoUri(page.id), corners: page.imageSize ? page.corners : null }));
     return temporaryFiles.withFileUri(async (outputUri) => {
       const { summary } = await engine.run('scan.createPdf', { pages, outputUri }, options);
       return library.addDocument({ uri: outputUri, summary }, name, 'scan');
@@ -124,7 +135,9 @@ export class ScanSession {
   }
 
   private mergePage(pageId: string, changes: Partial<SessionPage>): Promise<void> {
-    return this.pages.updateValue((pages) => pages.map((page) => (page.id === pageId ? { ...page, ...changes } : page)));
+    return this.pages.updateValue((pages) =>
+      pages.map((page) => (page.id === pageId ? { ...page, ...changes } : page)),
+    );
   }
 
   private async reconcilePages(): Promise<void> {
@@ -135,7 +148,8 @@ export class ScanSession {
     }
     for (const { id, imageSize } of pages) {
       if (!(await fileStore.getInfo(this.getPhotoUri(id)))) await this.deletePage(id);
-      else if (!imageSize) await this.analyzePage(id);
+      // The page shows its own failure, which must not hold back the others.
+      else if (!imageSize) await this.analyzePage(id).catch(() => undefined);
     }
   }
 }

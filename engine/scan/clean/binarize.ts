@@ -53,7 +53,8 @@ function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightne
   for (let y = 0, index = 0; y < minimums.height; y++) {
     for (let x = 0; x < minimums.width; x++, index++) {
       const ink = getNeighbourhoodMinimum(minimums, x, y);
-      thresholds.values[index] = ink < maxInk ? Math.min(maxThreshold, ink + position * (PAPER_LEVEL - ink)) : ink * BLANK_THRESHOLD_SHARE;
+      thresholds.values[index] =
+        ink < maxInk ? Math.min(maxThreshold, ink + position * (PAPER_LEVEL - ink)) : ink * BLANK_THRESHOLD_SHARE;
     }
   }
   return thresholds;
@@ -70,7 +71,8 @@ export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppea
   const outputData = output.data;
   for (let y = 0; y < height; y++) {
     const thresholds = sampleThresholds(y);
-    for (let x = 0, index = y * width; x < width; x++, index++) outputData[index] = data[index] < thresholds[x] ? 0 : 255;
+    for (let x = 0, index = y * width; x < width; x++, index++)
+      outputData[index] = data[index] < thresholds[x] ? 0 : 255;
   }
   return output;
 }

@@ -9,7 +9,13 @@ import type { Photo } from '@/engine/scan/Photo';
 import { scaleToLongEdge, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { binarizePage } from './binarize';
 import type { Field } from './field';
-import { ANALYSIS_LONG_EDGE, divideByIllumination, estimateBilevelWhite, estimateIllumination, type Illumination } from './illumination';
+import {
+  ANALYSIS_LONG_EDGE,
+  divideByIllumination,
+  estimateBilevelWhite,
+  estimateIllumination,
+  type Illumination,
+} from './illumination';
 import { measureMargins, whitenMargins } from './margins';
 import { sharpenPage } from './sharpen';
 import { applyTone, measureLevels, measurePhotoLevels } from './tone';
@@ -54,9 +60,9 @@ export function cleanPage(analysis: PageAnalysis, appearance: ScanAppearance, lo
   const source = analysis.photo.getBitmap(scale);
   const size = scaleToLongEdge(analysis.paperSize, longEdgePixels);
   if (appearance.mode === 'photo') {
- const page = warpPage(source, analysis.corners, size);
-return applyTone(page, measurePhotoLevels(page), appearance);
-}
+    const page = warpPage(source, analysis.corners, size);
+    return applyTone(page, measurePhotoLevels(page), appearance);
+  }
 
   const page = flattenPage(analysis, source, size, appearance.mode);
   const levels = measureLevels(page);

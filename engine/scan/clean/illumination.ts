@@ -61,7 +61,8 @@ export function estimateIllumination(page: RgbBitmap, sourceLongEdge: number): I
   );
   const [red, green, blue] = paperColor.map(({ values }) => values);
   const paperLuma = createField(background);
-  for (let index = 0; index < mask.length; index++) paperLuma.values[index] = computeLuma(red[index], green[index], blue[index]);
+  for (let index = 0; index < mask.length; index++)
+    paperLuma.values[index] = computeLuma(red[index], green[index], blue[index]);
   return { paperColor, paperLuma, background };
 }
 

@@ -127,7 +127,9 @@ export function findPaperMask(page: RgbBitmap): Float32Array {
     if (!isPaperRegion(region, paper, page)) continue;
     for (const index of region.pixelIndexes) {
       const pixel = createColor(getPixelLuma(page, index), page.data[index * 3], page.data[index * 3 + 2]);
-      mask[index] = Number(pixel.luma > MIN_SHADOW_RATIO * paper.luma && getTintDistance(pixel, paper) < MAX_TINT_DISTANCE);
+      mask[index] = Number(
+        pixel.luma > MIN_SHADOW_RATIO * paper.luma && getTintDistance(pixel, paper) < MAX_TINT_DISTANCE,
+      );
     }
   }
   return mask;

@@ -1,12 +1,5 @@
 import type { Point, Size } from '@/domain/geometry';
-import {
-  FULL_FRAME,
-  getQuadArea,
-  isConvexQuad,
-  orderCorners,
-  scaleQuad,
-  type Quad,
-} from '@/domain/scan/quad';
+import { FULL_FRAME, getQuadArea, isConvexQuad, orderCorners, scaleQuad, type Quad } from '@/domain/scan/quad';
 import { MAX_CORNER_COSINE, findCornerQuads } from './cornerCandidates';
 import { getEdgeSupport, type EdgeMap } from './edgeMap';
 import { createLine, getLineCosine, getLinePoint, getLinePosition, intersectLines, type Line } from './lines';

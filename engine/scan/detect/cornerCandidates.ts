@@ -22,7 +22,9 @@ interface Corner {
 }
 
 function getEndPositions(segment: Segment, width: number): number[] {
-  const positions = segment.pixelIndexes.map((index) => getLinePosition(segment, { x: index % width, y: index / width }));
+  const positions = segment.pixelIndexes.map((index) =>
+    getLinePosition(segment, { x: index % width, y: index / width }),
+  );
   return [Math.min(...positions), Math.max(...positions)];
 }
 
@@ -59,7 +61,8 @@ function isLinked(first: Corner, second: Corner): boolean {
 export function findCornerQuads(edges: EdgeMap, segments: Segment[]): Quad[] {
   const corners = findCorners(edges, segments.slice(0, MAX_SEGMENT_COUNT));
   return corners.flatMap((first, index) => {
-    const listNextCorners = (corner: Corner): Corner[] => corners.slice(0, index).filter((next) => isLinked(corner, next));
+    const listNextCorners = (corner: Corner): Corner[] =>
+      corners.slice(0, index).filter((next) => isLinked(corner, next));
     return listNextCorners(first).flatMap((second) =>
       listNextCorners(second).flatMap((third) =>
         listNextCorners(third)

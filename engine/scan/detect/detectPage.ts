@@ -40,6 +40,9 @@ export function detectPage(photo: Photo, edges = computePhotoEdges(photo)): Quad
   if (!outline) return null;
   const coarse = normalizeQuad(refineCorners(edges.closed, outline, CURL_SEARCH), edges);
   const fine = refineCorners(photo.bitmap, scaleQuad(coarse, photo.size), createFineSearch(photo, edges));
-  const corners = mapQuad(normalizeQuad(fine, photo.size), ({ x, y }) => ({ x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) }));
+  const corners = mapQuad(normalizeQuad(fine, photo.size), ({ x, y }) => ({
+    x: clampNumber(x, 0, 1),
+    y: clampNumber(y, 0, 1),
+  }));
   return isConvexQuad(corners) ? corners : null;
 }

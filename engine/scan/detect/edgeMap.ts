@@ -20,7 +20,10 @@ const TEXTURE_FACTOR = 1.25;
 /** An edge supports a line when their normals are within 20 degrees. */
 const MIN_NORMAL_COSINE = 0.94;
 
-const LIGHTNESS_BY_LUMA = Float32Array.from({ length: 256 }, (_, luma) => LIGHTNESS_GAIN * Math.log(1 + luma / LUMA_OFFSET));
+const LIGHTNESS_BY_LUMA = Float32Array.from(
+  { length: 256 },
+  (_, luma) => LIGHTNESS_GAIN * Math.log(1 + luma / LUMA_OFFSET),
+);
 
 export interface EdgeMap extends Size {
   /** The image without its thin dark marks. */
@@ -86,7 +89,8 @@ function computeGradient(channels: Float32Array[], { width, height }: Size): Flo
 
 function measureTexture(magnitude: Float32Array, size: Size): Float32Array {
   const limited = new Float32Array(magnitude.length);
-  for (let index = 0; index < limited.length; index++) limited[index] = Math.min(MAX_TEXTURE_GRADIENT, magnitude[index]);
+  for (let index = 0; index < limited.length; index++)
+    limited[index] = Math.min(MAX_TEXTURE_GRADIENT, magnitude[index]);
   return blurPlane(limited, size, TEXTURE_RADIUS);
 }
 

@@ -35,4 +35,3 @@ export function intersectLines(first: Line, second: Line): Point {
   const sine = first.normal.x * second.normal.y - first.normal.y * second.normal.x;
   return getLinePoint(first, -getSignedDistance(second, first.origin) / sine);
 }
-

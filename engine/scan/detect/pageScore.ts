@@ -48,7 +48,10 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
     skew: saturateValue(skew, HALF_SKEW),
     elongation: Math.max(0, elongation - A4_ELONGATION),
-    paperRatioError: saturateValue(Math.max(0, LETTER_ELONGATION - elongation, elongation - A4_ELONGATION), HALF_RATIO_ERROR),
+    paperRatioError: saturateValue(
+      Math.max(0, LETTER_ELONGATION - elongation, elongation - A4_ELONGATION),
+      HALF_RATIO_ERROR,
+    ),
     interiorLightness: getInteriorMean((index) => lightness[index]) / MAX_LIGHTNESS,
     interiorChroma: saturateValue(
       getInteriorMean((index) => Math.abs(redness[index]) + Math.abs(yellowness[index])),

@@ -63,7 +63,8 @@ function computeResponses(profiles: Float32Array[], stepCount: number): number[]
   const halfResponse = Math.max(MIN_HALF_RESPONSE, magnitude / 2);
   return profiles.map((steps) =>
     Array.from({ length: steps.length / 3 }, (_, index) => {
-      const projection = (steps[index * 3] * red + steps[index * 3 + 1] * green + steps[index * 3 + 2] * blue) / magnitude;
+      const projection =
+        (steps[index * 3] * red + steps[index * 3 + 1] * green + steps[index * 3 + 2] * blue) / magnitude;
       return saturateValue(Math.max(0, projection), halfResponse);
     }),
   );

@@ -32,10 +32,21 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
         <IconButton icon={ArrowLeft} label={t('actions.back')} variant="muted" onPress={navigation.goBack} />
       </Row>
       {pageCount > 1 && (
-        <IconButton icon={ChevronLeft} label={t('common.previousPage')} disabled={pageIndex === 0} onPress={() => onPageIndexChange(pageIndex - 1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.previousPage')}
+          disabled={pageIndex === 0}
+          onPress={() => onPageIndexChange(pageIndex - 1)}
+        />
       )}
       <View style={styles.title}>
-        <AppText role="heading" variant="headline" isCentered numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant="headline"
+          isCentered
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t('scan.page.adjust')}
         </AppText>
         <AppText variant="footnote" color="contentSecondary" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -43,7 +54,12 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
         </AppText>
       </View>
       {pageCount > 1 && (
-        <IconButton icon={ChevronRight} label={t('common.nextPage')} disabled={pageIndex === pageCount - 1} onPress={() => onPageIndexChange(pageIndex + 1)} />
+        <IconButton
+          icon={ChevronRight}
+          label={t('common.nextPage')}
+          disabled={pageIndex === pageCount - 1}
+          onPress={() => onPageIndexChange(pageIndex + 1)}
+        />
       )}
       <Row style={[styles.side, styles.trailing]}>
         <AppButton label={t('actions.done')} variant="gradient" disabled={!onDone} onPress={onDone} />

@@ -20,7 +20,12 @@ export type StageView = 'corners' | 'preview';
 function CornerHint({ draft: { page, hasValidCorners } }: { draft: PageDraft }): ReactElement | null {
   const { t } = useTranslation();
   if (!hasValidCorners) {
-    return <HintPill icon={<AppIcon icon={TriangleAlert} color="dangerSolid" size={18} />} message={t('scan.adjust.crossed')} />;
+    return (
+      <HintPill
+        icon={<AppIcon icon={TriangleAlert} color="dangerSolid" size={18} />}
+        message={t('scan.adjust.crossed')}
+      />
+    );
   }
   if (page.detectedCorners || !isFullFrame(page.corners)) return null;
   return <HintPill icon={<AppIcon icon={Move} color="categoryScan" size={18} />} message={t('scan.adjust.noEdges')} />;

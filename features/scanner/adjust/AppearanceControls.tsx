@@ -23,7 +23,13 @@ export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isC
     <View>
       <View role="radiogroup" aria-label={t('scan.mode')} style={styles.modes}>
         {SCAN_MODES.map((mode) => (
-          <TouchArea key={mode} role="radio" aria-checked={mode === page.mode} onPress={() => saveChanges({ mode })} style={styles.mode}>
+          <TouchArea
+            key={mode}
+            role="radio"
+            aria-checked={mode === page.mode}
+            onPress={() => saveChanges({ mode })}
+            style={styles.mode}
+          >
             <View style={[styles.ring, mode === page.mode && styles.selectedRing]}>
               <View style={[styles.thumbnail, isCompact && styles.compactThumbnail]}>
                 {/* Without the sliders' values, so that the large preview alone follows a drag. */}
@@ -54,7 +60,14 @@ export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isC
 const useStyles = createThemedStyles(({ colors }) => ({
   modes: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs },
   mode: { flex: 1, alignItems: 'center', gap: 2, borderRadius: RADII.field },
-  ring: { width: '100%', maxWidth: 76, padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADII.field },
+  ring: {
+    width: '100%',
+    maxWidth: 76,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADII.field,
+  },
   selectedRing: { borderColor: colors.brandSolid },
   thumbnail: {
     height: 80,

@@ -30,7 +30,12 @@ export function CleanedPreview({ page, stageSize }: { page: SessionPage; stageSi
   }
   if (!lastValue) return <PendingIndicator />;
   return (
-    <View accessible role="img" aria-label={t('scan.adjust.previewLabel')} style={[styles.page, fitSize(lastValue.size, bounds)]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('scan.adjust.previewLabel')}
+      style={[styles.page, fitSize(lastValue.size, bounds)]}
+    >
       <PreviewImage uri={lastValue.imageUri} />
     </View>
   );

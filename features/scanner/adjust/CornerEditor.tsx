@@ -42,7 +42,10 @@ function moveCorner(corners: Quad, index: number, offset: Point): Quad {
 
 /** Leaves room for a handle on the photo's own corner. */
 function getImageRect(imageSize: Size, stage: Size): Rect {
-  const { width, height } = fitSize(imageSize, { width: stage.width - SPACING.xxl, height: stage.height - SPACING.xxl });
+  const { width, height } = fitSize(imageSize, {
+    width: stage.width - SPACING.xxl,
+    height: stage.height - SPACING.xxl,
+  });
   return { x: (stage.width - width) / 2, y: (stage.height - height) / 2, width, height };
 }
 
@@ -100,7 +103,13 @@ export function CornerEditor(props: CornerEditorProps): ReactElement {
           />
         </GestureDetector>
       ))}
-      <Magnifier imageUri={imageUri} imageRect={imageRect} stageSize={stageSize} corners={points} cornerIndex={activeIndex} />
+      <Magnifier
+        imageUri={imageUri}
+        imageRect={imageRect}
+        stageSize={stageSize}
+        corners={points}
+        cornerIndex={activeIndex}
+      />
     </>
   );
 }

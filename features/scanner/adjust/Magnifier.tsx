@@ -40,7 +40,9 @@ export function Magnifier({ imageUri, imageRect, stageSize, corners, cornerIndex
   });
   return (
     <Animated.View aria-hidden style={[styles.lens, { opacity: cornerIndex === null ? 0 : 1 }, lensStyle]}>
-      <Animated.View style={[styles.image, { width: imageRect.width * ZOOM, height: imageRect.height * ZOOM }, imageStyle]}>
+      <Animated.View
+        style={[styles.image, { width: imageRect.width * ZOOM, height: imageRect.height * ZOOM }, imageStyle]}
+      >
         <PreviewImage uri={imageUri} />
       </Animated.View>
       <View style={styles.rim}>

@@ -33,7 +33,13 @@ export function PageActions({ draft: { page, saveChanges } }: { draft: PageDraft
         onPress={() => saveChanges({ rotation: normalizeRotation(page.rotation + 90) })}
         style={styles.button}
       />
-      <AppButton label={t('actions.delete')} icon={Trash} variant="neutralDanger" onPress={() => deletePage(page.id)} style={styles.button} />
+      <AppButton
+        label={t('actions.delete')}
+        icon={Trash}
+        variant="neutralDanger"
+        onPress={() => deletePage(page.id)}
+        style={styles.button}
+      />
     </Row>
   );
 }

@@ -6,7 +6,6 @@ import { Column } from '@/components/Stack';
 import { TOOL_PANEL_WIDTH } from '@/constants/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import type { SessionPage } from '@/domain/scan/sessionPage';
-import { useScanPages } from '@/features/scanner/useScanSession';
 import { useAction } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -33,7 +32,6 @@ export function PageAdjuster({ storedPage, position, preferredView, onViewChange
   const styles = useStyles();
   const hasSidePanel = useLayout().contentWidth >= 2 * TOOL_PANEL_WIDTH;
   const isCompact = useWindowDimensions().height < MIN_FULL_PANEL_HEIGHT && !hasSidePanel;
-  const isEveryPageAnalyzed = useScanPages().every(({ imageSize }) => imageSize);
   const draft = usePageDraft(storedPage, () => onViewChange('preview'));
   const view = draft.hasValidCorners ? preferredView : 'corners';
   const saveScan = useScanSaving();
@@ -48,7 +46,7 @@ export function PageAdjuster({ storedPage, position, preferredView, onViewChange
 
   return (
     <>
-      <AdjustHeader {...position} onDone={draft.hasValidCorners && isEveryPageAnalyzed ? finishScan : undefined} />
+      <AdjustHeader {...position} onDone={draft.hasValidCorners ? finishScan : undefined} />
       <Column isFlexible style={hasSidePanel && styles.sideBySide}>
         <Column isFlexible>
           <AdjustStage draft={draft} view={view} />

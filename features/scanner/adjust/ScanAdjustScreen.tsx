@@ -1,13 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
-import { Column } from '@/components/Stack';
-import { PendingIndicator } from '@/features/scanner/ScanThumbnail';
 import { useScannerScreenOptions } from '@/features/scanner/useScannerScreenOptions';
 import { useScanPages } from '@/features/scanner/useScanSession';
 import type { ScreenProps } from '@/hooks/navigation';
 import { AdjustHeader } from './AdjustHeader';
 import type { StageView } from './AdjustStage';
 import { PageAdjuster } from './PageAdjuster';
+import { PendingPage } from './PendingPage';
 
 export function ScanAdjustScreen({ navigation, route }: ScreenProps<'ScanAdjust'>): ReactElement {
   const pages = useScanPages();
@@ -30,9 +29,7 @@ export function ScanAdjustScreen({ navigation, route }: ScreenProps<'ScanAdjust'
       {page && !page.imageSize && (
         <>
           <AdjustHeader {...position} />
-          <Column isFlexible style={{ justifyContent: 'center' }}>
-            <PendingIndicator />
-          </Column>
+          <PendingPage pageId={page.id} />
         </>
       )}
     </Screen>

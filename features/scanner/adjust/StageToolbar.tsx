@@ -52,7 +52,12 @@ export function StageToolbar({ draft, view, onViewChange }: StageToolbarProps): 
         />
       )}
       {view === 'preview' && pageCount > 1 && (
-        <AppButton label={t('scan.adjust.applyToAll')} variant="plain" onPress={applyToAllPages} style={styles.shortcut} />
+        <AppButton
+          label={t('scan.adjust.applyToAll')}
+          variant="plain"
+          onPress={applyToAllPages}
+          style={styles.shortcut}
+        />
       )}
     </Row>
   );

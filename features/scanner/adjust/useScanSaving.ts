@@ -27,7 +27,7 @@ export function useScanSaving(): () => Promise<void> {
     );
     navigation.dispatch((state) => {
       const routes = [state.routes[0], { name: 'Editor', params: { documentId: document.id } }];
-      return CommonActions.reset({ index: 1, routes });
+      return CommonActions.reset({ ...state, index: 1, routes });
     });
     await session.deleteAllPages();
   };

@@ -36,7 +36,12 @@ export function CameraStatusView({ status, onRecover, onImport }: CameraStatusVi
         message={t(`scan.access.${status}.message`)}
       >
         {recovery && <AppButton {...recovery} onPress={onRecover} />}
-        <AppButton label={t('scan.importPhotos')} icon={Images} variant={recovery ? 'neutral' : 'primary'} onPress={onImport} />
+        <AppButton
+          label={t('scan.importPhotos')}
+          icon={Images}
+          variant={recovery ? 'neutral' : 'primary'}
+          onPress={onImport}
+        />
       </StatusView>
     </ScreenScrollView>
   );

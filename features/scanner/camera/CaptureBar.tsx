@@ -44,7 +44,11 @@ export function CaptureBar({ shutter, pageCount, onImport, onDone }: CaptureBarP
       {shutter}
       <Row isFlexible style={styles.trailing}>
         {pageCount > 0 && (
-          <TouchArea aria-label={t('scan.finish', { count: pageCount })} onPress={onDone} style={[styles.button, styles.done]}>
+          <TouchArea
+            aria-label={t('scan.finish', { count: pageCount })}
+            onPress={onDone}
+            style={[styles.button, styles.done]}
+          >
             <BrandGradient />
             <AppText variant="button" color="contentOnGradient" {...LABEL_PROPS}>
               {t('actions.done')}
@@ -64,7 +68,13 @@ export function CaptureBar({ shutter, pageCount, onImport, onDone }: CaptureBarP
 const useStyles = createThemedStyles(({ colors }) => {
   const circle = { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round } as const;
   return {
-    bar: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
+    bar: {
+      width: '100%',
+      maxWidth: MAX_FORM_WIDTH,
+      alignSelf: 'center',
+      paddingHorizontal: SPACING.md,
+      paddingTop: SPACING.xs,
+    },
     trailing: { justifyContent: 'flex-end' },
     button: { ...circle, flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
     photosIcon: { ...circle, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, backgroundColor: colors.surfaceMuted },

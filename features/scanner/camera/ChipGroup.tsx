@@ -25,7 +25,13 @@ export function ChipGroup<Value>({ label, chips, value, variant, onValueChange }
       {chips.map((chip) => {
         const isSelected = chip.value === value;
         return (
-          <TouchArea key={chip.label} role="radio" aria-checked={isSelected} onPress={() => onValueChange(chip.value)} style={styles.target}>
+          <TouchArea
+            key={chip.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onValueChange(chip.value)}
+            style={styles.target}
+          >
             <View style={[styles.chip, variant === 'solid' && styles.wideChip, isSelected && styles[variant]]}>
               <AppText
                 variant="control"
@@ -47,7 +53,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   group: { maxWidth: '100%', flexShrink: 1, flexDirection: 'row', alignSelf: 'center', paddingHorizontal: SPACING.xs },
   track: { borderRadius: RADII.round, backgroundColor: colors.surfaceMuted },
   target: { height: MIN_TOUCH_SIZE, flexShrink: 1, paddingVertical: SPACING.xs, borderRadius: RADII.round },
-  chip: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADII.round, overflow: 'hidden' },
+  chip: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.round,
+    overflow: 'hidden',
+  },
   wideChip: { paddingHorizontal: SPACING.lg + SPACING.xs },
   solid: { backgroundColor: colors.paper },
   subtle: { backgroundColor: colors.surfaceMuted },

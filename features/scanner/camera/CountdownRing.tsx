@@ -26,13 +26,20 @@ export function CountdownRing({ stableSinceMs, size, strokeWidth }: CountdownRin
   useEffect(() => {
     fraction.set(0);
     if (stableSinceMs === null) return;
-    fraction.set(withTiming(1, { duration: STABLE_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+    fraction.set(
+      withTiming(1, { duration: STABLE_DURATION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
   }, [fraction, stableSinceMs]);
 
   return (
     <Svg width={size} height={size} style={{ transform: [{ rotate: '-90deg' }], pointerEvents: 'none' }}>
       <Circle {...ring} stroke={applyOpacity(colors.contentPrimary, 0.3)} />
-      <AnimatedCircle {...ring} animatedProps={arcProps} stroke={colors.categoryScan} strokeDasharray={[circumference, circumference]} />
+      <AnimatedCircle
+        {...ring}
+        animatedProps={arcProps}
+        stroke={colors.categoryScan}
+        strokeDasharray={[circumference, circumference]}
+      />
     </Svg>
   );
 }

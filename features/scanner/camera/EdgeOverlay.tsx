@@ -35,7 +35,14 @@ export function EdgeOverlay({ tracker, viewSize }: { tracker: PageTracker; viewS
     <Animated.View aria-hidden style={[styles.overlay, { opacity }]}>
       <PageOutline corners={corners} size={viewSize} color="categoryScan" shading="inside" />
       {CORNER_INDEXES.map((index) => (
-        <CornerDot key={index} corners={corners} index={index} diameter={16} color="categoryScan" testID="edge-corner" />
+        <CornerDot
+          key={index}
+          corners={corners}
+          index={index}
+          diameter={16}
+          color="categoryScan"
+          testID="edge-corner"
+        />
       ))}
     </Animated.View>
   );

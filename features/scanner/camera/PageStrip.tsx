@@ -41,7 +41,12 @@ export function PageStrip({ onAdjust, onRetake }: PageStripProps): ReactElement 
       { value: () => onAdjust(pageId), label: t('scan.page.adjust'), icon: SlidersHorizontal },
       { value: () => onRetake(pageId), label: t('scan.page.retake'), icon: Camera },
       { value: movePage(-1), label: t('scan.page.moveEarlier'), icon: ArrowLeft, disabled: pageIndex === 0 },
-      { value: movePage(1), label: t('scan.page.moveLater'), icon: ArrowRight, disabled: pageIndex === pages.length - 1 },
+      {
+        value: movePage(1),
+        label: t('scan.page.moveLater'),
+        icon: ArrowRight,
+        disabled: pageIndex === pages.length - 1,
+      },
       { value: () => deletePage(pageId), label: t('actions.delete'), icon: Trash, isDestructive: true },
     ]);
     await runChoice?.();

@@ -12,6 +12,7 @@ import { Row } from '@/components/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { ChipGroup } from './ChipGroup';
 import type { CameraStatus } from './useCameraAccess';
 
 export interface CameraSettings {

@@ -15,6 +15,7 @@ import { CameraStatusView } from './CameraStatusView';
 import { CaptureBar } from './CaptureBar';
 import { CaptureHint } from './CaptureHint';
 import { ChipGroup } from './ChipGroup';
+import { PageStrip } from './PageStrip';
 import { ScannerHeader, type CameraSettings } from './ScannerHeader';
 import { ShutterButton } from './ShutterButton';
 import { useCameraAccess } from './useCameraAccess';
@@ -61,7 +62,12 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
 
   return (
     <Screen>
-      <ScannerHeader status={status} settings={settings} onSettingsChange={changeSettings} onClose={navigation.goBack} />
+      <ScannerHeader
+        status={status}
+        settings={settings}
+        onSettingsChange={changeSettings}
+        onClose={navigation.goBack}
+      />
       <Column isFlexible>
         {isCameraOn && (
           <Viewfinder
@@ -69,7 +75,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
             tracker={tracker}
             deviceId={deviceId}
             isTorchOn={isTorchOn}
-            hint={stream && <CaptureHint status={capture.status} isAutomatic={isAutomatic} stableSinceMs={capture.stableSinceMs} />}
+            hint={
+              stream && (
+                <CaptureHint status={capture.status} isAutomatic={isAutomatic} stableSinceMs={capture.stableSinceMs} />
+              )
+            }
             blinkOpacity={capture.blinkOpacity}
             onStreamChange={setStream}
             onError={reportFailure}
@@ -94,7 +104,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
         />
       )}
       <CaptureBar
-        shutter={hasCamera ? <ShutterButton stableSinceMs={capture.stableSinceMs} disabled={!stream} onPress={capture.capturePage} /> : undefined}
+        shutter={
+          hasCamera ? (
+            <ShutterButton stableSinceMs={capture.stableSinceMs} disabled={!stream} onPress={capture.capturePage} />
+          ) : undefined
+        }
         pageCount={pages.length}
         onImport={importPhotos}
         onDone={openAdjustScreen}

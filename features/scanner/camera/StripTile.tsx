@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { TouchArea } from '@/components/TouchArea';
 import { MOTION, RADII, SPACING } from '@/constants/theme';
 import type { SessionPage } from '@/domain/scan/sessionPage';
-import { PendingIndicator, ScanThumbnail } from '@/features/scanner/ScanThumbnail';
+import { ScanThumbnail } from '@/features/scanner/ScanThumbnail';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 export const TILE_SIZE = { width: 44, height: 58 };
@@ -60,14 +60,23 @@ export function StripTile({ page, pageIndex, pageCount, drag, onPress, onDrop }:
     const active = drag.get();
     if (active?.pageId === pageId) return { zIndex: 1, transform: [{ translateX: active.x }, { scale: LIFTED_SCALE }] };
     const index = active ? getShiftedIndex(pageIndex, active.startIndex, Math.round(active.x / TILE_PITCH)) : pageIndex;
-    return { zIndex: 0, transform: [{ translateX: withTiming(index * TILE_PITCH, { duration: MOTION.fadeMs }) }, { scale: 1 }] };
+    return {
+      zIndex: 0,
+      transform: [{ translateX: withTiming(index * TILE_PITCH, { duration: MOTION.fadeMs }) }, { scale: 1 }],
+    };
   });
 
   return (
     <GestureDetector gesture={reorder} touchAction="pan-y">
       <Animated.View style={[styles.slot, positionStyle]}>
-        <TouchArea aria-label={t('common.pageNumber', { number: pageIndex + 1 })} aria-busy={!page.imageSize} onPress={onPress}>
-          <View style={styles.thumbnail}>{page.imageSize ? <ScanThumbnail page={page} /> : <PendingIndicator />}</View>
+        <TouchArea
+          aria-label={t('common.pageNumber', { number: pageIndex + 1 })}
+
+          onPress={onPress}
+        >
+          <View style={styles.thumbnail}>
+            <ScanThumbnail page={page} />
+          </View>
           <View style={styles.badge}>
             <AppText variant="toolbar" allowFontScaling={false}>
               {pageIndex + 1}
@@ -84,6 +93,14 @@ const useStyles = createThemedStyles(({ colors }) => {
   return {
     slot: { position: 'absolute', left: 0 },
     thumbnail: { ...centered, ...TILE_SIZE, borderRadius: RADII.page, overflow: 'hidden' },
-    badge: { ...centered, position: 'absolute', right: -5, bottom: -5, minWidth: 20, height: 20, borderRadius: RADII.round },
+    badge: {
+      ...centered,
+      position: 'absolute',
+      right: -5,
+      bottom: -5,
+      minWidth: 20,
+      height: 20,
+      borderRadius: RADII.round,
+    },
   };
 });

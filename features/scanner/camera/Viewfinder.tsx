@@ -21,7 +21,13 @@ interface ViewfinderProps extends Omit<CameraPreviewProps, 'onReady'> {
   onStreamChange: (stream: CameraStream | null) => void;
 }
 
-export function Viewfinder({ tracker, blinkOpacity, hint, onStreamChange, ...previewProps }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  tracker,
+  blinkOpacity,
+  hint,
+  onStreamChange,
+  ...previewProps
+}: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { Preview } = useServices().cameraSource;
   const { isWide } = useLayout();

@@ -35,7 +35,9 @@ export function useLiveCapture(stream: CameraStream | null, options: LiveCapture
   const reportError = useErrorReporter();
   const hasOpenSheet = useStore(overlayStore, (state) => getTopSheet(state) !== undefined);
   const status = useStore(tracker.store, (state) => state.status);
-  const stableSinceMs = useStore(tracker.store, ({ anchor }) => (isAutomatic && anchor?.corners ? anchor.timestampMs : null));
+  const stableSinceMs = useStore(tracker.store, ({ anchor }) =>
+    isAutomatic && anchor?.corners ? anchor.timestampMs : null,
+  );
   const blinkOpacity = useSharedValue(0);
 
   const [capturePage] = useAction(async () => {
@@ -45,7 +47,7 @@ export function useLiveCapture(stream: CameraStream | null, options: LiveCapture
       // The feedback tells the user that the page may be moved, so it comes after the exposure.
       void impactAsync(ImpactFeedbackStyle.Medium);
       blinkOpacity.set(BLINK_OPACITY);
- blinkOpacity.set(withTiming(0));
+      blinkOpacity.set(withTiming(0));
       await onPhoto(photoUri);
     }, 'jpg');
   });

@@ -36,5 +36,7 @@ export function useSessionLifecycle(): void {
   });
 
   // While Scan Adjust covers the Scanner, it is removed only by saving or by a jump that leaves the pages stored.
-  usePreventRemove(useIsFocused() && pageCount > 0, ({ data }) => confirmLeaving(() => navigation.dispatch(data.action)));
+  usePreventRemove(useIsFocused() && pageCount > 0, ({ data }) =>
+    confirmLeaving(() => navigation.dispatch(data.action)),
+  );
 }

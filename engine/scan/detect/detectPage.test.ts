@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { getQuadDistance, isConvexQuad, scaleQuad } from '@/domain/scan/quad';
+import { Photo } from '@/engine/scan/Photo';
+import {
+  BLANK_PRINT,
+  DESKS,
+  createTextPrint,
+  renderScene,
+  type SceneOptions,
+  type Texture,
+} from '@/testing/scanScenes';
+import { detectPage } from './detectPage';
+
+const textPrint = createTextPrint();
+const openBook: Texture = (x, y) =>
+  textPrint((2 * x) % 1, y).map((value) => value * Math.min(1, 0.55 + 12 * Math.abs(x - 0.5)));
+const illustratedPrint: Texture = (x, y) =>
+  x > 0.2 && x < 0.8 && y > 0.3 && y < 0.6 ? [60, 90, 130] : textPrint(x, y);
+
+const detectInScene = (options: SceneOptions) => detectPage(new Photo(renderScene(options).bitmap));
+
+function measureErrorPixels(options: SceneOptions) {
+  const { bitmap, corners } = renderScene(options);
+  const detected = detectPage(new Photo(bitmap));
+  return detected ? getQuadDistance(scaleQuad(detected, bitmap), scaleQuad(corners, bitmap)) : Infinity;
+}
+
+test.each<[string, SceneOptions]>([
+  ['a page on wood', {}],
+  ['a page on a white desk', { desk: DESKS.white }],
+  ['a page on a checked cloth', { desk: DESKS.checked }],
+  ['a page in a shadow', { shadowDepth: 0.5 }],
+  ['a page turned by 40 degrees', { rotation: 0.7, height: 0.5 }],
+  ['a blank page', { print: BLANK_PRINT }],
+  ['a page with a large picture', { print: illustratedPrint }],
+  ['a receipt', { aspectRatio: 0.3 }],
+  ['an open book', { print: openBook, aspectRatio: 1.4, size: { width: 720, height: 540 } }],
+])('finds the corners of %s', (_name, options) => {
+  expect(measureErrorPixels(options)).toBeLessThan(4);
+});
+
+test('refines the corners to within three pixels of a large photo', () => {
+  expect(measureErrorPixels({ size: { width: 1800, height: 2400 } })).toBeLessThan(3);
+});
+
+test('extends a page that the frame cuts off to the border of the photo', () => {
+  const corners = detectInScene({ offset: { x: 0, y: 0.2 }, rotation: 0, tilt: 0 });
+  expect(corners?.map(({ y }) => Number(y.toFixed(2)))).toEqual([0.35, 0.35, 1, 1]);
+});
+
+test.each(Object.entries(DESKS))('finds no page on an empty %s desk', (_name, desk) => {
+  expect(detectInScene({ desk, print: null })).toBeNull();
+});
+
+test('does not crop to a picture on a page that fills the photo', () => {
+  expect(detectInScene({ print: illustratedPrint, height: 1.1, rotation: 0, tilt: 0 })).toBeNull();
+});
+
+test('returns a convex quadrilateral or null for a photo of any shape', () => {
+  const length = fc.integer({ min: 1, max: 200 });
+  const property = fc.property(length, length, (width, height) => {
+    const corners = detectInScene({ size: { width, height }, desk: DESKS.checked });
+    expect(corners === null || isConvexQuad(corners)).toBe(true);
+  });
+  fc.assert(property, { seed: 1, numRuns: 25 });
+});

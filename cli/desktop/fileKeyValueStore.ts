@@ -1,11 +1,17 @@
 import { existsSync, mkdirSync, readFileSync, readdirSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
+import { createId } from '@/domain/ids';
 import { accessFile } from '@/engine/hosts/node/fileErrors';
 import type { KeyValueStore } from '@/services/device/KeyValueStore';
 
 const RECORD_EXTENSION = '.json';
+
+async function replaceFile(filePath: string, text: string): Promise<void> {
+  const stagedPath = `${filePath}.${createId()}`;
+  await writeFile(stagedPath, text, { flush: true });
+  await rename(stagedPath, filePath);
+}
 
 /** Keeps each record in a file of its own in `directory`. */
 export function createFileKeyValueStore(directory: string): KeyValueStore {
@@ -20,7 +26,7 @@ export function createFileKeyValueStore(directory: string): KeyValueStore {
         .map((fileName) => decodeURIComponent(path.basename(fileName, RECORD_EXTENSION)))
         .filter((key) => key.startsWith(keyPrefix))
         .map((key) => [key, readRecord(key)]),
-    setItem: (key, value) => accessFile(getPath(key), () => writeFileAtomic(getPath(key), value)),
+    setItem: (key, value) => accessFile(getPath(key), () => replaceFile(getPath(key), value)),
     removeItem: (key) => rm(getPath(key), { force: true }),
   };
 }

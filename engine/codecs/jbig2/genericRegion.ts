@@ -10,7 +10,7 @@ const CONTEXT_COUNT = 1 << 16;
 const SPREAD_BITS = Int32Array.from({ length: 256 }, (_, byte) => parseInt(byte.toString(2), 16));
 
 /** A bitmap with white margins, so that reading a context pixel needs no bounds check. */
-export interface PaddedBitmap {
+interface PaddedBitmap {
   data: Uint8Array;
   stride: number;
   /** The offset of the byte that holds pixel 0,0. */

@@ -4,7 +4,7 @@ import { removeUnusedResources } from '@/engine/pdf/unusedResources';
 import { copyContent } from './content/copyContent';
 import { attachContent, detachContent, type SourceContent } from './content/DocumentContent';
 import { PageDependencies } from './content/PageDependencies';
-import { hasSharedResources, unshareFormResources } from './content/sharedResources';
+import { SharedResources, unshareFormResources } from './content/SharedResources';
 
 /** InDesign and Illustrator store JPEG previews of pages in the XMP metadata. */
 const PAGE_PREVIEW_PATTERN = /<((?:xmp|xap):(?:Thumbnails|PageInfo))>[^]*?<\/\1>/g;
@@ -13,7 +13,7 @@ const PAGE_PREVIEW_PATTERN = /<((?:xmp|xap):(?:Thumbnails|PageInfo))>[^]*?<\/\1>
 export class PageSelector {
   private readonly content: SourceContent;
   private dependencies: PageDependencies | undefined;
-  private hasSharedResources: boolean | undefined;
+  private sharedResources: SharedResources | undefined;
 
   constructor(
     private readonly source: PdfFile,
@@ -29,13 +29,12 @@ export class PageSelector {
       attachContent(document, copyContent(this.content, document.context, pageIndexes));
     } else {
       this.dependencies ??= new PageDependencies(this.content);
-      this.hasSharedResources ??= hasSharedResources(this.content.dictionaries);
+      this.sharedResources ??= new SharedResources(this.content);
       const isKept = this.dependencies.createFilter(pageIndexes);
       attachContent(document, copyContent(this.content, document.context, pageIndexes, isKept));
       removeFromMetadata(document, PAGE_PREVIEW_PATTERN);
-      if (this.hasSharedResources) {
+      if (this.sharedResources.hasUnusedResources(pageIndexes)) {
         unshareFormResources(document.catalog);
-        // This parses every content stream, which takes longer than all the other steps together.
         await removeUnusedResources(document, this.signal);
       }
     }

@@ -1,5 +1,5 @@
 import { PDFDict, PDFNumber, type PDFContext, type PDFObject } from 'pdf-lib';
-import { getArray, getDictionaries, getDictionary, getEntry, getName } from '@/engine/pdf/objects';
+import { getArray, getDictionaries, getDictionary, getEntry, getName, isString } from '@/engine/pdf/objects';
 import { getDestinationArray, listDestinationEntries } from './destinations';
 import { getRawElements, getRawEntry, setEntry } from './dictionaries';
 import type { SourceContent } from './DocumentContent';
@@ -116,7 +116,8 @@ export class PageDependencies {
 
   /** Replaces each bare marked-content identifier with a dictionary, which can be removed with its page. */
   private indexSpanningElement(element: PDFDict, page: PDFObject | undefined, pageIndexes: number[]): void {
-    STRUCTURE_TEXT_KEYS.forEach((key) => this.requirePages(getEntry(element, key), pageIndexes));
+    const texts = STRUCTURE_TEXT_KEYS.map((key) => getEntry(element, key)).filter(isString);
+    texts.forEach((text) => this.requirePages(text, pageIndexes));
     const kids = getRawElements(element, 'K').map((kid) => {
       if (!(kid instanceof PDFNumber)) return kid;
       const reference = this.context.obj({ Type: 'MCR', Pg: page, MCID: kid });

@@ -1,13 +1,21 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { interleavePlanes, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
-import { cropBitmap, resamplePlane } from '@/engine/codecs/resample';
+import { resamplePlane } from '@/engine/codecs/resample';
 import { BLOCK_SIZE, getComponentScale, hasYccTransform, type JpegComponent, type JpegFrame } from './frame';
 import { OUTPUT_BLOCK_SIZES, decodeBlocks } from './inverseDct';
 import { readJpeg } from './readJpeg';
 
 /** Resampling by a ratio near 1 blurs unevenly, so the scaled transform leaves the filter something to reduce. */
 const MIN_OVERSAMPLING = 1.15;
+
+/** An encoder may pad the last blocks with anything, which must not reach the resampling filter. */
+function repeatEdges({ width, height, data }: Plane, unpaddedWidth: number, unpaddedHeight: number): void {
+  for (let offset = 0; offset < data.length && unpaddedWidth < width; offset += width) {
+    data.fill(data[offset + unpaddedWidth - 1], offset + unpaddedWidth, offset + width);
+  }
+  for (let y = unpaddedHeight; y < height; y++) data.copyWithin(y * width, (y - 1) * width, y * width);
+}
 
 function decodeComponent(frame: JpegFrame, component: JpegComponent, size: Size, region: Rect): Plane {
   const scale = getComponentScale(frame, component);
@@ -24,9 +32,8 @@ function decodeComponent(frame: JpegFrame, component: JpegComponent, size: Size,
     { x, y, width: Math.ceil(right - x), height: Math.ceil(bottom - y) },
     blockSize,
   );
-  // An encoder may fill the last blocks with anything, which must not reach the resampling filter.
-  const unpaddedSize = { width: Math.ceil((right - x) * blockSize), height: Math.ceil((bottom - y) * blockSize) };
-  return resamplePlane(cropBitmap(plane, { x: 0, y: 0, ...unpaddedSize }), size, {
+  repeatEdges(plane, Math.ceil((right - x) * blockSize), Math.ceil((bottom - y) * blockSize));
+  return resamplePlane(plane, size, {
     x: (left - x) * blockSize,
     y: (top - y) * blockSize,
     width: width * blockSize,

@@ -8,6 +8,7 @@ export const HANDWRITING_FONT_FAMILIES = ['Great Vibes', 'Caveat', 'Marck Script
 export const FALLBACK_FONT_FAMILIES = [
   'Scheherazade New',
   'Noto Sans Symbols 2',
+  'Noto Sans Math',
   'Noto Emoji',
   'Noto Sans SC',
   'Noto Sans JP',

@@ -27,7 +27,8 @@ export class FontSubset {
   readonly ref: PDFRef;
   /** Indexed by CID. CID 0 is reserved for the missing glyph. */
   private readonly entries = [{ glyphId: 0, text: '' }];
-  private readonly hexCodes = new Map<string, string>();
+  /** By glyph ID, then by text. */
+  private readonly hexCodes: Map<string, string>[] = [];
 
   constructor(
     private readonly context: PDFContext,
@@ -39,12 +40,12 @@ export class FontSubset {
 
   /** Returns the glyph's character code as four hexadecimal digits. */
   encodeGlyph(glyphId: number, text: string): string {
-    const key = `${glyphId} ${text}`;
-    let hexCode = this.hexCodes.get(key);
+    const hexCodesByText = (this.hexCodes[glyphId] ??= new Map());
+    let hexCode = hexCodesByText.get(text);
     if (!hexCode) {
       hexCode = formatHexCode(this.entries.length);
       this.entries.push({ glyphId, text });
-      this.hexCodes.set(key, hexCode);
+      hexCodesByText.set(text, hexCode);
     }
     return hexCode;
   }

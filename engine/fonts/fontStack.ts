@@ -30,6 +30,7 @@ const HAN_KANA_OR_SYMBOL = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Bo
 const FALLBACK_CHARACTERS: Partial<Record<FontFamily, RegExp>> = {
   'Scheherazade New': /\p{scx=Arabic}/u,
   'Noto Sans Symbols 2': /[\u2000-\u2bff\u{1f000}-\u{1fbff}]/u,
+  'Noto Sans Math': /[\p{Math}\u20d0-\u23ff]/u,
   'Noto Emoji': /\p{Emoji}/u,
   'Noto Sans SC': HAN_KANA_OR_SYMBOL,
   'Noto Sans JP': HAN_KANA_OR_SYMBOL,
@@ -45,7 +46,13 @@ function listCjkFamilies(text: string): FontFamily[] {
 
 function listFallbackFamilies(family: FontFamily, text: string): FontFamily[] {
   const alphabeticFamily = family === 'Caladea' ? 'Tinos' : DEFAULT_FONT_FAMILY;
-  const families: FontFamily[] = [alphabeticFamily, 'Scheherazade New', 'Noto Sans Symbols 2', 'Noto Emoji'];
+  const families: FontFamily[] = [
+    alphabeticFamily,
+    'Scheherazade New',
+    'Noto Sans Symbols 2',
+    'Noto Sans Math',
+    'Noto Emoji',
+  ];
   return [...families, ...listCjkFamilies(text)].filter((fallbackFamily) => fallbackFamily !== family);
 }
 

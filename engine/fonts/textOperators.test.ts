@@ -21,6 +21,7 @@ const SAMPLE_TEXTS = [
   ['Korean', '대외비 문서'],
   ['Chinese', '机密文件'],
   ['Arabic', 'السلام'],
+  ['mathematical', '∀x ∈ ℝ ⇒ y'],
   ['symbols', '☐ ✓ 😀'],
 ];
 

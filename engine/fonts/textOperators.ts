@@ -24,6 +24,8 @@ const LAM_ALEF_LIGATURES = new Map(
 
 /** Divides each cluster's characters among its glyphs. The last glyph takes the remainder, as a ligature does. */
 function getGlyphTexts({ text, glyphs, isRightToLeft }: ShapedRun): string[] {
+  const isOneToOne = glyphs.length === text.length && glyphs.every(({ cluster }, index) => cluster === index);
+  if (isOneToOne) return text.split('');
   const clusters = glyphs.map(({ cluster }) => cluster);
   if (isRightToLeft) clusters.reverse();
   const glyphTexts: string[] = [];

@@ -1,7 +1,6 @@
 // What the Word and PowerPoint conversions through @silurus/ooxml share.
 import type { LoadOptions } from '@silurus/ooxml/docx';
 import { fromByteArray } from 'base64-js';
-import type { PDFPage } from 'pdf-lib';
 import { throwIfCancelled } from '@/domain/errors';
 import { POINTS_PER_INCH, transformRect, type Matrix, type Rect } from '@/domain/geometry';
 import { MAX_EXPANDED_BYTES } from '@/domain/limits';
@@ -55,7 +54,7 @@ export async function renderPages(
   context: ConversionContext,
   renderPage: RenderPage,
 ): Promise<void> {
-  const pages: PDFPage[] = environment.output.file.document.getPages();
+  const pages = environment.output.file.document.getPages();
   const scale = POINTS_PER_CSS_PIXEL / DEVICE_PIXEL_RATIO;
   for (const [pageIndex, page] of pages.entries()) {
     const matrix: Matrix = [scale, 0, 0, -scale, 0, page.getHeight()];

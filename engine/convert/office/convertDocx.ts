@@ -23,6 +23,7 @@ const COMPLEX_LAYOUT_PATTERNS = [
 const CONTENT_PART_PATH = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
 const METAFILE_RELATIONSHIP = /\.[ew]m[fz]"/i;
 const NON_LATIN_NUMBER_FORMAT = /<w:numFmt w:val="(?!bullet"|none"|decimal(Zero)?"|(lower|upper)(Letter|Roman)")/;
+const TEXT_OR_PICTURE = /<\w+:(t|blip)[ >]/;
 const EQUATION = /<m:oMath[ >]/;
 const TEXT_OR_PARAGRAPH_END = />([^<]*)<\/w:t>|<\/w:p>/g;
 const CHARACTERS_PER_PAGE = 3500;
@@ -36,6 +37,8 @@ function hasComplexLayout(officePackage: OfficePackage, bodyXml: string): boolea
     COMPLEX_LAYOUT_PATTERNS.some((pattern) => officePackage.hasMatch(pattern, CONTENT_PART_PATH)) ||
     // A frame in a header or footer nearly always holds only the page number.
     bodyXml.includes('<w:framePr') ||
+    // The flow layout drops pages without text, such as a letterhead or an empty form.
+    !TEXT_OR_PICTURE.test(bodyXml) ||
     officePackage.hasMatch(METAFILE_RELATIONSHIP, /^word\/_rels\//) ||
     officePackage.hasMatch(NON_LATIN_NUMBER_FORMAT, /^word\/numbering/)
   );

@@ -1,6 +1,6 @@
 import { chartEx } from '@silurus/ooxml/chart-ex';
 import { PptxPresentation, type HyperlinkTarget, type PptxTextRunInfo } from '@silurus/ooxml/pptx';
-import type { PDFArray, PDFPage } from 'pdf-lib';
+import type { PDFArray } from 'pdf-lib';
 import { SlimleafError } from '@/domain/errors';
 import type { Rect } from '@/domain/geometry';
 import { createDocumentError, type ConversionContext, type Converter } from '@/engine/convert/converter';
@@ -22,7 +22,7 @@ async function drawSlides(
   const size = { width: presentation.slideWidth / EMUS_PER_POINT, height: presentation.slideHeight / EMUS_PER_POINT };
   const slideIndexes = [...Array(presentation.slideCount).keys()].filter((index) => !presentation.isHidden(index));
   if (slideIndexes.length === 0) throw new SlimleafError('emptyDocument', 'the presentation has no visible slide');
-  const pages: PDFPage[] = slideIndexes.map(() => environment.output.addPage(size));
+  const pages = slideIndexes.map(() => environment.output.addPage(size));
 
   const resolveLink = (link: HyperlinkTarget, slideIndex: number): string | PDFArray | undefined => {
     if (link.kind === 'external') return link.url;

@@ -14,13 +14,11 @@ function toUnicode(character: string, fontName: string): string {
   return findDingbat(fontName, character.charCodeAt(0) & 0xff)?.string ?? BULLET;
 }
 
-/** A private use code in a font that is not a known symbol font is read as one of Symbol, as Word does. */
-export function replacePrivateUseSymbols(text: string, fontName: string): string {
-  return text.replace(PRIVATE_USE_SYMBOL_CODE, (code) => toUnicode(code, isSymbolFont(fontName) ? fontName : 'Symbol'));
-}
-
-/** Replaces the character codes of Symbol, Wingdings and Webdings with the Unicode characters that they show. */
+/**
+ * Replaces the character codes of Symbol, Wingdings and Webdings with the Unicode characters that they show.
+ * In any other font, a private use code is read as one of Symbol.
+ */
 export function replaceSymbols(text: string, fontName: string): string {
-  if (!isSymbolFont(fontName)) return replacePrivateUseSymbols(text, fontName);
-  return text.replace(SYMBOL_CODE, (code) => toUnicode(code, fontName));
+  if (isSymbolFont(fontName)) return text.replace(SYMBOL_CODE, (code) => toUnicode(code, fontName));
+  return text.replace(PRIVATE_USE_SYMBOL_CODE, (code) => toUnicode(code, 'Symbol'));
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_FONT_FAMILY } from '@/domain/fonts';
 import type { Point } from '@/domain/geometry';
 import type { GetFontStack } from './documentFonts';
-import { replacePrivateUseSymbols } from '@/engine/convert/office/symbolFonts';
+import { replaceSymbols } from '@/engine/convert/office/symbolFonts';
 import type { FontMetrics } from '@/engine/fonts/Font';
 import type { FontStack } from '@/engine/fonts/fontStack';
 import { getLineInkBounds, shapeLine, type ShapedLine } from '@/engine/fonts/shapeLine';
@@ -53,7 +53,7 @@ export class CanvasText {
 
   positionText(text: string, state: StateContext): PositionedText {
     const { name, size, stack } = this.fonts.get(state.font) ?? this.parseFont(state.font);
-    const line = shapeLine(replacePrivateUseSymbols(text.replace(/\p{Cc}/gu, ' '), name), stack, {
+    const line = shapeLine(replaceSymbols(text.replace(/\p{Cc}/gu, ' '), name), stack, {
       direction: state.direction === 'rtl' ? 'rtl' : 'ltr',
       disabledFeatures: state.fontKerning === 'none' ? [...LIGATURE_FEATURES, 'kern'] : LIGATURE_FEATURES,
     });

@@ -8,7 +8,8 @@ interface PdfImageBitmap extends ImageSource {
 }
 
 async function embedBlob({ output }: CanvasEnvironment, blob: Blob): Promise<ImageSource> {
-  const frame = await output.embedPicture(new Uint8Array(await blob.arrayBuffer()));
+  // An SVG is no omission: the library then draws the bitmap that Office stores beside it.
+  const frame = blob.type !== 'image/svg+xml' && (await output.embedPicture(new Uint8Array(await blob.arrayBuffer())));
   if (!frame) throw new Error(`cannot decode a picture of type "${blob.type}"`);
   return { ...frame, formatContent: () => formatImage(output.addResource('XObject', frame.ref), frame) };
 }

@@ -13,7 +13,8 @@ const LIST_LABEL = /<(?:w:lvlText w:val|a:buChar char)="([^"]+)"/g;
 const CHARACTER_REFERENCE = /&#(x[\da-f]{1,5}|\d{1,6});/gi;
 const CJK_NUMBER_FORMAT = /<w:numFmt w:val="(chinese|japanese|ideograph|taiwanese|decimalEnclosed|decimalFull)/;
 const CHECK_BOX = /<w:checkBox>/;
-const SAMPLE_SYMBOL = '☐';
+/** Stand for characters that layout generates, or that the XML gives as codes of a symbol font. */
+const SAMPLE_SYMBOLS = '☐∀';
 const SAMPLE_CJK_NUMERAL = '一';
 
 function listCharacters(officePackage: OfficePackage, fontNames: string[]): string {
@@ -21,7 +22,7 @@ function listCharacters(officePackage: OfficePackage, fontNames: string[]): stri
     ...officePackage.findMatches(NON_ASCII_TEXT),
     ...officePackage.findMatches(LIST_LABEL),
     ...officePackage.findMatches(CHARACTER_REFERENCE).map((code) => String.fromCodePoint(Number(`0${code}`))),
-    fontNames.some(isSymbolFont) || officePackage.hasMatch(CHECK_BOX) ? SAMPLE_SYMBOL : '',
+    fontNames.some(isSymbolFont) || officePackage.hasMatch(CHECK_BOX) ? SAMPLE_SYMBOLS : '',
     officePackage.hasMatch(CJK_NUMBER_FORMAT) ? SAMPLE_CJK_NUMERAL : '',
   ];
   return [...new Set(texts.join(''))].join('');

@@ -1,13 +1,12 @@
 // The canvas operations that PDF lacks. Shadows, glows, soft edges and reflections are built from them.
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { resampleBitmap } from '@/engine/codecs/resample';
+import { createBitmap } from '@/engine/codecs/channels';
 import { blurPlane } from '@/engine/scan/filters';
 
 const MASK_OPERATIONS = ['source-in', 'destination-in', 'destination-out'];
-/** A wider blur is computed on fewer pixels, since its result has no finer detail. */
-const MAX_BLUR_RADIUS = 2;
-/** Three box blurs approximate a Gaussian whose standard deviation is about their radius. */
+/** Three box blurs of radius 1 approximate a Gaussian. */
 const BOX_BLUR_COUNT = 3;
+const BOX_BLUR_STANDARD_DEVIATION = Math.SQRT2;
 
 export function isMaskOperation(operation: GlobalCompositeOperation): boolean {
   return MASK_OPERATIONS.includes(operation);
@@ -24,15 +23,24 @@ export function applyMaskOperation(destination: Bitmap, source: Bitmap, operatio
   return { ...colors, data };
 }
 
-/** Blurs only the outline of an RGBA bitmap. The result may have fewer pixels. */
-export function blurAlpha(bitmap: Bitmap, standardDeviation: number): Bitmap {
-  const scale = Math.min(1, MAX_BLUR_RADIUS / standardDeviation);
-  const size = { width: Math.ceil(bitmap.width * scale), height: Math.ceil(bitmap.height * scale) };
-  const data = resampleBitmap(bitmap, size).data.slice();
-  let alphas: Float32Array = new Float32Array(size.width * size.height).map((_, index) => data[index * 4 + 3]);
-  for (let pass = 0; pass < BOX_BLUR_COUNT; pass++) {
-    alphas = blurPlane(alphas, size, Math.round(standardDeviation * scale));
+function subsampleBitmap(bitmap: Bitmap, step: number): Bitmap {
+  const result = createBitmap({ width: Math.ceil(bitmap.width / step), height: Math.ceil(bitmap.height / step) }, 4);
+  for (let y = 0, offset = 0; y < result.height; y++) {
+    const rowStart = Math.floor(((y + 0.5) * bitmap.height) / result.height) * bitmap.width;
+    for (let x = 0; x < result.width; x++) {
+      const sourceOffset = (rowStart + Math.floor(((x + 0.5) * bitmap.width) / result.width)) * 4;
+      for (let channel = 0; channel < 4; channel++) result.data[offset++] = bitmap.data[sourceOffset + channel];
+    }
   }
-  alphas.forEach((alpha, index) => (data[index * 4 + 3] = Math.round(alpha)));
-  return { ...size, channelCount: 4, data };
+  return result;
+}
+
+/** Blurs only the outline of an RGBA bitmap. A wider blur gives fewer pixels, since it leaves no finer detail. */
+export function blurAlpha(bitmap: Bitmap, standardDeviation: number): Bitmap {
+  const result = subsampleBitmap(bitmap, Math.max(1, standardDeviation / BOX_BLUR_STANDARD_DEVIATION));
+  let alphas: Float32Array = new Float32Array(result.width * result.height);
+  for (let index = 0; index < alphas.length; index++) alphas[index] = result.data[index * 4 + 3];
+  for (let pass = 0; pass < BOX_BLUR_COUNT; pass++) alphas = blurPlane(alphas, result, 1);
+  for (let index = 0; index < alphas.length; index++) result.data[index * 4 + 3] = Math.round(alphas[index]);
+  return result;
 }

@@ -11,7 +11,7 @@ import { TWIPS_PER_POINT } from '@/engine/convert/office/units';
 import { findDescendants, getChild, getChildren, getPrefixedAttribute, getTextContent } from '@/engine/convert/xml';
 import { listContentElements } from './contentElements';
 import { formatNumber } from './Numbering';
-import { isEnabled, readProperties, type Properties } from './properties';
+import { isEnabled, mergeProperties, readProperties, type Properties } from './properties';
 import { readPicture } from './readPicture';
 import { createSpans } from './spans';
 import type { Story } from './Story';
@@ -53,7 +53,11 @@ export class InlineReader {
   /** `parent` is a run, or the paragraph's w:pPr for its mark. */
   getRunProperties(parent: Element | undefined): Properties {
     const direct = readProperties(getChild(parent, 'rPr'));
-    return { ...this.baseProperties, ...this.story.wordDocument.styles.getProperties(direct.rStyle, 'rPr'), ...direct };
+    return mergeProperties(
+      this.baseProperties,
+      this.story.wordDocument.styles.getProperties(direct.rStyle, 'rPr'),
+      direct,
+    );
   }
 
   /** Word splits runs wherever text was edited, so equal neighbours are joined to be shaped together. */

@@ -37,6 +37,8 @@ export interface WordDocument {
 }
 
 export const MAIN_PART_PATH = 'word/document.xml';
+/** Word stores a bitmap of the same picture beside each of these. */
+const ALTERNATE_PICTURE_PATH = /\.(pdf|svg)$/i;
 const CONTENT_PART_TYPES = ['header', 'footer', 'footnotes', 'endnotes'];
 
 /** Embeds only entries of the archive: a linked picture is never loaded. */
@@ -48,8 +50,7 @@ async function embedPictures(
 ): Promise<Map<string, PDFRef>> {
   const pictures = new Map<string, PDFRef>();
   for (const path of new Set(parts.flatMap(({ relationships }) => relationships.listTargets('image')))) {
-    // Word for Mac stores a PDF as an alternative beside the bitmap of the same picture.
-    const bytes = !path.endsWith('.pdf') && archive.readEntry(path);
+    const bytes = !ALTERNATE_PICTURE_PATH.test(path) && archive.readEntry(path);
     const frame = bytes && (await embedDocumentImage(pdfContext, bytes, context));
     if (frame) pictures.set(path, frame.ref);
   }

@@ -4,7 +4,7 @@ import { TWIPS_PER_POINT, parseLength } from '@/engine/convert/office/units';
 import { getChildren, getPrefixedAttribute } from '@/engine/convert/xml';
 
 /**
- * The descendants of a properties element such as w:pPr, flattened so that styles merge by spreading.
+ * The descendants of a properties element such as w:pPr, flattened so that styles merge key by key.
  * `<w:spacing w:after="80"/>` has the key "spacing.after", and w:val has the key of its element.
  */
 export type Properties = Partial<Record<string, string>>;
@@ -31,7 +31,16 @@ function getElementKey(element: Element, prefix: string): string {
   return prefix + ((prefix && SIDE_ALIASES[element.name]) || element.name);
 }
 
-export function readProperties(parent: Element | undefined, prefix = '', properties: Properties = {}): Properties {
+/** Later layers win. An object without a prototype is a hash table, which suits keys that vary this much. */
+export function mergeProperties(...layers: (Properties | undefined)[]): Properties {
+  const merged: Properties = Object.create(null);
+  for (const layer of layers) {
+    for (const key in layer) merged[key] = layer[key];
+  }
+  return merged;
+}
+
+export function readProperties(parent: Element | undefined, prefix = '', properties = mergeProperties()): Properties {
   for (const element of getChildren(parent)) {
     // The paragraph mark's run properties, a section and a tracked change are not properties of the parent.
     if (/^(rPr|sectPr|.*Change)$/.test(element.name)) continue;

@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 import type { Block } from '@/engine/convert/layout/model';
-import { getPrefixedAttribute } from '@/engine/convert/xml';
+import { findDescendants, getChild, getPrefixedAttribute } from '@/engine/convert/xml';
 import { joinFrames } from './paragraphFormat';
 import { isEnabled } from './properties';
 import { readParagraph, type WordParagraph } from './readParagraph';
@@ -17,6 +17,11 @@ function adjustNeighbours(upper: WordParagraph, lower: WordParagraph): void {
   if (upper.frameKey && upper.frameKey === lower.frameKey) joinFrames(upper.box, lower.box);
 }
 
+/** True if tracked changes delete both the paragraph's mark and all of its text. */
+function isDeleted(paragraph: Element): boolean {
+  return getChild(paragraph, 'pPr', 'rPr', 'del') !== undefined && findDescendants(paragraph, 't').length === 0;
+}
+
 export function readBlocks(elements: Element[], story: Story): Block[] {
   let previous: WordParagraph | undefined;
   return elements.flatMap((element): Block | Block[] => {
@@ -25,7 +30,7 @@ export function readBlocks(elements: Element[], story: Story): Block[] {
       previous = undefined;
       return readTable(element, story);
     }
-    if (element.name !== 'p') return [];
+    if (element.name !== 'p' || isDeleted(element)) return [];
     const paragraph = readParagraph(element, story);
     if (previous) adjustNeighbours(previous, paragraph);
     previous = paragraph;

@@ -4,7 +4,7 @@ import { getChild } from '@/engine/convert/xml';
 import { InlineReader } from './InlineReader';
 import type { ListItem } from './Numbering';
 import { createParagraphBox, type ParagraphBox } from './paragraphFormat';
-import { getShading, isEnabled, readProperties, type Properties } from './properties';
+import { getShading, isEnabled, mergeProperties, readProperties, type Properties } from './properties';
 import { createSpans } from './spans';
 import type { Story } from './Story';
 
@@ -27,12 +27,12 @@ function resolveProperties(
   { wordDocument: { styles, numbering }, tableFormatting }: Story,
 ): { properties: Properties; listItem?: ListItem } {
   const styled = styles.getProperties(styleId, 'pPr');
-  const listItem = numbering.createNextItem({ ...styled, ...direct });
+  const listItem = direct.numPr || styled.numPr ? numbering.createNextItem(mergeProperties(styled, direct)) : undefined;
   const listed = listItem?.paragraphProperties;
   // Whichever of the style and the list was applied last decides the indents.
-  const inherited = direct.numPr ? { ...styled, ...listed } : { ...listed, ...styled };
+  const inherited = direct.numPr ? [styled, listed] : [listed, styled];
   return {
-    properties: { ...styles.paragraphDefaults, ...tableFormatting?.paragraph, ...inherited, ...direct },
+    properties: mergeProperties(styles.paragraphDefaults, tableFormatting?.paragraph, ...inherited, direct),
     listItem,
   };
 }
@@ -65,11 +65,11 @@ export function readParagraph(element: Element, outerStory: Story): WordParagrap
   const styleId = styles.resolveParagraphStyleId(direct.pStyle);
   const { properties, listItem } = resolveProperties(direct, styleId, outerStory);
   const story = { ...outerStory, backgroundColor: getShading(properties) ?? outerStory.backgroundColor };
-  const runProperties = {
-    ...styles.runDefaults,
-    ...story.tableFormatting?.run,
-    ...styles.getProperties(styleId, 'rPr'),
-  };
+  const runProperties = mergeProperties(
+    styles.runDefaults,
+    story.tableFormatting?.run,
+    styles.getProperties(styleId, 'rPr'),
+  );
   const reader = new InlineReader(story, runProperties);
   const markProperties = reader.getRunProperties(getChild(element, 'pPr'));
   if (listItem) reader.addText(listItem.label, { ...markProperties, u: undefined, ...listItem.runProperties });

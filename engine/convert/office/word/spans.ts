@@ -9,6 +9,7 @@ import type { Story } from './Story';
 
 const DEFAULT_FONT_NAME = 'Times New Roman';
 const DEFAULT_FONT_SIZE = 10;
+const MIN_FONT_SIZE = 1;
 const HALF_POINTS_PER_POINT = 2;
 const SMALL_CAPITAL_SCALE = 0.8;
 const SCRIPT_SCALE = 0.65;
@@ -45,7 +46,10 @@ function getFontName(properties: Properties, { wordDocument }: Story): string {
 function createSpanStyle(properties: Properties, fontName: string, story: Story, link?: string): SpanStyle {
   // A right-to-left run takes the complex script variants: w:szCs, w:bCs and w:iCs.
   const suffix = isEnabled(properties.rtl) ? 'Cs' : '';
-  const size = parseLength(properties[`sz${suffix}`], HALF_POINTS_PER_POINT) || DEFAULT_FONT_SIZE;
+  const size = Math.max(
+    MIN_FONT_SIZE,
+    parseLength(properties[`sz${suffix}`], HALF_POINTS_PER_POINT) ?? DEFAULT_FONT_SIZE,
+  );
   const scriptRise = SCRIPT_RISES[properties.vertAlign ?? ''];
   const backgroundColor = HIGHLIGHT_COLORS[properties.highlight ?? ''] ?? getShading(properties);
   const visibleBackground = backgroundColor ?? story.backgroundColor;

@@ -59,7 +59,8 @@ test('a signature dragged into a corner of a rotated page is saved in that corne
   document.getPage(0).setRotation(degrees(90));
   const driver = await placeTypedSignature(app, await document.save());
 
-  await app.dragFinger(await getCenter(driver.getPlacedSignature(NAME)), { x: 389, y: 90 });
+  const start = await getCenter(driver.getPlacedSignature(NAME));
+  await driver.performTouches([[start], [{ x: start.x + 20, y: start.y }], [{ x: 200, y: 250 }], [{ x: 389, y: 90 }]]);
   await app.tapButton('Apply');
 
   const { bytes } = await app.receiveFile('Share');

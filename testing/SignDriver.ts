@@ -4,6 +4,9 @@ import { i18n } from '@/locales/i18n';
 import type { AppDriver } from './AppDriver';
 import { TEST_PASSPHRASE } from './certificateFixtures';
 
+/** Chromium treats a release in motion as a fling, and the next tap only stops it. */
+const RELEASE_DELAY_MS = 150;
+
 /** Operates the signing screens, in any language. */
 export class SignDriver {
   constructor(
@@ -31,6 +34,7 @@ export class SignDriver {
     for (const [index, touchPoints] of frames.entries()) {
       await session.send('Input.dispatchTouchEvent', { type: index === 0 ? 'touchStart' : 'touchMove', touchPoints });
     }
+    await this.app.page.waitForTimeout(RELEASE_DELAY_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }

@@ -5,7 +5,8 @@ import { runCli, setUpTemporaryDirectory } from '@/testing/commands';
 import { createTextPdf } from '@/testing/pdfFixtures';
 import { readPageTexts, renderPdfPage } from '@/testing/pdfInspection';
 import { findInkBounds, verifyBytes } from '@/testing/signingFixtures';
-import { AUTHORITY_NAME, setUpTimestampServers } from '@/testing/timestampServer';
+import { AUTHORITY_NAME } from '@/testing/timestampServer';
+import { setUpTimestampServers } from '@/testing/timestampServerSetup';
 
 const directory = setUpTemporaryDirectory();
 const startServer = setUpTimestampServers();

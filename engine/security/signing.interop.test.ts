@@ -9,7 +9,7 @@ import { createOpensslAuthority, exportOpensslPkcs12, runOpenssl } from '@/testi
 import { createTextPdf } from '@/testing/pdfFixtures';
 import { signBytes } from '@/testing/signingFixtures';
 import { createTestEngine } from '@/testing/testEngine';
-import { setUpTimestampServers } from '@/testing/timestampServer';
+import { setUpTimestampServers } from '@/testing/timestampServerSetup';
 import { openCredential } from './pki/credential';
 import { decodeSignedData } from './pki/signedData';
 

@@ -3,7 +3,7 @@ import { runCommand, setUpTemporaryDirectory } from '@/testing/commands';
 import { PhoneEngine } from '@/testing/enginePage/PhoneEngine';
 import { createOpensslAuthority, exportOpensslPkcs12 } from '@/testing/openssl';
 import { createTextPdf } from '@/testing/pdfFixtures';
-import { setUpTimestampServers } from '@/testing/timestampServer';
+import { setUpTimestampServers } from '@/testing/timestampServerSetup';
 import { WEB_CRYPTO, createHttpTimestampClient } from './httpTimestampClient';
 import { signFile } from './signFile';
 

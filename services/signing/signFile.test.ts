@@ -7,7 +7,8 @@ import { MAX_TIMESTAMP_TOKEN_BYTES, TIMESTAMP_TIMEOUT_MS } from '@/domain/securi
 import { createCertificateFile, createChainedCertificateFile, createIdentity } from '@/testing/certificateFixtures';
 import { createTextPdf } from '@/testing/pdfFixtures';
 import { signBytes, verifyBytes } from '@/testing/signingFixtures';
-import { AUTHORITY_NAME, createAuthority, grantTimestamp, setUpTimestampServers } from '@/testing/timestampServer';
+import { AUTHORITY_NAME, createAuthority, grantTimestamp } from '@/testing/timestampServer';
+import { setUpTimestampServers } from '@/testing/timestampServerSetup';
 import { WEB_CRYPTO, createHttpTimestampClient } from './httpTimestampClient';
 import type { SignFileContext } from './signFile';
 

@@ -10,7 +10,7 @@ import { PageFrame } from '@/components/page/PageFrame';
 import { PageImage } from '@/components/page/PageImage';
 import { PageStepper } from '@/components/page/PageStepper';
 import { TransformBox } from '@/components/transformBox/TransformBox';
-import { MOTION, SPACING } from '@/constants/theme';
+import { MOTION, RADII, SPACING } from '@/constants/theme';
 import type { Size } from '@/domain/geometry';
 import { centerRect, getRectCenter } from '@/domain/security/placement';
 import { SignatureImage } from '@/features/sign/signatures/SignatureImage';
@@ -71,7 +71,7 @@ export function PlacementCanvas({ target, placement }: PlacementCanvasProps): Re
   const [isZoomed, setIsZoomed] = useState(false);
   const pageCount = target.pageSizes.length;
   return (
-    <View onLayout={handleLayout} style={styles.viewport}>
+    <View onLayout={handleLayout} style={[styles.viewport, isZoomed && styles.zoomedViewport]}>
       {viewportSize && (
         <PositionedPage
           key={String(isZoomed)}
@@ -102,6 +102,7 @@ export function PlacementCanvas({ target, placement }: PlacementCanvasProps): Re
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  zoomedViewport: { marginTop: SPACING.sm, borderRadius: RADII.card },
   page: { position: 'absolute' },
   zoomButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   stepper: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },

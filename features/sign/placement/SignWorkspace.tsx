@@ -46,7 +46,9 @@ export function SignWorkspace({ target, signatures, placement, children }: SignW
     </>
   );
   return (
-    <View style={[styles.workspace, isSideBySide && { flexDirection: 'row', marginHorizontal: gutter }]}>
+    <View
+      style={[styles.workspace, isSideBySide && { flexDirection: 'row', gap: SPACING.md, marginHorizontal: gutter }]}
+    >
       {target ? (
         <PlacementCanvas target={target} placement={placement} />
       ) : (

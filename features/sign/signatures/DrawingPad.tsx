@@ -30,7 +30,7 @@ export function DrawingPad({ hasStrokes, onStrokesChange }: DrawingPadProps): Re
     <Column gap="md">
       <View role="group" aria-label={t('newSignature.pad')} style={[styles.paper, { height }]}>
         <View style={styles.baseline}>
-          <AppText variant="footnote" isCentered selectable={false} style={styles.hint}>
+          <AppText variant="footnote" isCentered selectable={false} style={[styles.hint, hasStrokes && { opacity: 0 }]}>
             {t('newSignature.padHint')}
           </AppText>
         </View>

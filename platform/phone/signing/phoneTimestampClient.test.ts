@@ -11,8 +11,10 @@ jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
       start = mockStartRequest;
     },
     NativeResponse: class {
-      status = 503;
       addListener = jest.fn();
+      get status() {
+        return 503;
+      }
     },
   },
 }));

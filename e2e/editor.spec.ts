@@ -34,11 +34,9 @@ async function saveEdits(app: AppDriver) {
 test.describe('after dragging page 10 to the front and deleting page 5', () => {
   test.beforeEach(async ({ app }) => {
     await openPdf(app, await createTextPdf(10));
-    const releaseFinger = await holdFinger(
-      app.page,
-      await getCenter(getTile(app, 10)),
-      await getCenter(getTile(app, 1)),
-    );
+    // The Undo button covers the centre of page 10.
+    const { x, y } = await getCenter(getTile(app, 10));
+    const releaseFinger = await holdFinger(app.page, { x, y: y - 60 }, await getCenter(getTile(app, 1)));
     await releaseFinger();
     await expect(app.getText('10 pages · Edited')).toBeVisible();
     await runPageAction(app, 5, 'Delete');
@@ -82,12 +80,14 @@ test('Crop says that it hides content, and saves the chosen area', async ({ app 
   await expect(app.getText('does not erase')).toBeVisible();
   const area = app.getByRole('img', 'Area to keep');
   const center = await getCenter(area);
-  const { x, y } = (await area.boundingBox())!;
-  await app.dragFinger({ x, y }, center);
-  await app.tapButton('Apply');
+  const pageBox = (await area.boundingBox())!;
+  await app.dragFinger({ x: pageBox.x, y: pageBox.y }, center);
+  await expect(app.getButton('Apply')).toBeEnabled();
+  const cropBox = (await area.boundingBox())!;
+  await app.getButton('Apply').click();
   await saveEdits(app);
   const [first, second] = await readPageSizes(await readSavedPdf(app));
-  expect(second.height / first.height).toBeCloseTo(0.5, 1);
+  expect(second.height / first.height).toBeCloseTo(cropBox.height / pageBox.height, 2);
 });
 
 test('Split rejects a range past the end, then adds the parts to Files', async ({ app }) => {

@@ -5,7 +5,7 @@ import { EditedPageImage, type EditedPageImageProps } from '@/components/page/Ed
 import { PageCanvas } from '@/components/page/PageCanvas';
 import { PageFrame } from '@/components/page/PageFrame';
 import { TransformBox } from '@/components/transformBox/TransformBox';
-import { RADII, SPACING } from '@/constants/theme';
+import { DARK_THEME, RADII, SPACING } from '@/constants/theme';
 import type { Rect } from '@/domain/geometry';
 import { fromFractions, getDisplaySize, toFractions } from '@/domain/pages/editedPage';
 import { useLayout } from '@/hooks/useLayout';
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADII.card,
-    backgroundColor: colors.outlineSubtle,
+    backgroundColor: DARK_THEME.colors.outlineStrong,
   },
   page: { borderRadius: 0 },
   scrim: { position: 'absolute', backgroundColor: colors.scrim, pointerEvents: 'none' },

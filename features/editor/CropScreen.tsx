@@ -15,7 +15,10 @@ import { Row } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
 import type { Rect } from '@/domain/geometry';
 import { getCropFractions } from '@/domain/pages/editedPage';
+import type { CropEdit } from '@/domain/pages/edits';
+import { reduceEdits } from '@/domain/pages/reduceEdits';
 import type { ScreenProps } from '@/hooks/navigation';
+import { useAction } from '@/hooks/useAction';
 import { useDocument, useDocumentSource } from '@/hooks/useDocument';
 import { useEditedPages, useEditSessions } from '@/hooks/useEditSession';
 import { CropCanvas } from './CropCanvas';
@@ -41,11 +44,14 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactEle
   // iOS's back swipe would take the drag of a handle near the left edge.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  function applyCrop(): void {
-    if (!navigation.isFocused()) return;
-    sessions.addEdit(documentId, { type: 'crop', pageIndexes, payload: { rect: fractions, unit: 'fraction' } });
+  const [applyCrop] = useAction(async () => {
+    if (!pages || !navigation.isFocused()) return;
+    const edit: CropEdit = { type: 'crop', pageIndexes, payload: { rect: fractions, unit: 'fraction' } };
+    // Throws if the crop would leave nothing of a much smaller page.
+    reduceEdits(pages, [edit]);
+    sessions.addEdit(documentId, edit);
     navigation.goBack();
-  }
+  });
 
   return (
     <Screen>

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader';
+import { UndoRedoButtons } from '@/components/UndoRedoButtons';
 import type { LibraryDocument } from '@/domain/document';
 import { useAction } from '@/hooks/useAction';
 import { useEditHistory } from '@/hooks/useEditSession';
@@ -15,7 +16,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useShortcut } from '@/hooks/useShortcut';
 import { showActionMenu, type EditorAction } from './editorAction';
-import { UndoRedoButtons } from './UndoRedoButtons';
 import { useFileCommands, type FileCommands } from './useFileCommands';
 
 interface EditorHeaderProps {

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { BottomFade, FloatingBar } from '@/components/FloatingBar';
+import { UndoRedoButtons } from '@/components/UndoRedoButtons';
 import { MAX_FORM_WIDTH } from '@/constants/layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { ActionRow } from './ActionRow';
 import type { EditorAction } from './editorAction';
-import { UndoRedoButtons } from './UndoRedoButtons';
 
 interface FloatingToolbarsProps {
   documentId: string;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
 import { AppButton } from '@/components/AppButton';
+import { FannedPages } from '@/components/art/FannedPages';
 import { InlineBanner } from '@/components/InlineBanner';
 import { DragController } from '@/components/reorder/DragController';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
@@ -108,6 +109,11 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
         renderDropSlot={() => <RowDropSlot />}
         footer={
           <>
+            {entries.length === 0 && (
+              <Column style={{ alignItems: 'center', marginBottom: SPACING.lg }}>
+                <FannedPages icon={Merge} color="categoryOrganize" />
+              </Column>
+            )}
             {emptyPositions.map((position) => (
               <EmptySlot key={position} position={position} cellSize={cellSize} onPress={addDocuments} />
             ))}

@@ -50,6 +50,23 @@ export const SCENARIOS: Record<string, Scenario> = {
     await captureScreen('editor-unsaved');
   },
 
+  async extractPages(context) {
+    const { app, t, captureScreen } = context;
+    await app.selectTab(t('tabs.Tools'));
+    await app.pickFiles(t('tools.names.extract'), {
+      'Workshop invoices and receipts, March 2027.pdf': readSample('guide'),
+    });
+    await app.page.getByRole('checkbox').locator('img').nth(5).waitFor();
+    await captureScreen('editor-hint');
+    await selectPages(context, [2]);
+    await app.tapButton(t('tools.names.extract'));
+    await app.getButton(t('actions.dismiss')).waitFor();
+    await captureScreen('editor-extracted');
+    await app.tapButton(t('actions.more'));
+    await app.tapButton(t('editor.move'));
+    await captureScreen('editor-move');
+  },
+
   async protectDocument(context) {
     const { app, t, captureScreen } = context;
     await openGuide(context);

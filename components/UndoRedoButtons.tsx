@@ -2,9 +2,9 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, type IconButtonProps } from '@/components/IconButton';
 import { useEditHistory, useEditSessions } from '@/hooks/useEditSession';
 import { useShortcut } from '@/hooks/useShortcut';
+import { IconButton, type IconButtonProps } from './IconButton';
 
 interface UndoRedoButtonsProps extends Pick<IconButtonProps, 'variant'> {
   documentId: string;

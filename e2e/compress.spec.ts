@@ -14,7 +14,7 @@ async function compressToTarget(app: AppDriver, bytes: Uint8Array, targetText: s
 }
 
 test('a 20 MB image PDF fits a 5 MB target, shows a badge on each page and is saved', async ({ app }) => {
-  const input = await createGuidePdf({ pageCount: 12, noiseAmplitude: 24 });
+  const input = await createGuidePdf({ pageCount: 12, dpi: 265, noiseAmplitude: 24 });
   expect(input.length).toBeGreaterThan(20_000_000);
   await compressToTarget(app, input, '5');
   await expect(app.getButton(/^Page [1-6], -\d\d%$/)).toHaveCount(6, { timeout: 120_000 });

@@ -54,7 +54,8 @@ export class EngineClient implements Engine {
     try {
       return await this.getConnection().runOperation(call, options);
     } catch (error) {
-      if (!hasErrorCode(error, 'engineTerminated')) throw error;
+      // The start timeout also expires while the app is suspended in the background.
+      if (!hasErrorCode(error, 'engineTerminated', 'engineUnavailable')) throw error;
     }
     this.retryCount++;
     try {

@@ -1,8 +1,9 @@
 import { degrees } from 'pdf-lib';
+import { FIXED_TOKEN_BASE64 } from '@/dev/signing/fixedToken';
 import { getCenter, type AppDriver } from '@/testing/AppDriver';
 import { createCertificateFile } from '@/testing/certificateFixtures';
 import { createTextDocument, createTextPdf } from '@/testing/pdfFixtures';
-import { renderPdfPage } from '@/testing/pdfInspection';
+import { readPageTexts, renderPdfPage } from '@/testing/pdfInspection';
 import { SignDriver } from '@/testing/SignDriver';
 import { findInkBounds } from '@/testing/signingFixtures';
 import { expect, test } from './support/test';
@@ -67,6 +68,29 @@ test('a signature dragged into a corner of a rotated page is saved in that corne
   const bounds = findInkBounds(await renderPdfPage(bytes, { widthPixels: 842 }))!;
   expect(bounds.x + bounds.width).toBeGreaterThan(830);
   expect(bounds.y).toBeLessThan(12);
+});
+
+test("Apply also saves the Editor's pending edits", async ({ app }) => {
+  await app.pickFiles('Open', { 'Contract.pdf': await createTextPdf(2) });
+  await app.tapElement(app.getByRole('checkbox', 'Page 1'));
+  await app.tapButton('Delete');
+  await app.tapButton('Sign');
+  await new SignDriver(app).typeSignature(NAME);
+
+  await app.tapButton('Apply');
+
+  expect(await readPageTexts((await app.receiveFile('Share')).bytes)).toEqual([`Page 2\r\n${NAME}`]);
+});
+
+test('the details share the proof of a verified time', async ({ app }) => {
+  const driver = await placeTypedSignature(app);
+  await app.tapButton('Apply');
+  await driver.openDetails();
+
+  const { name, bytes } = await app.receiveFile('Share proof of time');
+
+  expect(name).toBe('Contract.tsr');
+  expect(Buffer.from(bytes).includes(Buffer.from(FIXED_TOKEN_BASE64, 'base64'))).toBe(true);
 });
 
 test('a pinch beside the signature enlarges it in proportion', async ({ app }) => {

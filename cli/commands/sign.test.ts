@@ -39,7 +39,7 @@ describe('sign', () => {
     });
   });
 
-  it("writes the certificate's subject when there is no --text", async () => {
+  it('signs with a certificate alone', async () => {
     const certificatePath = directory.writeFile('ada.p12', await createCertificateFile());
 
     await runSign(['--certificate', certificatePath, '--no-timestamp'], { SLIMLEAF_PASSPHRASE: TEST_PASSPHRASE });
@@ -60,6 +60,15 @@ describe('sign', () => {
 
     expect(stdout).toContain(`time verified by ${AUTHORITY_NAME}`);
     expect(readdirSync(directory.path)).toEqual(['contract-signed.pdf', 'contract-signed.tsr', 'contract.pdf']);
+  });
+
+  it('keeps an existing proof file with --overwrite', async () => {
+    const proofPath = directory.writeFile('contract-signed.tsr', 'earlier proof');
+
+    await runSign(['--text', 'Ada Moor', '--overwrite', '--timestamp-url', (await startServer()).url]);
+
+    expect(readFileSync(proofPath, 'utf8')).toBe('earlier proof');
+    expect(readdirSync(directory.path)).toContain('contract-signed (2).tsr');
   });
 
   it('warns and still signs when the time server fails', async () => {

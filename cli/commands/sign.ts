@@ -73,14 +73,10 @@ function createSigningContext({ engine, signal }: CliContext): SignFileContext {
 }
 
 /** Without a certificate the token cannot go inside the file that it covers, so it is written beside it. */
-async function writeProof(
-  pdfPath: string,
-  tokenBase64: string,
-  { overwrite }: SignOptions,
-  { engine }: CliContext,
-): Promise<string> {
+async function writeProof(pdfPath: string, tokenBase64: string, { engine }: CliContext): Promise<string> {
+  // --overwrite does not apply: an existing proof may be an earlier signer's, and cannot be obtained again.
   const target = { inputPath: pdfPath, suffix: '', extension: 'tsr' };
-  const { outputPath } = await writeOutput(target, { overwrite }, (outputUri) =>
+  const { outputPath } = await writeOutput(target, {}, (outputUri) =>
     engine.run('security.writeTimestampProof', { tokenBase64, outputUri }),
   );
   return outputPath;
@@ -110,7 +106,7 @@ async function signInput(inputPath: string, options: SignOptions, context: CliCo
   const timeStatus = result.timeVerified ? `time verified by ${result.tsaName}` : 'time not verified';
   const lines = [`${outputPath}: signed on page ${result.page} at ${result.signedAt}, ${timeStatus}`];
   if (result.tsaTokenBase64 && !certificate) {
-    lines.push(`${await writeProof(outputPath, result.tsaTokenBase64, options, context)}: proof of the time`);
+    lines.push(`${await writeProof(outputPath, result.tsaTokenBase64, context)}: proof of the time`);
   }
   printResult(options, application, lines.join('\n'));
 }

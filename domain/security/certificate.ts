@@ -17,7 +17,7 @@ export interface CertificateInfo {
   notAfter: string;
 }
 
-export type CertificateValidity = 'valid' | 'expired' | 'notYetValid';
+type CertificateValidity = 'valid' | 'expired' | 'notYetValid';
 
 export function getCertificateValidity({ notBefore, notAfter }: CertificateInfo, time: Date): CertificateValidity {
   if (time > new Date(notAfter)) return 'expired';

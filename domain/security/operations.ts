@@ -50,7 +50,7 @@ export interface SignPdfResult extends PageRegion {
   contentsRange: ContentsRange | null;
 }
 
-export interface EmbedTimestampRequest {
+interface EmbedTimestampRequest {
   /** The output of `security.signPdf`. */
   signedUri: string;
   outputUri: string;

@@ -1,6 +1,6 @@
 import { uniteRects, type Point, type Rect } from '@/domain/geometry';
 
-export interface StrokePoint extends Point {
+interface StrokePoint extends Point {
   /** Milliseconds. */
   t: number;
 }
@@ -9,7 +9,7 @@ export interface StrokePoint extends Point {
 export type Stroke = StrokePoint[];
 
 /** A cubic Bézier curve that starts where the previous one ends. */
-export type StrokeCurve = [firstControl: Point, secondControl: Point, end: Point];
+type StrokeCurve = [firstControl: Point, secondControl: Point, end: Point];
 
 export const STROKE_WIDTH = 3;
 /** A pad drops a point this close to the previous one: less keeps a mouse's pixel steps, more flattens small loops. */

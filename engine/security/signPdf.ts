@@ -46,7 +46,7 @@ async function loadCredential(host: EngineHost, source: CertificateSource, signe
   return credential;
 }
 
-/** The ink needs an RGB output intent, PDF/A-1 wants a /CIDSet in a font subset, and an image could hold anything. */
+/** The ink needs an RGB output intent, PDF/A-1 needs a /CIDSet in a font subset, and an image could hold anything. */
 function keepsPdfaConformance(document: PDFDocument, { graphic }: SignPdfRequest): boolean {
   const hasRgbIntent = getDictionaries(document.catalog, 'OutputIntents').some(
     (intent) => getNumber(getStream(intent, 'DestOutputProfile')?.dict, 'N') === RGB_COMPONENT_COUNT,

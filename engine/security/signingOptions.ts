@@ -7,7 +7,7 @@ import { getDictionaries, getDictionary, getEntry, getName, getNumber } from '@/
 import { getBox, getPageGeometry } from '@/engine/pdf/pageGeometry';
 import { listSignedFields } from '@/engine/pdf/signatures';
 
-export interface EmptyField extends PageRegion {
+interface EmptyField extends PageRegion {
   field: PDFDict;
   /** The same dictionary as `field`, unless the widget is its child. */
   widget: PDFDict;

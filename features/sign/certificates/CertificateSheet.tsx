@@ -10,7 +10,7 @@ import { ModalSheet } from '@/components/overlay/ModalSheet';
 import { showSheet } from '@/components/overlay/overlayStore';
 import { TouchArea } from '@/components/TouchArea';
 import { assertCertificateValidity } from '@/domain/security/certificate';
-import { useStoredValue } from '@/features/sign/useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';

@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { ErrorView, StatusIcon, StatusView } from '@/components/StatusView';
 import { RADII } from '@/constants/theme';
 import { DeleteButton } from '@/features/sign/DeleteButton';
-import { useStoredValue } from '@/features/sign/useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';

@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader';
 import { ErrorView, StatusIcon, StatusView } from '@/components/StatusView';
 import { useSignatures } from '@/features/sign/signatures/useSignatures';
-import { useSwipeBackDisabled } from '@/features/sign/useSwipeBackDisabled';
+import { useSwipeBackDisabled } from '@/hooks/useSwipeBackDisabled';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocument';

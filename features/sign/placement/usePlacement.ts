@@ -10,7 +10,7 @@ import {
 import type { SavedSignature } from '@/services/signing/SignatureLibrary';
 import type { SigningTarget } from './useSigningTarget';
 
-export interface PlacedSignature {
+interface PlacedSignature {
   signature: SavedSignature;
   rect: Rect;
 }

@@ -13,7 +13,7 @@ import { findUnusedStem } from '@/domain/fileNames';
 import { HANDWRITING_FONT_FAMILIES } from '@/domain/fonts';
 import type { TypedGraphic } from '@/domain/security/signature';
 import type { Stroke } from '@/domain/security/strokes';
-import { useSwipeBackDisabled } from '@/features/sign/useSwipeBackDisabled';
+import { useSwipeBackDisabled } from '@/hooks/useSwipeBackDisabled';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showAlert } from '@/components/overlay/AlertDialog';
 import { MAX_SAVED_SIGNATURE_COUNT } from '@/domain/security/signature';
-import { useStoredValue } from '@/features/sign/useStoredValue';
+import { useStoredValue } from '@/hooks/useStoredValue';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import type { AsyncValue } from '@/hooks/useAsyncValue';

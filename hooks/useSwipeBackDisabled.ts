@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { useAppNavigation } from '@/hooks/navigation';
+import { useAppNavigation } from './navigation';
 
 /** On iOS a stroke or drag to the right would otherwise start leaving the screen. */
 export function useSwipeBackDisabled(): void {

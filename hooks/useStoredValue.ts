@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useAsyncValue, type AsyncValue } from '@/hooks/useAsyncValue';
+import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 import type { StoredValue } from '@/services/StoredValue';
 
 /** Loads `storedValue` on first use and follows its changes. */

@@ -2,7 +2,7 @@ import type { PageSighting } from './operations';
 import { getQuadDistance, type Quad } from './quad';
 
 export const STABLE_DURATION_MS = 1000;
-export const MIN_SHARPNESS = 0.25;
+export const MIN_SHARPNESS = 0.4;
 /** How far a corner may drift, as a fraction of the frame, while the page counts as still. Hands tremble by less. */
 const MAX_CORNER_DRIFT = 0.035;
 /** Shorter than this, a missing page is a failed detection and not a page being changed. */
@@ -34,7 +34,7 @@ export const INITIAL_CAPTURE_STATE: AutoCaptureState = {
 };
 
 /** Correlation: 1 for the same print, and near 0 for unrelated print. */
-export function compareFingerprints(first: number[], second: number[]): number {
+function compareFingerprints(first: number[], second: number[]): number {
   const getProduct = (left: number[], right: number[]): number =>
     left.reduce((sum, value, index) => sum + value * right[index] + NOISE_VARIANCE, 0);
   return getProduct(first, second) / Math.sqrt(getProduct(first, first) * getProduct(second, second));

@@ -1,25 +1,10 @@
 import type { Size } from '@/domain/geometry';
 import { decodeImageFile } from '@/engine/images/files/decodeImageFile';
 import type { AssetLoader } from '@/engine/runtime/host';
-import { convertToRgb, createRgbBitmap, shrinkBitmap, type RgbBitmap } from './rgbBitmap';
+import { convertToRgb, halveBitmap, shrinkBitmap, type RgbBitmap } from './rgbBitmap';
 
 /** Bilinear sampling below this scale skips pixels, so a smaller level is used. */
 const MIN_SAMPLING_SCALE = 0.52;
-
-function halveBitmap({ width, height, data }: RgbBitmap): RgbBitmap {
-  const half = createRgbBitmap({ width: width >> 1, height: height >> 1 });
-  const output = half.data;
-  const below = width * 3;
-  for (let y = 0, outputOffset = 0; y < half.height; y++) {
-    for (let x = 0, start = 2 * y * below; x < half.width; x++, start += 6) {
-      for (let offset = start; offset < start + 3; offset++) {
-        const sum = data[offset] + data[offset + 3] + data[offset + below] + data[offset + below + 3];
-        output[outputOffset++] = (sum + 2) >> 2;
-      }
-    }
-  }
-  return half;
-}
 
 /** An upright photo as an image pyramid, whose levels are computed on first use. */
 export class Photo {

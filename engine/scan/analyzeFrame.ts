@@ -15,8 +15,8 @@ const FINGERPRINT_SCALE = 255;
 const WIDE_SPAN = 4;
 const BLURRED_RATIO = 1 / WIDE_SPAN;
 const SHARP_RATIO = BLURRED_RATIO ** (1 / 4);
-/** Every third row or column is enough for a stable figure. */
-const LINE_STRIDE = 3;
+/** Every fifth row or column is enough for a stable figure. */
+const LINE_STRIDE = 5;
 
 /** The local mean is subtracted, because pages of one document share their margins and the density of their text. */
 function computeFingerprint(edges: EdgeMap, corners: Quad): number[] {

@@ -59,7 +59,9 @@ export async function createScanPdf(
   const pages = await scanPages(request.pages, context);
   const file = await createPdf();
   const { document } = file;
-  for (const { paperSize, image } of pages) addImagePage(document, paperSize, embedImage(document.context, image));
+  for (const { paperSize, images } of pages) {
+addImagePage(document, paperSize, ...images.map((image) => embedImage(document.context, image)));
+}
   const summary = await savePdf(context.host, request.outputUri, file);
   return { summary, pages: pages.map(({ imageSize, corners }) => ({ imageSize, corners })) };
 }

@@ -1,6 +1,6 @@
 import type { Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { computeLuma, createBitmap, flattenAlpha } from '@/engine/codecs/channels';
+import { computeLuma, flattenAlpha } from '@/engine/codecs/channels';
 import { interleavePlanes } from '@/engine/codecs/planes';
 import { resampleBitmap } from '@/engine/codecs/resample';
 
@@ -8,13 +8,13 @@ export interface RgbBitmap extends Bitmap {
   channelCount: 3;
 }
 
-export function createRgbBitmap(size: Size): RgbBitmap {
-  return { ...createBitmap(size, 3), channelCount: 3 };
+export function createRgbBitmap({ width, height }: Size): RgbBitmap {
+  return { width, height, channelCount: 3, data: new Uint8Array(width * height * 3) };
 }
 
 export function convertToRgb(bitmap: Bitmap): RgbBitmap {
-  const rgb = bitmap.channelCount === 1 ? interleavePlanes([bitmap, bitmap, bitmap]) : flattenAlpha(bitmap);
-  return { ...rgb, channelCount: 3 };
+  const { width, height, data } = bitmap.channelCount === 1 ? interleavePlanes([bitmap, bitmap, bitmap]) : flattenAlpha(bitmap);
+  return { width, height, channelCount: 3, data };
 }
 
 export function getPixelLuma({ data }: RgbBitmap, pixelIndex: number): number {
@@ -32,3 +32,23 @@ export function shrinkBitmap(bitmap: RgbBitmap, longEdgePixels: number): RgbBitm
   if (Math.max(bitmap.width, bitmap.height) <= longEdgePixels) return bitmap;
   return convertToRgb(resampleBitmap(bitmap, scaleToLongEdge(bitmap, longEdgePixels)));
 }
+
+function getBlockMean(data: Uint8Array, offset: number, below: number): number {
+  return (data[offset] + data[offset + 3] + data[offset + below] + data[offset + below + 3] + 2) >> 2;
+}
+
+/** A box filter: several times faster than resampling. */
+export function halveBitmap({ width, height, data }: RgbBitmap): RgbBitmap {
+  const half = createRgbBitmap({ width: width >> 1, height: height >> 1 });
+  const output = half.data;
+  const below = width * 3;
+  for (let y = 0, outputOffset = 0; y < half.height; y++) {
+    for (let x = 0, start = 2 * y * below; x < half.width; x++, start += 6) {
+      output[outputOffset++] = getBlockMean(data, start, below);
+      output[outputOffset++] = getBlockMean(data, start + 1, below);
+      output[outputOffset++] = getBlockMean(data, start + 2, below);
+    }
+  }
+  return half;
+}
+

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-/** Large enough to show whether print is in focus. */
-export const FRAME_LONG_EDGE = 720;
+/** Large enough to show whether print is in focus, and twice the size at which the engine finds edges. */
+export const FRAME_LONG_EDGE = 800;
 /** From 0 to 1. */
 export const FRAME_QUALITY = 0.8;
 export const PHOTO_QUALITY = 0.9;

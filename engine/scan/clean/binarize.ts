@@ -17,7 +17,7 @@ const INK_DEPTH_RANGE = 5;
 /** Keeps the threshold of a blank block clear of the noise that sharpening amplifies. */
 const BLANK_THRESHOLD_SHARE = 0.8;
 /** A threshold closes the counters of small letters unless their contrast is restored first. */
-const SHARPEN_AMOUNT = 1.5;
+const SHARPEN_AMOUNT_PER_RADIUS = 0.5;
 
 /** Returns the darkest value of each block. */
 function findBlockMinimums({ width, height, data }: Bitmap): Field {
@@ -65,7 +65,7 @@ function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightne
  * The threshold follows the ink nearby, so pencil survives without black print becoming bold.
  */
 export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance, sharpenRadius: number): Bitmap {
-  const { width, height, data } = sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT);
+  const { width, height, data } = sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT_PER_RADIUS * sharpenRadius);
   const sampleThresholds = createRowSampler(computeThresholds(page, levels, appearance), page);
   const output = createBitmap(page, 1);
   const outputData = output.data;

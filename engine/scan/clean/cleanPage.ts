@@ -66,7 +66,7 @@ export function cleanPage(analysis: PageAnalysis, appearance: ScanAppearance, lo
 
   const page = flattenPage(analysis, source, size, appearance.mode);
   const levels = measureLevels(page);
-  const sharpenRadius = clampNumber(Math.ceil(scale), 1, MAX_SHARPEN_RADIUS);
+  const sharpenRadius = clampNumber(Math.round(scale), 1, MAX_SHARPEN_RADIUS);
   const output =
     appearance.mode === 'bw'
       ? binarizePage(page, levels, appearance, sharpenRadius)

@@ -11,13 +11,14 @@ const ROUNDING = 1 << (2 * FRACTION_BITS - 1);
 function warpRow(source: Bitmap, { a, b, c, d, e, f, g, h }: Homography, output: Bitmap, y: number): void {
   const { width, height, channelCount, data } = source;
   const outputData = output.data;
+  // `| 0` keeps the offsets in integer arithmetic, although a size may be stored as a double.
   const right = width > 1 ? channelCount : 0;
-  const below = height > 1 ? width * channelCount : 0;
-  const maxX = Math.max(0, (width - 1) * FRACTION_ONE - 1);
-  const maxY = Math.max(0, (height - 1) * FRACTION_ONE - 1);
+  const below = height > 1 ? (width * channelCount) | 0 : 0;
+  const maxX = Math.max(0, (width - 1) * FRACTION_ONE - 1) | 0;
+  const maxY = Math.max(0, (height - 1) * FRACTION_ONE - 1) | 0;
   const v = (y + 0.5) / output.height;
   const uStep = 1 / output.width;
-  let outputOffset = y * output.width * channelCount;
+  let outputOffset = (y * output.width * channelCount) | 0;
   for (let u = uStep / 2; u < 1; u += uStep) {
     const scale = FRACTION_ONE / (g * u + h * v + 1);
     const fixedX = Math.min(maxX, Math.max(0, ((a * u + b * v + c) * scale - FRACTION_ONE / 2) | 0));

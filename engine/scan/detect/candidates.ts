@@ -6,12 +6,13 @@ import { createLine, getLineCosine, getLinePoint, getLinePosition, intersectLine
 import { mergeSegments, type Segment } from './segments';
 
 const MAX_CANDIDATE_COUNT = 100;
+const MAX_SORTED_COUNT = 1000;
 const MAX_CORNER_QUAD_COUNT = 10;
 /** Opposite sides differ by at most 40 degrees. */
 const MIN_OPPOSITE_COSINE = 0.77;
 const SUPPORT_RADIUS = 2;
 const MIN_SIDE_LENGTH = 24;
-const MIN_SIDE_SUPPORT = 0.1;
+const MIN_SIDE_SUPPORT = 0.15;
 const MIN_AREA_FRACTION = 0.025;
 /** How far a corner may lie outside the image, as a fraction of the image's size. */
 const MAX_CORNER_OVERHANG = 0.08;
@@ -104,6 +105,13 @@ function listOutlines(lines: Line[], crossings: CrossingTable, first: number, th
   return candidates;
 }
 
+/** A patterned desk gives tens of thousands of outlines, too many to sort as objects. */
+function selectBestQuads(candidates: Candidate[]): Quad[] {
+  const minScore = new Float64Array(candidates.map(({ score }) => score)).sort().at(-MAX_SORTED_COUNT) ?? 0;
+  const bestCandidates = candidates.filter(({ score }) => score >= minScore);
+  return bestCandidates.sort((first, second) => second.score - first.score).map(({ quad }) => quad);
+}
+
 function isDuplicate(first: Quad, second: Quad): boolean {
   return first.every(
     ({ x, y }, index) => Math.max(Math.abs(x - second[index].x), Math.abs(y - second[index].y)) < DUPLICATE_DISTANCE,
@@ -134,7 +142,7 @@ export function findCandidates(edges: EdgeMap, segments: Segment[]): Quad[] {
       candidates.push(...listOutlines(lines, crossings, first, third));
     }
   }
-  const lineQuads = candidates.sort((first, second) => second.score - first.score).map(({ quad }) => quad);
+  const lineQuads = selectBestQuads(candidates);
   const cornerQuads = findCornerQuads(edges, segments).slice(0, MAX_CORNER_QUAD_COUNT);
   return selectDistinctQuads([...cornerQuads, ...lineQuads], edges);
 }

@@ -9,9 +9,9 @@ import { findSegments } from './segments';
 
 /** The pixel distances in this directory are chosen for an edge map of this size. */
 const EDGE_MAP_LONG_EDGE = 400;
-const MIN_PAGE_ODDS = 0.3;
+const MIN_PAGE_ODDS = 0.7;
 /** Finds the real corners of a curled or folded page, which lie off its straight sides. */
-const CURL_SEARCH: RefinementSearch = { stepCount: 14, stepPixels: 1, sideFraction: 0.3, minGain: 1.4 };
+const CURL_SEARCH: RefinementSearch = { stepCount: 14, stepPixels: 1, sideFraction: 0.3, minGain: 2.5 };
 /** Covers this many pixels of the edge map on each side of an edge. */
 const FINE_SEARCH_RADIUS = 2.5;
 const MAX_FINE_STEP_COUNT = 16;

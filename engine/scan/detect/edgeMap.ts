@@ -57,23 +57,19 @@ function splitChannels(image: RgbBitmap, closed: RgbBitmap): Pick<EdgeMap, 'chan
 }
 
 /** Di Zenzo's colour gradient: the principal axis of the channels' summed structure tensors. */
-function computeGradient(channels: Float32Array[], { width, height }: Size): Float32Array[] {
+function computeGradient([lightness, redness, yellowness]: Float32Array[], { width, height }: Size): Float32Array[] {
   const [magnitude, normalX, normalY] = Array.from({ length: 3 }, () => new Float32Array(width * height));
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
-      let xx = 0;
-      let xy = 0;
-      let yy = 0;
-      for (let channelIndex = 0; channelIndex < channels.length; channelIndex++) {
-        const values = channels[channelIndex];
-        const falling = values[index + width + 1] - values[index - width - 1];
-        const rising = values[index - width + 1] - values[index + width - 1];
-        const sobelX = (2 * (values[index + 1] - values[index - 1]) + falling + rising) / 4;
-        const sobelY = (2 * (values[index + width] - values[index - width]) + falling - rising) / 4;
-        xx += sobelX * sobelX;
-        xy += sobelX * sobelY;
-        yy += sobelY * sobelY;
-      }
+      const lightnessX = lightness[index + 1] - lightness[index - 1];
+      const lightnessY = lightness[index + width] - lightness[index - width];
+      const rednessX = redness[index + 1] - redness[index - 1];
+      const rednessY = redness[index + width] - redness[index - width];
+      const yellownessX = yellowness[index + 1] - yellowness[index - 1];
+      const yellownessY = yellowness[index + width] - yellowness[index - width];
+      const xx = lightnessX * lightnessX + rednessX * rednessX + yellownessX * yellownessX;
+      const xy = lightnessX * lightnessY + rednessX * rednessY + yellownessX * yellownessY;
+      const yy = lightnessY * lightnessY + rednessY * rednessY + yellownessY * yellownessY;
       if (xx + yy < MIN_GRADIENT * MIN_GRADIENT) continue;
       const eigenvalue = (xx + yy + Math.sqrt((xx - yy) * (xx - yy) + 4 * xy * xy)) / 2;
       const axisX = xx > yy ? eigenvalue - yy : xy;
@@ -90,8 +86,13 @@ function computeGradient(channels: Float32Array[], { width, height }: Size): Flo
 function measureTexture(magnitude: Float32Array, size: Size): Float32Array {
   const limited = new Float32Array(magnitude.length);
   for (let index = 0; index < limited.length; index++)
-    limited[index] = Math.min(MAX_TEXTURE_GRADIENT, magnitude[index]);
+    limited[index] = magnitude[index] < MAX_TEXTURE_GRADIENT ? magnitude[index] : MAX_TEXTURE_GRADIENT;
   return blurPlane(limited, size, TEXTURE_RADIUS);
+}
+
+/** Rounds a component of a unit vector, at a fraction of the cost of Math.round. */
+function getPixelStep(component: number): number {
+  return ((component + 1.5) | 0) - 1;
 }
 
 export function computeEdgeMap(image: RgbBitmap): EdgeMap {
@@ -104,7 +105,7 @@ export function computeEdgeMap(image: RgbBitmap): EdgeMap {
   for (let index = 0; index < magnitude.length; index++) {
     const excess = magnitude[index] - Math.max(MIN_GRADIENT, TEXTURE_FACTOR * texture[index]);
     if (excess <= 0) continue;
-    const step = Math.round(normalY[index]) * width + Math.round(normalX[index]);
+    const step = getPixelStep(normalY[index]) * width + getPixelStep(normalX[index]);
     const isCrest = magnitude[index] >= magnitude[index - step] && magnitude[index] > magnitude[index + step];
     if (isCrest) strength[index] = saturateValue(excess, HALF_STRENGTH_GRADIENT);
   }

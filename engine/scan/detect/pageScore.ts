@@ -9,7 +9,9 @@ import { FEATURE_WEIGHTS, SCORE_BIAS, type PageFeatures } from './weights';
 
 const GRID_SIZE = 12;
 const MIN_PRINT_INK = 0.04;
+const HALF_PRINT_DENSITY = 0.1;
 const HALF_CHROMA = 80;
+const HALF_AREA_FRACTION = 0.1;
 const HALF_SKEW = 0.1;
 const MAX_LIGHTNESS = 400;
 const HALF_RATIO_ERROR = 0.08;
@@ -33,7 +35,6 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     minSupport: getSideMinimum('support'),
     bow: getSideMean('bow'),
     maxOvershoot: getSideMaximum('overshoot'),
-    coverage: getSideMean('coverage'),
     minCoverage: getSideMinimum('coverage'),
     overshoot: getSideMean('overshoot'),
     lighterInside: getSideMean('lighterInside'),
@@ -43,8 +44,10 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     marginInk: getSideMean('marginInk'),
     maxMarginInk: getSideMaximum('marginInk'),
     outsideInkRange: getSideMaximum('outsideInk') - getSideMinimum('outsideInk'),
+    // A picture on a page is darker than the paper around it, and that paper has print.
+    pictureOnPage: Math.max(0, -getSideMean('lighterInside')) * saturateValue(getSideMaximum('outsideInk'), HALF_PRINT_DENSITY),
     borderSideCount: quad.length - sides.length,
-    size: Math.sqrt(getQuadArea(quad) / (edges.width * edges.height)),
+    size: saturateValue(getQuadArea(quad) / (edges.width * edges.height), HALF_AREA_FRACTION),
     centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
     skew: saturateValue(skew, HALF_SKEW),
     elongation: Math.max(0, elongation - A4_ELONGATION),
@@ -59,7 +62,7 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     ),
     interiorPrint: saturateValue(
       getInteriorMean((index) => Number(edges.ink[index] > MIN_PRINT_INK)),
-      0.1,
+      HALF_PRINT_DENSITY,
     ),
     interiorEdges: getInteriorMean((index) => edges.strength[index]) * 4,
   };

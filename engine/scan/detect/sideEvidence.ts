@@ -16,8 +16,6 @@ const MAX_BOW = 0.12;
 const BOW_STEP = 3;
 const BOW_FRACTIONS = [0.15, 0.27, 0.4, 0.6, 0.73, 0.85];
 const MIN_BOW_GAIN = 1.5;
-/** Between the shapes of a fold (1) and of a curl (2). */
-const BOW_EXPONENT = 1.5;
 const HALF_BOW = 0.05;
 const HALF_CONTRAST = 8;
 const HALF_INK = 0.08;
@@ -48,9 +46,10 @@ function getBowTangent(side: Line, length: number, depth: number, fraction: numb
   const { normal } = side;
   if (depth === 0) return { origin: { x, y }, normal };
   const centered = 2 * fraction - 1;
-  const power = Math.abs(centered) ** BOW_EXPONENT;
+  // The power 1.5 lies between the shapes of a fold (1) and of a curl (2).
+  const power = Math.abs(centered) * Math.sqrt(Math.abs(centered));
   const offset = depth * (1 - power);
-  const slope = (2 * BOW_EXPONENT * depth * power) / (centered * length);
+  const slope = (3 * depth * power) / (centered * length);
   const scale = 1 / Math.sqrt(1 + slope * slope);
   return {
     origin: { x: x + normal.x * offset, y: y + normal.y * offset },

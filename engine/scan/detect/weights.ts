@@ -7,7 +7,7 @@ export const FEATURE_WEIGHTS = {
   minSupport: 4.9,
   bow: -1.3,
   maxOvershoot: -2.9,
-  coverage: -1.3,
+  pictureOnPage: -5,
   minCoverage: 3.2,
   overshoot: -11.9,
   lighterInside: 2.5,

@@ -23,7 +23,7 @@ export function createStandInCameraSource(fileStore: FileStore): CameraSource {
       if (!context || camera.mode === 'busy') return onError(new Error('the camera is in use'));
       let sceneName = scene.mode;
       drawScene(context, sceneName);
-      const stream = createCanvasStream(() => ({ source: context.canvas, ...SCENE_SIZE }), fileStore);
+      const stream = createCanvasStream({ source: context.canvas, ...SCENE_SIZE }, fileStore);
       onReady({
         ...stream,
         async captureFrame() {

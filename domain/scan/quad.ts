@@ -53,6 +53,11 @@ export function isConvexQuad(quad: Quad): boolean {
   return quad.every((corner, index) => getCrossProduct(corner, quad[(index + 1) % 4], quad[(index + 2) % 4]) > 0);
 }
 
+/** `quad` must be convex. */
+export function containsPoint(quad: Quad, point: Point): boolean {
+  return quad.every((corner, index) => getCrossProduct(corner, quad[(index + 1) % 4], point) > 0);
+}
+
 function shiftCorners(quad: Quad, firstIndex: number): Quad {
   return mapQuad(quad, (_, index) => quad[(firstIndex + index) % 4]);
 }

@@ -1,13 +1,14 @@
 import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
 import type { ScanInput } from '@/domain/scan/operations';
 import { DEFAULT_APPEARANCE, SCAN_MODES } from '@/domain/scan/page';
+import { FULL_FRAME } from '@/domain/scan/quad';
 import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
 import { drawBitmap } from '@/testing/drawBitmap';
 import { insertExif } from '@/testing/imageFileFixtures';
 import { MemoryHost } from '@/testing/memoryHost';
 import { getPixel, renderPdfPage } from '@/testing/pdfInspection';
 import { createScenePhoto } from '@/testing/scanFixtures';
-import { renderScene, type Texture } from '@/testing/scanScenes';
+import { createTextPrint, renderScene, type Texture } from '@/testing/scanScenes';
 import { createTestEngine } from '@/testing/testEngine';
 
 const markedTopLeft: Texture = (x, y) => (x > 0.15 && x < 0.25 && y > 0.15 && y < 0.25 ? [0, 0, 0] : [255, 255, 255]);
@@ -79,5 +80,35 @@ test('the error for a file that is not an image gives its number', async () => {
   await expect(scanPhotos([createScenePhoto(), new Uint8Array(100)])).rejects.toMatchObject({
     code: 'unsupportedFile',
     message: expect.stringContaining('image 2'),
+  });
+});
+
+describe('a high-resolution colour page, which is stored in layers,', () => {
+  const text = createTextPrint();
+  const markedPrint: Texture = (x, y) => {
+    if (y < 0.95 || y > 0.952) return text(x, y);
+    return x < 0.5 ? [70, 90, 210] : [205, 205, 205];
+  };
+  let getStrokeColor: (x: number) => number[];
+
+  beforeAll(async () => {
+    const photo = createScenePhoto({
+      size: { width: 1640, height: 2320 },
+      print: markedPrint,
+      height: 1,
+      tilt: 0,
+      rotation: 0,
+    });
+    const page = await renderPdfPage((await scanPhotos([photo], { corners: FULL_FRAME })).bytes, { widthPixels: 1640 });
+    getStrokeColor = (x) => getPixel(page, x * page.width, 0.951 * page.height);
+  }, 60_000);
+
+  test('keeps a thin blue stroke blue', () => {
+    const [red, , blue] = getStrokeColor(0.25);
+    expect(blue - red).toBeGreaterThan(80);
+  });
+
+  test('keeps a faint stroke', () => {
+    expect(getStrokeColor(0.75)[0]).toBeLessThan(225);
   });
 });

@@ -60,8 +60,8 @@ export async function createScanPdf(
   const file = await createPdf();
   const { document } = file;
   for (const { paperSize, images } of pages) {
-addImagePage(document, paperSize, ...images.map((image) => embedImage(document.context, image)));
-}
+    addImagePage(document, paperSize, ...images.map((image) => embedImage(document.context, image)));
+  }
   const summary = await savePdf(context.host, request.outputUri, file);
   return { summary, pages: pages.map(({ imageSize, corners }) => ({ imageSize, corners })) };
 }

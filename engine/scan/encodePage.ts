@@ -46,7 +46,13 @@ function createYccImage(page: Bitmap): PlanarImage {
     planes.push(...convertToYcc(splitPlanes(reduced.data, reduced, reduced.channelCount)).slice(1));
   }
   const { width, height } = page;
-  return { width, height, planeCount: planes.length, isYcc: true, readPlane: (index, size) => resamplePlane(planes[index], size) };
+  return {
+    width,
+    height,
+    planeCount: planes.length,
+    isYcc: true,
+    readPlane: (index, size) => resamplePlane(planes[index], size),
+  };
 }
 
 /** Uses mixed raster content unless the page is mostly pictures or faint ink, which a JPEG shows better. */

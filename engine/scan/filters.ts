@@ -31,7 +31,8 @@ function spreadMaximums(colors: Int32Array, count: number, stride: number): void
 function dilateAndInvert(colors: Int32Array, { width, height }: Size, radius: number): void {
   const paddedWidth = width + 2 * radius;
   const padded = new Int32Array(paddedWidth * (height + 2 * radius));
-  for (let y = 0; y < height; y++) padded.set(colors.subarray(y * width, (y + 1) * width), (y + radius) * paddedWidth + radius);
+  for (let y = 0; y < height; y++)
+    padded.set(colors.subarray(y * width, (y + 1) * width), (y + radius) * paddedWidth + radius);
   spreadMaximums(padded, 2 * radius + 1, 1);
   spreadMaximums(padded, 2 * radius + 1, paddedWidth);
   for (let y = 0; y < height; y++) {
@@ -41,7 +42,8 @@ function dilateAndInvert(colors: Int32Array, { width, height }: Size, radius: nu
 
 function packColors({ data }: RgbBitmap): Int32Array {
   const colors = new Int32Array(data.length / 3);
-  for (let index = 0; index < colors.length; index++) colors[index] = packColor(data[index * 3], data[index * 3 + 1], data[index * 3 + 2]);
+  for (let index = 0; index < colors.length; index++)
+    colors[index] = packColor(data[index * 3], data[index * 3 + 1], data[index * 3 + 2]);
   return colors;
 }
 

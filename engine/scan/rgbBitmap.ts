@@ -13,7 +13,8 @@ export function createRgbBitmap({ width, height }: Size): RgbBitmap {
 }
 
 export function convertToRgb(bitmap: Bitmap): RgbBitmap {
-  const { width, height, data } = bitmap.channelCount === 1 ? interleavePlanes([bitmap, bitmap, bitmap]) : flattenAlpha(bitmap);
+  const { width, height, data } =
+    bitmap.channelCount === 1 ? interleavePlanes([bitmap, bitmap, bitmap]) : flattenAlpha(bitmap);
   return { width, height, channelCount: 3, data };
 }
 
@@ -51,4 +52,3 @@ export function halveBitmap({ width, height, data }: RgbBitmap): RgbBitmap {
   }
   return half;
 }
-

@@ -7,6 +7,7 @@ import { PAID_DOWNLOAD_ENTITLEMENTS } from '@/services/device/Entitlements';
 import type { FileStore } from '@/services/device/FileStore';
 import type { ShareTarget } from '@/services/device/ShareTarget';
 import { WEB_CRYPTO, createHttpTimestampClient, type TimestampPlatform } from '@/services/signing/httpTimestampClient';
+import { createDesktopCameraSource } from './camera/desktopCameraSource';
 import { desktopImageDecoder } from './desktopImageDecoder';
 import { createDesktopIncomingFiles } from './desktopIncomingFiles';
 import { createDomFilePicker } from './domFilePicker';
@@ -68,6 +69,7 @@ export async function createDesktopServices(): Promise<DeviceServices> {
     hardwareKeyboard: createDomKeyboard(),
     desktopShell: { ...bindHostMethods('hasFileManagerActions', 'setFileManagerActions'), addCloseGuard },
     timestampClient: createHttpTimestampClient({ ...WEB_CRYPTO, fetch: fetchThroughHost }),
+    cameraSource: createDesktopCameraSource(fileStore),
     SignaturePad: PointerSignaturePad,
   };
 }

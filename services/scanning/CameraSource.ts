@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Size } from '@/domain/geometry';
 
 /** Large enough to show whether print is in focus, and twice the size at which the engine finds edges. */
 export const FRAME_LONG_EDGE = 800;
@@ -16,6 +17,8 @@ export interface CameraDevice {
 
 /** A running camera. Calls must not overlap. */
 export interface CameraStream {
+  /** Absent for a phone's camera, which is 4:3 and turns with the window. */
+  imageSize?: Size;
   /**
    * Resolves to a JPEG in base64, at most FRAME_LONG_EDGE pixels long and oriented like the preview.
    * The preview shows the centre of this image, scaled to cover its view.

@@ -9,6 +9,13 @@ export function createField({ width, height }: Size, value = 0): Field {
   return { width, height, values: new Float32Array(width * height).fill(value) };
 }
 
+function interpolateRow(values: Float32Array, positions: Float32Array, output: Float32Array): void {
+  for (let x = 0; x < output.length; x++) {
+    const left = positions[x] | 0;
+    output[x] = values[left] + (values[left + 1] - values[left]) * (positions[x] - left);
+  }
+}
+
 /** Returns a function that gives one row of `field`, interpolated to `size`. Each call reuses the same array. */
 export function createRowSampler({ width, height, values }: Field, size: Size): (y: number) => Float32Array {
   const getPosition = (index: number, scale: number): number => Math.max(0, (index + 0.5) * scale - 0.5);
@@ -22,10 +29,7 @@ export function createRowSampler({ width, height, values }: Field, size: Size): 
     const bottom = Math.min(top + width, values.length - width);
     for (let x = 0; x < width; x++) fieldRow[x] = values[top + x] + (values[bottom + x] - values[top + x]) * fraction;
     fieldRow[width] = fieldRow[width - 1];
-    for (let x = 0; x < row.length; x++) {
-      const left = positions[x] | 0;
-      row[x] = fieldRow[left] + (fieldRow[left + 1] - fieldRow[left]) * (positions[x] - left);
-    }
+    interpolateRow(fieldRow, positions, row);
     return row;
   };
 }

@@ -76,16 +76,19 @@ export function estimateBilevelWhite({ paperLuma, background }: Illumination): F
   return { ...paperLuma, values };
 }
 
-function divideRow(samples: Uint8Array, start: number, stride: number, levels: Float32Array): void {
-  for (let x = 0, offset = start; x < levels.length; x++, offset += stride) {
-    samples[offset] = Math.min(255, (((samples[offset] + 1) * PAPER_LEVEL) / (levels[x] + 1)) | 0);
+function divideRow(samples: Uint8Array, start: number, stride: number, gains: Float32Array): void {
+  for (let x = 0, offset = start; x < gains.length; x++, offset += stride) {
+    const value = ((samples[offset] + 1) * gains[x]) | 0;
+    samples[offset] = value > 255 ? 255 : value;
   }
 }
 
 /** Scales `page`, in place, so that paper has PAPER_LEVEL everywhere. `levels` has one field per channel. */
 export function divideByIllumination(page: Bitmap, levels: Field[]): void {
   const { width, height, channelCount, data } = page;
-  const samplers = levels.map((field) => createRowSampler(field, page));
+  const samplers = levels.map((field) =>
+    createRowSampler({ ...field, values: field.values.map((level) => PAPER_LEVEL / (level + 1)) }, page),
+  );
   for (let y = 0; y < height; y++) {
     samplers.forEach((sampleRow, channel) =>
       divideRow(data, y * width * channelCount + channel, channelCount, sampleRow(y)),

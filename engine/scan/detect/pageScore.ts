@@ -1,5 +1,5 @@
 import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
-import { getQuadArea, type Quad } from '@/domain/scan/quad';
+import { containsPoint, getQuadArea, type Quad } from '@/domain/scan/quad';
 import { listGridPixels } from '@/engine/scan/homography';
 import { estimatePagePose } from '@/engine/scan/pagePose';
 import { getMean, saturateValue } from '@/engine/scan/statistics';
@@ -41,13 +41,14 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
     bluerInside: getSideMean('bluerInside'),
     stepConsistency: getSideMean('stepConsistency'),
     minStepConsistency: getSideMinimum('stepConsistency'),
-    marginInk: getSideMean('marginInk'),
     maxMarginInk: getSideMaximum('marginInk'),
     outsideInkRange: getSideMaximum('outsideInk') - getSideMinimum('outsideInk'),
     // A picture on a page is darker than the paper around it, and that paper has print.
-    pictureOnPage: Math.max(0, -getSideMean('lighterInside')) * saturateValue(getSideMaximum('outsideInk'), HALF_PRINT_DENSITY),
+    pictureOnPage:
+      Math.max(0, -getSideMean('lighterInside')) * saturateValue(getSideMaximum('outsideInk'), HALF_PRINT_DENSITY),
     borderSideCount: quad.length - sides.length,
     size: saturateValue(getQuadArea(quad) / (edges.width * edges.height), HALF_AREA_FRACTION),
+    coversCenter: Number(containsPoint(quad, { x: edges.width / 2, y: edges.height / 2 })),
     centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
     skew: saturateValue(skew, HALF_SKEW),
     elongation: Math.max(0, elongation - A4_ELONGATION),

@@ -3,32 +3,33 @@
  * A name that starts with min or max is the extreme of the four sides; other side measures are their mean.
  */
 export const FEATURE_WEIGHTS = {
-  support: 5.3,
-  minSupport: 4.9,
-  bow: -1.3,
-  maxOvershoot: -2.9,
-  pictureOnPage: -5,
-  minCoverage: 3.2,
-  overshoot: -11.9,
-  lighterInside: 2.5,
-  bluerInside: 2.5,
-  stepConsistency: 9.4,
-  minStepConsistency: 2.2,
-  marginInk: 2.9,
-  maxMarginInk: -7.9,
-  outsideInkRange: -11.5,
-  borderSideCount: -5.2,
-  size: 3.3,
-  centerOffset: -18.5,
-  skew: -1.9,
-  elongation: -0.9,
-  paperRatioError: -1.4,
-  interiorLightness: 14.6,
-  interiorChroma: -6.3,
-  interiorPrint: 5.8,
-  interiorEdges: -2.6,
+  support: 6.2,
+  minSupport: 3.8,
+  bow: -0.7,
+  maxOvershoot: -2.5,
+  minCoverage: 2.4,
+  overshoot: -12.9,
+  lighterInside: 3.1,
+  bluerInside: 2.3,
+  stepConsistency: 9.6,
+  minStepConsistency: 0.9,
+  maxMarginInk: -7.8,
+  outsideInkRange: -10.3,
+  borderSideCount: -4.5,
+  size: 6.5,
+  centerOffset: -12.1,
+  skew: -1.3,
+  elongation: -1.9,
+  paperRatioError: -1.3,
+  interiorLightness: 16.1,
+  interiorChroma: -3,
+  interiorPrint: 5,
+  interiorEdges: -6.5,
+  coversCenter: -0.2,
+  // Not fitted: cropping to a picture loses the text around it, which costs more than a missed dark cover.
+  pictureOnPage: -10,
 };
 
-export const SCORE_BIAS = -18.5;
+export const SCORE_BIAS = -23.6;
 
 export type PageFeatures = Record<keyof typeof FEATURE_WEIGHTS, number>;

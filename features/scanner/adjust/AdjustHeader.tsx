@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/navigation';
 
 export interface PagePosition {
@@ -28,7 +28,7 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
   const navigation = useAppNavigation();
   return (
     <Row style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={styles.leading}>
         <IconButton icon={ArrowLeft} label={t('actions.back')} variant="muted" onPress={navigation.goBack} />
       </Row>
       {pageCount > 1 && (
@@ -61,7 +61,7 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
           onPress={() => onPageIndexChange(pageIndex + 1)}
         />
       )}
-      <Row style={[styles.side, styles.trailing]}>
+      <Row style={styles.trailing}>
         <AppButton label={t('actions.done')} variant="gradient" disabled={!onDone} onPress={onDone} />
       </Row>
     </Row>
@@ -70,7 +70,8 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  side: { flexGrow: 1 },
-  trailing: { justifyContent: 'flex-end' },
+  // As wide as Done where there is room, so that the title is centred.
+  leading: { flexGrow: 1, flexShrink: 100, flexBasis: 82, minWidth: MIN_TOUCH_SIZE },
+  trailing: { flexGrow: 1, justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
 import Move from 'lucide-react-native/icons/move';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,22 +16,9 @@ import type { PageDraft } from './usePageDraft';
 
 export type StageView = 'corners' | 'preview';
 
-function CornerHint({ draft: { page, hasValidCorners } }: { draft: PageDraft }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!hasValidCorners) {
-    return (
-      <HintPill
-        icon={<AppIcon icon={TriangleAlert} color="dangerSolid" size={18} />}
-        message={t('scan.adjust.crossed')}
-      />
-    );
-  }
-  if (page.detectedCorners || !isFullFrame(page.corners)) return null;
-  return <HintPill icon={<AppIcon icon={Move} color="categoryScan" size={18} />} message={t('scan.adjust.noEdges')} />;
-}
-
 /** Shows the photo with its corner handles, or the cleaned page. */
 export function AdjustStage({ draft, view }: { draft: PageDraft; view: StageView }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { page } = draft;
   const imageUri = useServices().fileStore.getImageUri(useScanSession().getDisplayUri(page.id));
@@ -51,7 +37,9 @@ export function AdjustStage({ draft, view }: { draft: PageDraft; view: StageView
           onCornersChange={draft.saveCorners}
         />
       )}
-      {view === 'corners' && <CornerHint draft={draft} />}
+      {view === 'corners' && !page.detectedCorners && isFullFrame(draft.handleCorners) && (
+        <HintPill icon={<AppIcon icon={Move} color="categoryScan" size={18} />} message={t('scan.adjust.noEdges')} />
+      )}
     </View>
   );
 }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
 import { showSnackbar } from '@/components/overlay/overlayStore';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { Row } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
-import { FULL_FRAME } from '@/domain/scan/quad';
+import { FULL_FRAME, isFullFrame } from '@/domain/scan/quad';
 import { useScanPages, useScanSession } from '@/features/scanner/useScanSession';
 import { useAction } from '@/hooks/useAction';
 import type { StageView } from './AdjustStage';
@@ -34,19 +35,26 @@ export function StageToolbar({ draft, view, onViewChange }: StageToolbarProps): 
 
   return (
     <Row gap="sm" style={styles.toolbar}>
-      <SegmentedPicker
-        label={t('scan.adjust.view')}
-        segments={[
-          { value: 'corners', label: t('scan.adjust.corners') },
-          { value: 'preview', label: t('scan.adjust.preview'), disabled: !draft.hasValidCorners },
-        ]}
-        value={view}
-        onValueChange={onViewChange}
-      />
+      {draft.hasValidCorners ? (
+        <SegmentedPicker
+          label={t('scan.adjust.view')}
+          segments={[
+            { value: 'corners', label: t('scan.adjust.corners') },
+            { value: 'preview', label: t('scan.adjust.preview') },
+          ]}
+          value={view}
+          onValueChange={onViewChange}
+        />
+      ) : (
+        <AppText role="alert" variant="control" color="dangerSolid">
+          {t('scan.adjust.crossed')}
+        </AppText>
+      )}
       {view === 'corners' && (
         <AppButton
           label={t(restorableCorners ? 'scan.adjust.detectedEdges' : 'scan.adjust.wholePhoto')}
           variant="plain"
+          disabled={!restorableCorners && isFullFrame(handleCorners)}
           onPress={() => saveCorners(restorableCorners ?? FULL_FRAME)}
           style={styles.shortcut}
         />

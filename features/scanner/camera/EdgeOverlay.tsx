@@ -1,6 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { MOTION } from '@/constants/theme';
 import type { Size } from '@/domain/geometry';
@@ -16,6 +22,7 @@ export function EdgeOverlay({ tracker, viewSize }: { tracker: PageTracker; viewS
   const page = useStore(tracker.store, (state) => state.page);
   const frameSize = useStore(tracker.store, (state) => state.frameSize);
   const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const coordinates = useSharedValue(CORNER_INDEXES.flatMap(() => [0, 0]));
   const corners = useDerivedValue(() => {
     const values = coordinates.get();
@@ -32,17 +39,10 @@ export function EdgeOverlay({ tracker, viewSize }: { tracker: PageTracker; viewS
   }, [page, frameSize, viewSize, coordinates, opacity]);
 
   return (
-    <Animated.View aria-hidden style={[styles.overlay, { opacity }]}>
+    <Animated.View aria-hidden style={[styles.overlay, fadeStyle]}>
       <PageOutline corners={corners} size={viewSize} color="categoryScan" shading="inside" />
       {CORNER_INDEXES.map((index) => (
-        <CornerDot
-          key={index}
-          corners={corners}
-          index={index}
-          diameter={16}
-          color="categoryScan"
-          testID="edge-corner"
-        />
+        <CornerDot key={index} corners={corners} index={index} diameter={16} color="categoryScan" />
       ))}
     </Animated.View>
   );

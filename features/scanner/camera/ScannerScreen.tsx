@@ -73,6 +73,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
           <Viewfinder
             key={deviceId}
             tracker={tracker}
+            imageSize={stream?.imageSize}
             deviceId={deviceId}
             isTorchOn={isTorchOn}
             hint={

@@ -73,6 +73,9 @@ export function StripTile({ page, pageIndex, pageCount, drag, onPress, onDrop }:
           aria-label={t('common.pageNumber', { number: pageIndex + 1 })}
 
           onPress={onPress}
+          delayLongPress={LONG_PRESS_MS}
+          // With a mouse, the end of a drag would otherwise count as a tap.
+          onLongPress={() => undefined}
         >
           <View style={styles.thumbnail}>
             <ScanThumbnail page={page} />

@@ -1,11 +1,9 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { type SharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
+import { View, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { RADII, SPACING } from '@/constants/theme';
-import { fitSize } from '@/domain/geometry';
+import { fitSize, rotateSize, type Size } from '@/domain/geometry';
 import { useElementSize } from '@/hooks/useElementSize';
-import { useLayout } from '@/hooks/useLayout';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -13,8 +11,11 @@ import type { CameraPreviewProps, CameraStream } from '@/services/scanning/Camer
 import type { PageTracker } from '@/services/scanning/PageTracker';
 import { EdgeOverlay } from './EdgeOverlay';
 
+const SENSOR_SHAPE = { width: 4, height: 3 };
+
 interface ViewfinderProps extends Omit<CameraPreviewProps, 'onReady'> {
   tracker: PageTracker;
+  imageSize: Size | undefined;
   blinkOpacity: SharedValue<number>;
   hint: ReactNode;
   /** Called with null when the camera stops. */
@@ -23,6 +24,7 @@ interface ViewfinderProps extends Omit<CameraPreviewProps, 'onReady'> {
 
 export function Viewfinder({
   tracker,
+  imageSize,
   blinkOpacity,
   hint,
   onStreamChange,
@@ -30,24 +32,24 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { Preview } = useServices().cameraSource;
-  const { isWide } = useLayout();
+  const window = useWindowDimensions();
   const [stageSize, handleLayout] = useElementSize();
-  const frameAspectRatio = useStore(tracker.store, ({ frameSize }) => frameSize && frameSize.width / frameSize.height);
+  const blinkStyle = useAnimatedStyle(() => ({ opacity: blinkOpacity.get() }));
   useScreenAwake();
 
   useEffect(() => () => onStreamChange(null), [onStreamChange]);
 
-  // A phone's stage is close to its camera's shape. Covering a wide window would hide much of the frame.
-  const showsWholeFrame = isWide && stageSize && frameAspectRatio;
-  const viewSize = showsWholeFrame ? fitSize({ width: frameAspectRatio, height: 1 }, stageSize) : stageSize;
+  // The view has the camera's own shape, because iOS crops each photo to it.
+  const shape = imageSize ?? rotateSize(SENSOR_SHAPE, window.height > window.width ? 90 : 0);
+  const viewSize = stageSize && fitSize(shape, stageSize);
 
   return (
     <View onLayout={handleLayout} style={styles.stage}>
-      {viewSize && (
-        <View style={[styles.view, isWide && styles.rounded, viewSize]}>
+      {stageSize && viewSize && (
+        <View style={[styles.view, viewSize.width < stageSize.width - 1 && styles.rounded, viewSize]}>
           <Preview {...previewProps} onReady={onStreamChange} />
           <EdgeOverlay tracker={tracker} viewSize={viewSize} />
-          <Animated.View style={[styles.blink, { opacity: blinkOpacity }]} />
+          <Animated.View style={[styles.blink, blinkStyle]} />
           <View style={styles.hint}>{hint}</View>
         </View>
       )}

@@ -52,7 +52,10 @@ export function useCameraAccess(): CameraAccessControl {
       const shouldAsk = await showSheet<boolean>((closeSheet) => <PermissionSheet onChoose={closeSheet} />);
       return shouldAsk ? cameraSource.requestAccess() : access;
     }
-    if (isForeground) checkAccess().then(setStatus, () => setStatus('failed'));
+    // Android's prompt sends the app to the background, and after one refusal it reports that it may ask again.
+    const showAccess = (access: CameraAccess): void =>
+      setStatus((current) => (current === 'denied' && access === 'undetermined' ? current : access));
+    if (isForeground) checkAccess().then(showAccess, () => setStatus('failed'));
   }, [cameraSource, isForeground]);
 
   const [recoverCamera] = useAction(async () => {

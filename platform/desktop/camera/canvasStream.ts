@@ -6,7 +6,7 @@ import { FRAME_LONG_EDGE, FRAME_QUALITY, PHOTO_QUALITY, type CameraStream } from
 /** Base64 has four characters for three bytes, and CHUNK_BYTES is a multiple of three. */
 const CHUNK_CHARACTERS = (CHUNK_BYTES / 3) * 4;
 
-export interface CameraImage extends Size {
+interface CameraImage extends Size {
   source: CanvasImageSource;
 }
 
@@ -22,12 +22,13 @@ function encodeJpegBase64({ source, width, height }: CameraImage, maxLongEdge: n
   return canvas.toDataURL('image/jpeg', quality).split(',')[1];
 }
 
-/** Takes frames and photos from whatever `getImage` shows at that moment. */
-export function createCanvasStream(getImage: () => CameraImage, fileStore: FileStore): CameraStream {
+/** Takes frames and photos from whatever `image.source` shows at that moment. */
+export function createCanvasStream(image: CameraImage, fileStore: FileStore): CameraStream {
   return {
-    captureFrame: async () => encodeJpegBase64(getImage(), FRAME_LONG_EDGE, FRAME_QUALITY),
+    imageSize: image,
+    captureFrame: async () => encodeJpegBase64(image, FRAME_LONG_EDGE, FRAME_QUALITY),
     async capturePhoto(outputUri) {
-      const base64 = encodeJpegBase64(getImage(), Infinity, PHOTO_QUALITY);
+      const base64 = encodeJpegBase64(image, Infinity, PHOTO_QUALITY);
       for (let index = 0; index * CHUNK_CHARACTERS < base64.length; index++) {
         const chunk = base64.slice(index * CHUNK_CHARACTERS, (index + 1) * CHUNK_CHARACTERS);
         await fileStore.writeChunk(outputUri, index * CHUNK_BYTES, chunk);

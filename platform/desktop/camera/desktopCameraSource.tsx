@@ -58,7 +58,7 @@ export function createDesktopCameraSource(fileStore: FileStore): CameraSource {
     }, [deviceId, onError]);
 
     const reportReady = (source: HTMLVideoElement): void =>
-      onReady(createCanvasStream(() => ({ source, width: source.videoWidth, height: source.videoHeight }), fileStore));
+      onReady(createCanvasStream({ source, width: source.videoWidth, height: source.videoHeight }, fileStore));
 
     return (
       <video

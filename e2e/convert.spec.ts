@@ -1,7 +1,11 @@
 import { createSolidPng, createWorkbook } from '@/testing/conversionFixtures';
 import { expect, test } from './support/test';
 
-const PICTURES = { 'a.png': createSolidPng([255, 0, 0]), 'b.png': createSolidPng([0, 255, 0]), 'c.png': createSolidPng([0, 0, 255]) };
+const PICTURES = {
+  'a.png': createSolidPng([255, 0, 0]),
+  'b.png': createSolidPng([0, 255, 0]),
+  'c.png': createSolidPng([0, 0, 255]),
+};
 
 test('an opened workbook becomes a PDF in the library', async ({ app }) => {
   await app.pickFiles('Open', { 'Budget.XLSX': createWorkbook([{ rows: [['Rent', 900]] }, { rows: [['Tea', 2]] }]) });

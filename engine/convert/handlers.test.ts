@@ -2,7 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
 import { encodePng } from '@/engine/codecs/png/encodePng';
 import { convertFiles, repeatLines } from '@/testing/conversion';
-import { createSolidJpeg, createSolidPng, createTextDocuments, createWorkbook, createZip } from '@/testing/conversionFixtures';
+import {
+  createSolidJpeg,
+  createSolidPng,
+  createTextDocuments,
+  createWorkbook,
+  createZip,
+} from '@/testing/conversionFixtures';
 import { drawBitmap } from '@/testing/drawBitmap';
 import { createTiffFile, insertExif } from '@/testing/imageFileFixtures';
 import { dumpObjects, readPageSizes } from '@/testing/navigationInspection';

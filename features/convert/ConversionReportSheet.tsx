@@ -37,7 +37,7 @@ export function ConversionReportSheet({
             key={document.id}
             tone="warning"
             title={document.name}
-            message={omissions.map((omission) => t(`omissions.${omission}`)).join('\n')}
+            message={omissions.map((omission) => t(`omissions.${omission}`)).join('\n\n')}
           />
         ))}
     </ModalSheet>

@@ -35,7 +35,7 @@ export function FormatList({ form, source, imageCount, disabled }: FormatListPro
   return (
     <>
       <SectionHeader title={title} note={notes[group]} />
-      <RowCard role="radiogroup" aria-label={title}>
+      <RowCard dividerInset={48} role="radiogroup" aria-label={title}>
         {GROUP_FORMATS[group].map((format) => (
           <OptionRow
             key={format}

@@ -21,6 +21,9 @@ function getTypefaceKey({ family, isBold, isItalic }: FontStyle): string {
 
 /** Measures and shapes text synchronously, with the fonts that one document needs. */
 export class TextShaper {
+  /** Consecutive words nearly always have one style. */
+  private latest: { style: FontStyle; typeface: Typeface } | undefined;
+
   private constructor(private readonly typefaces: Map<string, Typeface>) {}
 
   static async loadFonts(assets: AssetLoader, spans: Iterable<TextSpan>): Promise<TextShaper> {
@@ -61,8 +64,10 @@ export class TextShaper {
   }
 
   private getTypeface(style: FontStyle): Typeface {
+    if (this.latest?.style === style) return this.latest.typeface;
     const typeface = this.typefaces.get(getTypefaceKey(style));
     if (!typeface) throw new Error(`typeface "${getTypefaceKey(style)}" is not loaded`);
+    this.latest = { style, typeface };
     return typeface;
   }
 }

@@ -1,6 +1,7 @@
 import { clampNumber } from '@/domain/numbers';
 import type { Canvas, FillItem, Item } from './Canvas';
 import { FOOTNOTE_SEPARATOR_HEIGHT, type FootnoteArea } from './Footnotes';
+import { MIN_WIDTH_FRACTION } from './columnWidths';
 import {
   ALIGNMENT_FRACTIONS,
   NO_EDGES,
@@ -19,8 +20,6 @@ import { layOutTable, type Column } from './tableLayout';
 const KEEP_WITH_NEXT_HEIGHT = 80;
 const TYPICAL_LINE_HEIGHT = 16;
 const MARKER_GAP = 5;
-/** Margins and padding never leave a box less than this share of the available width. */
-const MIN_WIDTH_FRACTION = 0.25;
 
 function insetColumn({ x, width }: Column, left: number, right: number): Column {
   const scale = Math.min(1, (width * (1 - MIN_WIDTH_FRACTION)) / Math.max(left + right, 1));

@@ -19,6 +19,8 @@ interface ColumnConstraint extends WidthRange {
 
 /** A longer word, such as a URL, is broken, and a wider image is shrunk, before a table is scaled down. */
 const MAX_UNBROKEN_WIDTH = 120;
+/** Margins and padding never leave a box less than this share of the available width. */
+export const MIN_WIDTH_FRACTION = 0.25;
 
 export function sumNumbers(numbers: number[]): number {
   return numbers.reduce((total, value) => total + value, 0);
@@ -39,7 +41,8 @@ function measureBox({ blocks, margin = NO_EDGES, padding = NO_EDGES, borders }: 
   const { min, max } = measureBlocks(blocks, shaper);
   const borderWidth = (borders?.left?.width ?? 0) + (borders?.right?.width ?? 0);
   const inset = margin.left + margin.right + padding.left + padding.right + borderWidth;
-  return { min: min + inset, max: max + inset };
+  const addInset = (width: number): number => Math.max(width + inset, inset / (1 - MIN_WIDTH_FRACTION));
+  return { min: addInset(min), max: addInset(max) };
 }
 
 function measureBlock(block: Block, shaper: TextShaper): WidthRange {

@@ -23,6 +23,7 @@ import { createPdf } from '@/engine/pdf/PdfFile';
 import { HEADER_SEARCH_ROW_COUNT, findHeaderRowIndex, isNumberText } from './headerRow';
 import { chooseOrientation, splitIntoBands } from './pageFitting';
 import { parseCsv } from './parseCsv';
+import { RULED_ROW, createRowDecoration } from './rowDecoration';
 
 interface CsvColumn extends WidthRange {
   index: number;
@@ -35,14 +36,13 @@ const HEADER_FONT: SpanStyle = { ...BODY_FONT, isBold: true };
 const BODY_CELL: CellStyle = {
   padding: createEdges(3, 5),
   verticalAlignment: 'top',
-  borders: { bottom: { width: 0.5, color: '#d0d7de' } },
 };
-const HEADER_CELL: CellStyle = { ...BODY_CELL, verticalAlignment: 'bottom', backgroundColor: '#e9edf2' };
+const HEADER_ROW: CellStyle = { ...RULED_ROW, backgroundColor: '#e9edf2' };
 const MEASURED_ROW_COUNT = 300;
 /** Times the square root of a column's mean text width, this gives the width that keeps wrapped rows evenly high. */
 const WRAP_WIDTH_FACTOR = 7;
 /** No page holds more rows, even at the smallest scale. */
-const MAX_ROWS_PER_PAGE = 60;
+const MAX_ROWS_PER_PAGE = 61;
 
 function createParagraph(text: string, font: SpanStyle, alignment?: Alignment): Paragraph {
   return { kind: 'paragraph', inlines: [createTextSpan(text.trim(), font)], style: { lineHeight: 1.2, alignment } };
@@ -70,17 +70,17 @@ function createTable(rows: string[][], hasHeader: boolean, columns: (CsvColumn &
   function* createRows(): Generator<TableRow> {
     for (const row of rows) {
       const isHeader = hasHeader && row === rows[0];
-      const [font, style] = isHeader ? [HEADER_FONT, HEADER_CELL] : [BODY_FONT, BODY_CELL];
+      const [font, rowStyle] = isHeader ? [HEADER_FONT, HEADER_ROW] : [BODY_FONT, RULED_ROW];
       const cells = columns.map(({ index, alignment }, columnIndex) => {
         return {
           blocks: [createParagraph(row[index] ?? '', font, alignment)],
-          style,
+          style: BODY_CELL,
           columnIndex,
           columnSpan: 1,
           rowSpan: 1,
         };
       });
-      yield { cells, isHeader };
+      yield { cells: [...cells, createRowDecoration(rowStyle, columns.length)], isHeader };
     }
   }
   return { kind: 'table', rows: { [Symbol.iterator]: createRows }, columnWidths: columns.map(({ width }) => width) };

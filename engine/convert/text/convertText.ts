@@ -24,7 +24,10 @@ function createParagraph(line: string): Paragraph {
 
 /** A lower bound, with which an overlong file is refused before it is laid out. */
 function estimatePageCount(lines: string[]): number {
-  const wrappedLineCount = lines.reduce((count, { length }) => count + Math.max(1, Math.floor(length / LINE_LENGTH)), 0);
+  const wrappedLineCount = lines.reduce(
+    (count, { length }) => count + Math.max(1, Math.floor(length / LINE_LENGTH)),
+    0,
+  );
   return Math.floor(wrappedLineCount / LINES_PER_PAGE);
 }
 

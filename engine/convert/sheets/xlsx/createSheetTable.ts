@@ -11,6 +11,7 @@ import {
   type TableCell,
   type TableRow,
 } from '@/engine/convert/layout/model';
+import { RULED_ROW, createRowDecoration } from '@/engine/convert/sheets/rowDecoration';
 import { findPosition, type CellGrid, type GridCell } from './CellGrid';
 import { isWithin, type IndexRange } from './cellRange';
 import { MARGIN_FONT } from './printSettings';
@@ -21,7 +22,6 @@ const LINE_HEIGHT = 1.15;
 const MIN_ROTATED_LINE_WIDTH = 80;
 const MIN_TEXT_BOX_WIDTH = 60;
 const DRAWING_CELL: CellStyle = { padding: NO_EDGES, verticalAlignment: 'top' };
-const RULE_CELL: CellStyle = { ...DRAWING_CELL, borders: { bottom: { width: 0.4, color: '#d0d7de' } } };
 
 function createBlocks({ spans, format, isNumber }: GridCell, rowHeight: number): Block[] {
   if (spans.length === 0) return [];
@@ -95,9 +95,7 @@ function needsRules({ sheet }: CellGrid): boolean {
 export function createSheetTable(grid: CellGrid, repeatedRows: IndexRange | undefined): Table {
   const { sheet, rowIndexes, columnIndexes, columns } = grid;
   const drawings = sheet.drawings.filter(({ start }) => columnIndexes.includes(start.columnIndex));
-  const ruleCells = needsRules(grid)
-    ? [{ blocks: [], style: RULE_CELL, columnIndex: 0, columnSpan: columns.length, rowSpan: 1 }]
-    : [];
+  const ruleCells = needsRules(grid) ? [createRowDecoration(RULED_ROW, columns.length)] : [];
 
   function* createRows(): Generator<TableRow> {
     for (const [rowPosition, rowIndex] of rowIndexes.entries()) {

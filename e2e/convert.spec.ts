@@ -1,3 +1,4 @@
+import { getCenter } from '@/testing/AppDriver';
 import { createSolidPng, createWorkbook } from '@/testing/conversionFixtures';
 import { expect, test } from './support/test';
 
@@ -36,6 +37,13 @@ test('images are reordered and removed before they become one PDF', async ({ app
   await expect(app.getByRole('heading', 'c')).toBeVisible();
   await app.tapButton('Back');
   await expect(app.getDocumentRow('c')).toContainText('2 pages');
+});
+
+test('an image is dragged to the front', async ({ app }) => {
+  await app.pickFiles('Open', PICTURES);
+  const [start, end] = [await getCenter(app.getText('b.png')), await getCenter(app.getText('a.png'))];
+  await app.dragFinger(start, end, { holdMs: 700 });
+  await expect(app.getButton('Move b.png earlier')).toBeDisabled();
 });
 
 test('discarding the images deletes their copies', async ({ app }) => {

@@ -18,6 +18,15 @@ test('the text of a page range is saved to Files', async ({ app }) => {
   await expect.poll(() => app.listStoredUris('/temporary/')).toEqual([]);
 });
 
+test("an export includes the Editor's unsaved edits", async ({ app }) => {
+  await app.pickFiles('Open', { 'Report.pdf': await createTextPdf(2) });
+  await app.tapElement(app.getByRole('checkbox', 'Page 1'));
+  await app.tapButton('Delete');
+  await app.tapButton('Export');
+  await app.tapElement(app.getByRole('radio', /^Plain text/));
+  expect(strFromU8((await app.receiveFile('Share')).bytes)).toBe('Page 2\n');
+});
+
 test('several page images are shared as one ZIP', async ({ app }) => {
   await openTool(app, 'To images', await createTextPdf(2));
   const { bytes } = await app.receiveFile('Share');

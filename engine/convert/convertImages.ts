@@ -1,13 +1,13 @@
-import { concatTransformationMatrix, drawObject } from 'pdf-lib';
 import { attributeToFile } from '@/domain/convert/errors';
 import type { ConversionInput } from '@/domain/convert/operations';
 import { throwIfCancelled } from '@/domain/errors';
 import { POINTS_PER_INCH, fitSize, rotateSize, type Size } from '@/domain/geometry';
 import { assertPageCount } from '@/domain/limits';
+import { A4_SIZE } from '@/domain/paperSizes';
 import { embedImageFile, type ImageFrame } from '@/engine/images/files/embedImageFile';
+import { addImagePage } from '@/engine/pdf/imagePage';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
 import type { ConversionContext } from './converter';
-import { A4_SIZE } from './layout/model';
 
 /** Cameras and screenshots state a lower, nominal resolution that says nothing about a physical size. */
 const MIN_SCAN_DPI = 149;
@@ -24,12 +24,7 @@ function getPageSize({ width, height, dpi }: ImageFrame): Size {
 
 async function addImagePages({ document }: PdfFile, uri: string, { host }: ConversionContext): Promise<void> {
   for (const frame of await embedImageFile(document.context, await host.readFile(uri), host)) {
-    const { width, height } = getPageSize(frame);
-    const page = document.addPage([width, height]);
-    page.pushOperators(
-      concatTransformationMatrix(width, 0, 0, height, 0, 0),
-      drawObject(page.node.newXObject('Image', frame.ref)),
-    );
+    addImagePage(document, getPageSize(frame), frame.ref);
   }
 }
 

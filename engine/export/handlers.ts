@@ -2,13 +2,13 @@ import { isTextFormat } from '@/domain/export/formats';
 import type { ExportRequest } from '@/domain/export/operations';
 import type { CountProgress } from '@/domain/operations';
 import { parsePdf } from '@/engine/pdf/parsePdf';
+import { withDocument } from '@/engine/pdfium/withDocument';
 import type { OperationContext, OperationHandlers } from '@/engine/runtime/operation';
 import { ExportOutput } from './ExportOutput';
 import { exportEmbeddedImages } from './images/exportEmbeddedImages';
 import { exportPageImages } from './images/exportPageImages';
 import { listImages } from './images/listImages';
 import { exportText, hasText } from './text/exportText';
-import { withDocument } from './withDocument';
 
 /** Returns the number of pages or images that were skipped. */
 async function addFiles(

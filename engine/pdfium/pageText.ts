@@ -23,6 +23,7 @@ const DEVICE_UNITS_PER_POINT = 1000;
 const MATRIX_PROBE_LENGTH = 1000;
 /** In font sizes. PDFium reports no space between table cells that one operator draws. */
 const MAX_GAP_IN_WORD = 0.6;
+const MAX_OFFSET_IN_WORD = 0.1;
 
 const MIN_PLAUSIBLE_FONT_SIZE = 2;
 const FONT_SIZE_SAMPLE_LENGTH = 12;
@@ -144,7 +145,8 @@ class WordReader {
 function isAdjacent({ rect, style }: TextWord, next: Rect): boolean {
   const gapX = Math.max(next.x - rect.x - rect.width, rect.x - next.x - next.width);
   const gapY = Math.max(next.y - rect.y - rect.height, rect.y - next.y - next.height);
-  return Math.max(gapX, gapY) < MAX_GAP_IN_WORD * Math.max(style.fontSize, Math.min(rect.width, rect.height));
+  const [gapAlongLine, gapAcrossLine] = style.rotation % 180 === 0 ? [gapX, gapY] : [gapY, gapX];
+  return gapAlongLine < MAX_GAP_IN_WORD * style.fontSize && gapAcrossLine < MAX_OFFSET_IN_WORD * style.fontSize;
 }
 
 function isOnPage({ x, y, width, height }: Rect, pageSize: Size): boolean {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -8,13 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { ActionFooter } from '@/components/ActionFooter';
 import { AppButton } from '@/components/AppButton';
 import { FormField } from '@/components/FormField';
-import { Column, Row } from '@/components/Stack';
+import { DragController } from '@/components/reorder/DragController';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
+import { Row } from '@/components/Stack';
 import { MAX_FORM_WIDTH } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import { splitFileName } from '@/domain/fileNames';
 import { useLayout } from '@/hooks/useLayout';
 import type { PickerProps } from './ConvertStart';
-import { ImageCard } from './ImageCard';
+import { ImageCard, ImageDropSlot } from './ImageCard';
 import type { ImageList } from './useImageList';
 
 interface ImageArrangerProps extends PickerProps {
@@ -23,57 +24,61 @@ interface ImageArrangerProps extends PickerProps {
 }
 
 const CARD_WIDTH = 200;
+/** The name and the buttons under a square preview. */
+const CARD_CONTROLS_HEIGHT = 66;
 const MIN_COLUMN_COUNT = 2;
 
 export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhotos }: ImageArrangerProps): ReactElement {
   const { t } = useTranslation();
   const { contentWidth, gutter } = useLayout();
+  const [controller] = useState(() => new DragController());
   const [name, setName] = useState('');
   const defaultName = splitFileName(imageList.images[0].name).stem;
-
-  const form = (
-    <Column gap="md" style={styles.form}>
-      <FormField
-        label={t('convert.nameLabel')}
-        placeholder={defaultName}
-        value={name}
-        onChangeText={setName}
-        returnKeyType="done"
-      />
-      <Row gap="sm" style={styles.buttons}>
-        <AppButton
-          label={t('convert.addPhotos')}
-          icon={Images}
-          variant="tonal"
-          onPress={onPickPhotos}
-          style={styles.button}
-        />
-        <AppButton
-          label={t('convert.addFiles')}
-          icon={FolderOpen}
-          variant="tonal"
-          onPress={onPickFiles}
-          style={styles.button}
-        />
-      </Row>
-    </Column>
-  );
+  const sidePadding = gutter - SPACING.xs;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / CARD_WIDTH));
+  const width = (contentWidth - 2 * sidePadding) / columnCount;
+  const cellSize = { width, height: width + CARD_CONTROLS_HEIGHT };
+  const addButtons = [
+    { label: t('convert.addPhotos'), icon: Images, onPress: onPickPhotos },
+    { label: t('convert.addFiles'), icon: FolderOpen, onPress: onPickFiles },
+  ];
 
   return (
     <>
-      <FlashList
-        data={imageList.images}
-        keyExtractor={({ uri }) => uri}
-        numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / CARD_WIDTH))}
-        ListHeaderComponent={form}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: gutter - SPACING.xs, paddingVertical: SPACING.sm }}
-        renderItem={({ item, index }) => (
-          <View style={styles.cell}>
-            <ImageCard image={item} index={index} imageList={imageList} />
+      <View style={[styles.form, { marginHorizontal: gutter }]}>
+        <FormField
+          label={t('convert.nameLabel')}
+          placeholder={defaultName}
+          value={name}
+          onChangeText={setName}
+          returnKeyType="done"
+        />
+      </View>
+      <ReorderableList
+        items={imageList.images}
+        getKey={({ uri }) => uri}
+        grid={{ columnCount, cellSize, sidePadding }}
+        controller={controller}
+        bottomClearance={SPACING.md}
+        onMove={imageList.moveImage}
+        renderItem={(image, _, slotIndex) => (
+          <View style={cellSize}>
+            <ImageCard image={image} index={slotIndex} imageList={imageList} />
           </View>
         )}
+        renderLiftedItem={(image, { targetIndex }) => (
+          <View style={cellSize}>
+            <ImageCard image={image} index={targetIndex} imageList={imageList} isLifted />
+          </View>
+        )}
+        renderDropSlot={() => <ImageDropSlot />}
+        footer={
+          <Row gap="sm" style={styles.buttons}>
+            {addButtons.map((button) => (
+              <AppButton key={button.label} {...button} variant="tonal" style={styles.button} />
+            ))}
+          </Row>
+        }
       />
       <ActionFooter>
         <AppButton
@@ -87,8 +92,7 @@ export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhoto
 }
 
 const styles = StyleSheet.create({
-  form: { width: '100%', maxWidth: MAX_FORM_WIDTH, padding: SPACING.xs, paddingBottom: SPACING.sm },
-  buttons: { flexWrap: 'wrap' },
+  form: { maxWidth: MAX_FORM_WIDTH, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  buttons: { maxWidth: MAX_FORM_WIDTH, flexWrap: 'wrap', margin: SPACING.xs, marginTop: SPACING.sm },
   button: { flexGrow: 1 },
-  cell: { padding: SPACING.xs },
 });

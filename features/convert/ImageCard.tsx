@@ -12,7 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { PreviewImage } from '@/components/page/PageImage';
 import { Row } from '@/components/Stack';
 import { StatusTag } from '@/components/StatusTag';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { PickedFile } from '@/services/device/FilePicker';
@@ -22,18 +22,19 @@ interface ImageCardProps {
   image: PickedFile;
   index: number;
   imageList: ImageList;
+  isLifted?: boolean;
 }
 
 /** Neither Android nor a browser can show a TIFF file. */
 const TIFF_NAME = /\.tiff?$/i;
 
-export function ImageCard({ image, index, imageList }: ImageCardProps): ReactElement {
+export function ImageCard({ image, index, imageList, isLifted }: ImageCardProps): ReactElement {
   const { t } = useTranslation();
   const { fileStore } = useServices();
   const styles = useStyles();
   const { name, uri } = image;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLifted && styles.lifted]}>
       <View style={styles.preview}>
         {TIFF_NAME.test(name) ? (
           <AppIcon icon={FileImage} color="contentSecondary" size={40} strokeWidth={1.5} />
@@ -52,7 +53,7 @@ export function ImageCard({ image, index, imageList }: ImageCardProps): ReactEle
           icon={ArrowLeft}
           label={t('convert.moveEarlier', { name })}
           disabled={index === 0}
-          onPress={() => imageList.moveImage(image, -1)}
+          onPress={() => imageList.moveImage({ fromIndex: index, targetIndex: index - 1 })}
         />
         <IconButton
           icon={Trash}
@@ -64,22 +65,36 @@ export function ImageCard({ image, index, imageList }: ImageCardProps): ReactEle
           icon={ArrowRight}
           label={t('convert.moveLater', { name })}
           disabled={index === imageList.images.length - 1}
-          onPress={() => imageList.moveImage(image, 1)}
+          onPress={() => imageList.moveImage({ fromIndex: index, targetIndex: index + 1 })}
         />
       </Row>
     </Card>
   );
 }
 
+export function ImageDropSlot(): ReactElement {
+  return <View style={useStyles().dropSlot} />;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: 0, padding: SPACING.xs, paddingBottom: 0 },
+  card: { flex: 1, gap: 0, margin: SPACING.xs, padding: SPACING.xs, paddingBottom: 0 },
   preview: {
-    aspectRatio: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.card - SPACING.xs,
     backgroundColor: colors.surfaceMuted,
+  },
+  lifted: { borderColor: colors.brandSolid, boxShadow: SHADOWS.floating },
+  dropSlot: {
+    flex: 1,
+    margin: SPACING.xs,
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.brandSolid,
+    backgroundColor: colors.brandSubtle,
   },
   number: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   name: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { moveItem, type Move } from '@/components/reorder/slots';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/device/FilePicker';
 
@@ -6,7 +7,7 @@ export interface ImageList {
   images: PickedFile[];
   addImages(files: PickedFile[]): void;
   removeImage(image: PickedFile): void;
-  moveImage(image: PickedFile, offset: -1 | 1): void;
+  moveImage(move: Move): void;
 }
 
 /** The images that are to become one PDF. It deletes their files when the screen closes. */
@@ -27,11 +28,6 @@ export function useImageList(): ImageList {
       setImages((current) => [...current, ...files]);
     },
     removeImage: (image) => setImages((current) => current.filter((other) => other !== image)),
-    moveImage: (image, offset) =>
-      setImages((current) => {
-        const moved = current.filter((other) => other !== image);
-        moved.splice(Math.max(0, current.indexOf(image) + offset), 0, image);
-        return moved;
-      }),
+    moveImage: (move) => setImages((current) => moveItem(current, move)),
   };
 }

@@ -153,10 +153,16 @@ export class HtmlReader implements ContentReader {
     else if (element.name === 'svg') this.addSvg(element, style, list);
     else if (element.name === 'input' || element.name === 'select') list.addText(getControlText(element), style);
     else if (element.name === 'table') readTable(parent, this).forEach((block) => list.addBlock(block));
-    else if (columnCount > 1) {
-      const boxes = this.listChildren(parent).map((child) => this.readBox(child, list));
-      list.addBlock(arrangeInColumns(boxes, columnCount));
-    } else this.addChildren(element, style, list);
+    else if (columnCount > 1) this.addColumns(parent, columnCount, list);
+    else this.addChildren(element, style, list);
+  }
+
+  private addColumns(parent: StyledElement, columnCount: number, list: BlockList): void {
+    const items = this.listChildren(parent);
+    const isSpread = items.length > 1 && parent.style.declarations.get('justify-content') === 'space-between';
+    if (isSpread) items[items.length - 1].style.paragraph.alignment ??= 'right';
+    const boxes = items.map((item) => this.readBox(item, list));
+    list.addBlock(arrangeInColumns(boxes, columnCount));
   }
 
   private addImage(element: Element, style: ComputedStyle, list: BlockList): void {

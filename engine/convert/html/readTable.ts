@@ -37,13 +37,18 @@ function readRowGroup(rows: StyledElement[], reader: ContentReader, backdrop: st
   const firstFreeRowIndexes: number[] = [];
   return rows.map((row, rowIndex) => {
     const rowBorders = getBorders(row.style);
+    const isCovered = (columnIndex: number): boolean => firstFreeRowIndexes[columnIndex] > rowIndex;
     let nextColumnIndex = 0;
     const cells = reader.listChildren(row).map((cell): TableCell => {
-      while (firstFreeRowIndexes[nextColumnIndex] > rowIndex) nextColumnIndex++;
+      while (isCovered(nextColumnIndex)) nextColumnIndex++;
       const columnIndex = nextColumnIndex;
-      const columnSpan = getSpan(cell.element, 'colspan');
+      const endIndex = columnIndex + getSpan(cell.element, 'colspan');
       const rowSpan = Math.min(getSpan(cell.element, 'rowspan'), rows.length - rowIndex);
-      while (nextColumnIndex < columnIndex + columnSpan) firstFreeRowIndexes[nextColumnIndex++] = rowIndex + rowSpan;
+      // A span stops at a column that a cell above covers, where a browser would draw one over the other.
+      while (nextColumnIndex < endIndex && !isCovered(nextColumnIndex)) {
+        firstFreeRowIndexes[nextColumnIndex++] = rowIndex + rowSpan;
+      }
+      const columnSpan = nextColumnIndex - columnIndex;
 
       const style = getCellStyle(cell.style);
       style.borders = { top: rowBorders?.top, bottom: rowBorders?.bottom, ...style.borders };

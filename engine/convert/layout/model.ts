@@ -2,6 +2,7 @@
 import type { PDFRef } from 'pdf-lib';
 import type { Point, Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
+import { A4_SIZE } from '@/domain/paperSizes';
 import type { TextStyle } from '@/engine/fonts/layOutText';
 import type { TextDirection } from '@/engine/fonts/shapeLine';
 
@@ -184,7 +185,6 @@ const MAX_PAGE_EDGE = 14_400;
 export const BLACK: Color = '#000000';
 export const WHITE: Color = '#ffffff';
 export const SIDES: Side[] = ['top', 'right', 'bottom', 'left'];
-export const A4_SIZE: Size = { width: 595.28, height: 841.89 };
 export const NO_EDGES = createEdges(0);
 /** A4 with margins of 2 cm. */
 export const DEFAULT_PAGE_SETUP: PageSetup = { size: A4_SIZE, margin: createEdges(56.7) };
@@ -218,10 +218,10 @@ export function getScriptStyle(size: number, position: string | undefined): Pick
   return { size: size * 0.65, rise: size * (position === 'superscript' ? 0.35 : -0.15) };
 }
 
-/** Normalizes line ends, and removes soft hyphens and control characters, which have no glyph. */
+/** Normalizes line ends, and removes soft hyphens, control characters and the colour codes of terminal logs. */
 export function createTextSpan(text: string, style: SpanStyle): TextSpan {
   const printableText = text
     .replace(/\r\n?|[\v\u0085\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\n\t]|[\u00ad\ufeff]/gu, '');
+    .replace(/\x1b\[[\d;]*m|[^\P{Cc}\n\t]|[\u00ad\ufeff]/gu, '');
   return { kind: 'text', text: printableText.normalize('NFC'), style };
 }

@@ -7,7 +7,7 @@ import {
   type Formatting,
 } from './formatting';
 import type { HeaderTables } from './HeaderTables';
-import { findGroups, flattenGroup, getDestination, type RtfControl, type RtfGroup } from './parseRtf';
+import { findControlValue, findGroups, flattenGroup, getDestination, type RtfControl, type RtfGroup } from './parseRtf';
 import { TableBuilder } from './TableBuilder';
 
 export interface RtfEnvironment {
@@ -47,6 +47,15 @@ function getPlainText(group: RtfGroup | undefined): string {
     .map((node) => (node.kind === 'text' ? node.data : ''))
     .join('')
     .trim();
+}
+
+/** A result other than 0 or 1 means that the box has its default state. */
+function isChecked(field: RtfGroup): boolean {
+  return findGroups(field, 'formfield').some((formField) => {
+    const properties: RtfGroup = { kind: 'group', nodes: flattenGroup(formField) };
+    const result = findControlValue(properties, 'ffres');
+    return result === 1 || (result !== 0 && findControlValue(properties, 'ffdefres') === 1);
+  });
 }
 
 /** Reads one story: the body, a header, a footer or a footnote. */
@@ -111,6 +120,7 @@ export class RtfReader {
     const [, bookmarkSwitch, target] = HYPERLINK_INSTRUCTION.exec(instruction) ?? [];
     const link = target ? (bookmarkSwitch ? '#' : '') + target : formatting.link;
     if (currentText) this.addText(currentText, formatting);
+    else if (instruction === 'FORMCHECKBOX') this.addText(isChecked(field) ? '☑' : '☐', formatting);
     else if (result) this.readNodes(result, { ...formatting, link });
   }
 

@@ -1,11 +1,11 @@
 import { DEFAULT_FONT_FAMILY } from '@/domain/fonts';
 import { assertPageCount } from '@/domain/limits';
 import { clampNumber } from '@/domain/numbers';
+import { A4_SIZE } from '@/domain/paperSizes';
 import type { Converter } from '@/engine/convert/converter';
 import { decodeText } from '@/engine/convert/decodeText';
 import { interpolateWidths, measureParagraph, sumNumbers, type WidthRange } from '@/engine/convert/layout/columnWidths';
 import {
-  A4_SIZE,
   BLACK,
   createEdges,
   createTextSpan,

@@ -10,7 +10,7 @@ import { getEntry } from '@/engine/pdf/objects';
 import { createPdf } from '@/engine/pdf/PdfFile';
 import { loadPdf } from '@/engine/pdf/storage';
 import { serializePdf } from '@/engine/pdf/writer/serializePdf';
-import { withDocument } from '@/engine/export/withDocument';
+import { withDocument } from '@/engine/pdfium/withDocument';
 import type { PdfiumDocument } from '@/engine/pdfium/PdfiumDocument';
 import { concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
 import type { OperationContext } from '@/engine/runtime/operation';

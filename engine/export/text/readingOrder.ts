@@ -13,6 +13,9 @@ interface Interval {
 const MIN_TEXT_COLUMN_WIDTH = 9;
 /** In running text, lines cover at least this much of their column's width. */
 const MIN_TEXT_FILL = 0.65;
+const MIN_SPACED_TEXT_FILL = 0.85;
+/** In font sizes. */
+const MAX_TEXT_PITCH = 1.9;
 /** In a table, at least this many of one column's cells are level with a cell of the next. */
 const MIN_TABLE_ALIGNMENT = 0.7;
 const MIN_COLUMN_LINE_COUNT = 3;
@@ -54,7 +57,12 @@ function isRunningText(segments: Segment[]): boolean {
   const { width } = getBounds(segments);
   const isWide = width >= MIN_TEXT_COLUMN_WIDTH * lines[Math.floor(lines.length / 2)].fontSize;
   const coveredWidth = lines.reduce((total, { rect }) => total + rect.width, 0);
-  return isWide && lines.length > 1 && coveredWidth >= MIN_TEXT_FILL * width * lines.length;
+  const closeLines = lines
+    .slice(1)
+    .filter(({ rect, fontSize }, index) => rect.y - lines[index].rect.y < MAX_TEXT_PITCH * fontSize);
+  // Double-spaced text is told from the padded rows of a table by its fuller lines.
+  const minFill = closeLines.length >= lines.length / 2 ? MIN_TEXT_FILL : MIN_SPACED_TEXT_FILL;
+  return isWide && lines.length > 1 && coveredWidth >= minFill * width * lines.length;
 }
 
 /** Tells the gutter between two columns of text from the gap between two columns of a table. */
@@ -126,11 +134,12 @@ export function findRegions(segments: Segment[], depth = 0): Region[] {
   return splitOffTables(rows, intervals);
 }
 
-/** A run of rows that each have several cells is a table. Other rows are lines of text. */
+/** A run of rows with text past the first column is a table. The rows around it are lines of text. */
 function splitOffTables(rows: Segment[][], intervals: Interval[]): Region[] {
   const runs: { rows: Segment[][]; hasCells: boolean }[] = [];
-  for (const row of rows) {
-    const hasCells = intervals.length > 1 && row.length > 1;
+  const hasLaterCell = (row: Segment[] = []): boolean => row.some(({ rect }) => rect.x >= intervals[0].end);
+  for (const [index, row] of rows.entries()) {
+    const hasCells = hasLaterCell(row) || (hasLaterCell(rows[index - 1]) && hasLaterCell(rows[index + 1]));
     const run = runs.at(-1);
     if (run?.hasCells === hasCells) run.rows.push(row);
     else runs.push({ rows: [row], hasCells });
@@ -138,7 +147,7 @@ function splitOffTables(rows: Segment[][], intervals: Interval[]): Region[] {
   return joinBands(
     runs.map((run): Region[] => {
       const cellIntervals = coverIntervals(run.rows.flat());
-      const isTable = run.hasCells && run.rows.length > 1 && cellIntervals.length > 1;
+      const isTable = run.hasCells && run.rows.filter((row) => row.length > 1).length > 1 && cellIntervals.length > 1;
       return [
         isTable
           ? { kind: 'table', rows: run.rows.map((row) => splitByIntervals(row, cellIntervals)) }

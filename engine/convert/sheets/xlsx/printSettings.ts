@@ -1,8 +1,8 @@
 import type { Element } from 'domhandler';
 import { POINTS_PER_INCH, rotateSize, type Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
+import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
 import {
-  A4_SIZE,
   BLACK,
   NO_EDGES,
   createPageSetup,
@@ -30,7 +30,7 @@ export const MARGIN_FONT: SpanStyle = { family: 'Carlito', size: 9, color: BLACK
 
 /** Letter, Tabloid, Legal, A3 and A5, by the `paperSize` attribute. */
 const PAPER_SIZES: Record<number, Size | undefined> = {
-  1: { width: 612, height: 792 },
+  1: LETTER_SIZE,
   3: { width: 792, height: 1224 },
   5: { width: 612, height: 1008 },
   8: { width: 841.89, height: 1190.55 },

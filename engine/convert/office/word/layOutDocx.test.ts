@@ -78,6 +78,15 @@ describe('lists', () => {
   });
 });
 
+describe('paragraphs', () => {
+  it('shades the hanging first line', async () => {
+    const { bytes } = await convertBody(
+      formatParagraph('a', '<w:ind w:left="2000" w:hanging="2000"/><w:shd w:fill="00FF00"/>'),
+    );
+    expect(getPixel(await renderPdfPage(bytes, { widthPixels: 612 }), 100, 78)).toEqual([0, 255, 0]);
+  });
+});
+
 describe('tabs', () => {
   it('fills the space before a right tab stop with its leader', async () => {
     const tabs = '<w:tabs><w:tab w:val="right" w:leader="dot" w:pos="4000"/></w:tabs>';

@@ -127,10 +127,15 @@ export function createParagraphBox(inlines: Inline[], properties: Properties, st
     isKeptWithNext: isEnabled(properties.keepNext),
   };
   addBorders(box, properties);
+  // Borders and shading enclose a hanging first line.
+  const hangingIndent = Math.max(0, -(style.firstLineIndent ?? 0));
+  const startSide = isRightToLeft ? 'right' : 'left';
+  box.margin[startSide] -= hangingIndent;
+  box.padding[startSide] += hangingIndent;
   return box;
 }
 
-/** Neighbours with equal borders and shading form one frame, which includes the space between them. */
+/** Neighbours with equal borders, shading and indents form one frame, which includes the space between them. */
 export function joinFrames(upper: ParagraphBox, lower: ParagraphBox): void {
   upper.padding.bottom = Math.max(upper.margin.bottom, lower.margin.top);
   upper.margin.bottom = lower.margin.top = lower.padding.top = 0;

@@ -14,7 +14,7 @@ export interface WordParagraph {
   blocks: Block[];
   /** The first box among `blocks`. Undefined if the paragraph is hidden or holds only a page break. */
   box: ParagraphBox | undefined;
-  /** Equal for paragraphs with the same borders and shading; empty if there are none. */
+  /** Equal for paragraphs with the same borders, shading and indents; empty without borders or shading. */
   frameKey: string;
 }
 
@@ -90,7 +90,10 @@ export function readParagraph(element: Element, outerStory: Story): WordParagrap
     ...(index > 0 || isEnabled(properties.pageBreakBefore) ? [PAGE_BREAK] : []),
     ...(segmentBox ? [segmentBox] : []),
   ]);
-  const frameKey = box?.borders || box?.backgroundColor ? JSON.stringify([box.borders, box.backgroundColor]) : '';
+  const frameKey =
+    box?.borders || box?.backgroundColor
+      ? JSON.stringify([box.borders, box.backgroundColor, box.margin.left, box.margin.right])
+      : '';
   return {
     styleId,
     properties,

@@ -18,7 +18,8 @@ interface LabeledSliderProps {
   onSlidingComplete?: (value: number) => void;
 }
 
-export function LabeledSlider({ label, valueText, range, step = 1, ...props }: LabeledSliderProps): ReactElement {
+export function LabeledSlider(props: LabeledSliderProps): ReactElement {
+  const { label, value, valueText, range, step = 1, onValueChange, onSlidingComplete } = props;
   const { colors } = useTheme();
   return (
     <Row style={styles.row}>
@@ -29,15 +30,17 @@ export function LabeledSlider({ label, valueText, range, step = 1, ...props }: L
         <Slider
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
-          minimumValue={range.min}
-          maximumValue={range.max}
+          // The slider takes a value of 0 as unset, so its own range always starts at 0.
+          value={value - range.min}
+          maximumValue={range.max - range.min}
           step={step}
           tapToSeek
           minimumTrackTintColor={colors.brandSolid}
           maximumTrackTintColor={applyOpacity(colors.outlineStrong, 0.35)}
           thumbTintColor={colors.brandSolid}
           style={styles.slider}
-          {...props}
+          onValueChange={(offset) => onValueChange(range.min + offset)}
+          onSlidingComplete={(offset) => onSlidingComplete?.(range.min + offset)}
         />
         <AppText aria-hidden variant="footnote" color="contentSecondary" style={styles.value}>
           {valueText}

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   ReduceMotion,
+  useAnimatedStyle,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -22,11 +23,12 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactEleme
     const pulse = withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true);
     opacity.set(withDelay(MOTION.skeletonDelayMs, withSequence(fadeIn, pulse), ReduceMotion.Never));
   }, [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       aria-hidden
       testID="skeleton"
-      style={[{ borderRadius: RADII.page, backgroundColor, opacity }, style]}
+      style={[{ borderRadius: RADII.page, backgroundColor }, pulseStyle, style]}
     />
   );
 }

@@ -18,6 +18,8 @@ export const PHONE_CONTEXT_OPTIONS = {
 };
 
 const DRAG_STEP_COUNT = 12;
+/** A finger that lifts while moving flings, after which Chromium drops the next tap. */
+const DRAG_REST_MS = 150;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   await locator.waitFor();
@@ -110,6 +112,7 @@ export class AppDriver {
       const point = { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     }
+    await this.page.waitForTimeout(DRAG_REST_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }

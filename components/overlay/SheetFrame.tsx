@@ -34,6 +34,7 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
   useEffect(() => {
     if (sheet.isClosing) setTimeout(() => removeSheet(sheet.id), MOTION.fadeMs);
   }, [sheet.isClosing, sheet.id]);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const surfaceStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 2),
     transform: [{ translateY: (1 - progress.get()) * slideDistance }],
@@ -45,7 +46,7 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
       aria-hidden={!isTop}
       style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
     >
-      <Animated.View style={[styles.scrim, { opacity: progress }]} />
+      <Animated.View style={[styles.scrim, scrimStyle]} />
       <Pressable aria-hidden tabIndex={-1} onPress={sheet.dismiss} style={StyleSheet.absoluteFill} />
       <View style={[styles.area, isDialog && styles.dialogArea, { paddingTop: insets.top + SPACING.lg }]}>
         {hasAppeared && (

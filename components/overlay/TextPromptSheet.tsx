@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { AppButton } from '@/components/AppButton';
-import { FormField } from '@/components/FormField';
+import { FormField, type FormFieldProps } from '@/components/FormField';
 import { PasswordField } from '@/components/PasswordField';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,6 +17,7 @@ interface TextPrompt<Result> {
   /** Keeps spaces at the start and end, as is always done for a secret. */
   keepsSpaces?: boolean;
   maxLength?: number;
+  inputMode?: FormFieldProps['inputMode'];
   getHint?: (text: string) => string;
   /** Returns the message for invalid text, which disables the button. */
   getError?: (text: string) => string | undefined;
@@ -51,6 +52,7 @@ export function TextPromptSheet<Result>(
         hint={getHint?.(submittedText)}
         error={validationError ?? submissionError}
         maxLength={maxLength}
+        inputMode={props.inputMode}
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"

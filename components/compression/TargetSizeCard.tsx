@@ -45,6 +45,7 @@ export function TargetSizeCard({ form, onChange }: CompressionFormProps): ReactE
             maxLength={MAX_TARGET_TEXT_LENGTH}
             selectTextOnFocus
             value={form.targetText}
+            onFocus={() => onChange({ hasTarget: true })}
             onChangeText={setTarget}
             trailing={
               <AppText variant="control" color="contentSecondary" style={styles.unit}>

@@ -22,7 +22,8 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
   const insets = useSafeAreaInsets();
   const { isWide, bottomInset } = useLayout();
   const isDialog = isWide || sheet.isDialog;
-  const slideDistance = useReducedMotion() || isDialog ? 0 : SLIDE_DISTANCE;
+  const isCovered = !isTop && !sheet.isClosing;
+  const slideDistance = useReducedMotion() || isDialog || isCovered ? 0 : SLIDE_DISTANCE;
   const hasAppeared = useHasElapsed(sheet.delayMs ?? 0);
   const isVisible = hasAppeared && isTop;
   const duration = isVisible && slideDistance > 0 ? MOTION.sheetMs : MOTION.fadeMs;
@@ -44,7 +45,7 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
     <KeyboardAvoidingView
       behavior="padding"
       aria-hidden={!isTop}
-      style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
+      style={[styles.frame, sheet.isClosing && styles.closing]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]} />
       <Pressable aria-hidden tabIndex={-1} onPress={sheet.dismiss} style={StyleSheet.absoluteFill} />
@@ -65,6 +66,7 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },

@@ -19,6 +19,8 @@ export interface ImageJob {
   softMask: ImageObject | null;
   input: ImageInput;
   sourceBytes: number;
+  /** Of all the images of the document. */
+  documentImageBytes: number;
   pageIndex: number;
   /** False for a mask, which users do not count as an image. */
   isPicture: boolean;
@@ -43,6 +45,7 @@ class ImageJobLister {
   /** For each mask, the images that use it. */
   private readonly maskOwners = new Map<PDFRef, PDFRef[]>();
   private readonly isPdfa: boolean;
+  private readonly documentImageBytes: number = 0;
 
   constructor(
     document: PDFDocument,
@@ -52,6 +55,7 @@ class ImageJobLister {
     for (const [ref, stream] of getReachableObjects(document.context)) {
       if (!(stream instanceof PDFStream) || getName(stream.dict, 'Subtype') !== 'Image') continue;
       this.images.set(ref, { ref, stream });
+      this.documentImageBytes += stream.getContentsSize();
       for (const maskRef of [getRef(stream.dict, 'SMask'), getRef(stream.dict, 'Mask')]) {
         if (maskRef) this.maskOwners.set(maskRef, [...(this.maskOwners.get(maskRef) ?? []), ref]);
       }
@@ -94,6 +98,7 @@ class ImageJobLister {
         placement: usage && canLoseData ? getPlacement(usage, !hasSeparateMask) : null,
       },
       sourceBytes: imageInput.sourceBytes + (maskInput?.sourceBytes ?? 0),
+      documentImageBytes: this.documentImageBytes,
       pageIndex: usage?.pageIndexes[0] ?? 0,
       isPicture: true,
     };
@@ -116,6 +121,7 @@ class ImageJobLister {
       softMask: null,
       input: { image, softMask: null, hasMatte: false, placement },
       sourceBytes: image.sourceBytes,
+      documentImageBytes: this.documentImageBytes,
       pageIndex: usages[0]?.pageIndexes[0] ?? 0,
       isPicture: false,
     };

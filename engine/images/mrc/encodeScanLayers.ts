@@ -18,7 +18,7 @@ const MIN_INK_QUALITY = 55;
 
 /** `extent` is the page in luma samples. It is fractional where the planes' last samples reach past the page. */
 function encodeLayer([luma, ...chroma]: Plane[], extent: Size, { size, quality }: LayerOptions): EncodedImage {
-  const chromaSize = divideSize(size, 2);
+  const chromaSize = divideSize(size, chroma[0]?.width < luma.width ? 2 : 1);
   const chromaRegion = getBounds({
     width: (extent.width * chromaSize.width) / size.width,
     height: (extent.height * chromaSize.height) / size.height,

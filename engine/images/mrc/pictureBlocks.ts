@@ -30,13 +30,14 @@ function findDenseBlocks(flags: Uint8Array, { width, height }: Size, radius: num
   return dense;
 }
 
-/** `planes` are luma, then any chroma planes, whose blocks are twice as large. */
+/** `planes` are luma, then any chroma planes, whose blocks are twice as large if they are subsampled. */
 function mergeMisfits(planes: SeparatedPlane[]): Plane {
   const [luma, ...chroma] = planes.map(({ misfits }) => misfits);
   const flags = luma.data.slice();
   for (const { width, data } of chroma) {
+    const shift = data.length < flags.length ? 1 : 0;
     for (let y = 0, block = 0; y < luma.height; y++) {
-      for (let x = 0; x < luma.width; x++, block++) flags[block] |= data[(y >> 1) * width + (x >> 1)];
+      for (let x = 0; x < luma.width; x++, block++) flags[block] |= data[(y >> shift) * width + (x >> shift)];
     }
   }
   return { ...luma, data: flags };
@@ -96,9 +97,12 @@ export function movePicturesToBackground(mask: BilevelBitmap, planes: SeparatedP
     // Without this overlap, a viewer's interpolation shows the paper under the mask as a light seam.
     for (const neighbour of listNeighbourhood(block, misfits)) isRestored[neighbour] = 1;
   }
+  const blockLengths = planes.map(({ source }) =>
+    source.width < planes[0].source.width ? BLOCK_SIZE / 2 : BLOCK_SIZE,
+  );
   for (let block = isRestored.indexOf(1); block >= 0; block = isRestored.indexOf(1, block + 1)) {
     const [column, row] = [block % misfits.width, Math.floor(block / misfits.width)];
-    planes.forEach((plane, index) => restoreBackground(plane, column, row, index === 0 ? BLOCK_SIZE : BLOCK_SIZE / 2));
+    planes.forEach((plane, index) => restoreBackground(plane, column, row, blockLengths[index]));
   }
   return movedCount / inked.reduce((count, bits) => count + Math.sign(bits), 0);
 }

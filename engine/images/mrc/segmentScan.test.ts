@@ -83,6 +83,22 @@ describe('the layers of a scan', () => {
     expect(red - green).toBeGreaterThan(150);
   });
 
+  it('keep the colour of a light stroke on a dark banner', async () => {
+    const rendered = await renderDigitsWith((page) => {
+      page.drawRectangle({ x: 40, y: 90, width: 200, height: 20, color: rgb(0, 0, 0.4) });
+      page.drawLine({ start: { x: 50, y: 100 }, end: { x: 200, y: 100 }, thickness: 0.8, color: rgb(1, 0.85, 0) });
+    });
+    const [red, , blue] = getColorAtPoint(rendered, 120, 100);
+    expect(red - blue).toBeGreaterThan(180);
+  });
+
+  it('keep a thin yellow stroke that has too little luma contrast for the mask', async () => {
+    const rendered = await renderDigitsWith((page) =>
+      page.drawLine({ start: { x: 50, y: 100 }, end: { x: 200, y: 100 }, thickness: 1, color: rgb(1, 1, 0) }),
+    );
+    expect(getColorAtPoint(rendered, 120, 100)[2]).toBeLessThan(140);
+  });
+
   it('keep a pencil line that is too faint for the mask', async () => {
     const rendered = await renderDigitsWith((page) =>
       page.drawLine({ start: { x: 50, y: 100 }, end: { x: 200, y: 100 }, thickness: 1.5, color: grayscale(0.85) }),

@@ -21,7 +21,7 @@ export interface SegmentationOptions {
 /** Mixed raster content: the foreground shows through the mask, over the background. */
 export interface ScanLayers {
   mask: EncodedImage;
-  /** Luma at half the mask's resolution, then any chroma planes at a quarter. */
+  /** Luma at half the mask's resolution, then any chroma planes at the same or a quarter. */
   background: Plane[];
   /** The same planes with one sample for each block. */
   foreground: Plane[];
@@ -43,10 +43,17 @@ function invertPlane(plane: Plane): Plane {
   return { ...plane, data: mapSamples(plane.data, (value) => 255 - value) };
 }
 
-function separateChroma(image: PlanarImage, lumaCoverage: Plane, region: Rect): SeparatedPlane[] {
-  const coverage = halvePlane(lumaCoverage);
+/** At a low resolution chroma is not subsampled, or marks that differ from the paper only in hue would vanish. */
+function separateChroma(
+  image: PlanarImage,
+  lumaCoverage: Plane,
+  { region, isLowResolution }: SegmentationOptions,
+): SeparatedPlane[] {
+  const coverage = isLowResolution ? lumaCoverage : halvePlane(lumaCoverage);
   const inkRegion = findInkRegion(coverage);
-  return readYccPlanes(image, [1, 2], coverage, region).map((plane) => separatePlane(plane, inkRegion));
+  return readYccPlanes(image, [1, 2], coverage, region).map((plane) =>
+    separatePlane(plane, inkRegion, isLowResolution),
+  );
 }
 
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */
@@ -60,9 +67,9 @@ export function segmentScan(image: PlanarImage, options: SegmentationOptions): S
   const [darkInk, halfDarkInk] = pageClass.isNegative ? [luma, halfLuma].map(invertPlane) : [luma, halfLuma];
   const mask = findInkMask(darkInk, halfDarkInk, pageClass.isTextured);
   const coverage = measureCoverage(mask);
-  const planes = [separatePlane(halfLuma, findInkRegion(coverage))];
+  const planes = [separatePlane(halfLuma, findInkRegion(coverage), isLowResolution)];
   if (planes[0].meanContrast < MIN_MEAN_INK_CONTRAST) return null;
-  if (image.planeCount > 1 && !options.isGrey) planes.push(...separateChroma(image, coverage, region));
+  if (image.planeCount > 1 && !options.isGrey) planes.push(...separateChroma(image, coverage, options));
 
   const pictureShare = movePicturesToBackground(mask, planes, isLowResolution ? LARGE_PICTURES : SMALL_PICTURES);
   if (pictureShare > (isLowResolution ? MAX_LOW_RESOLUTION_PICTURE_SHARE : MAX_PICTURE_SHARE)) return null;

@@ -12,6 +12,8 @@ const UNCOVERED_SAMPLE_WEIGHT = 0.3;
 const BASE_TOLERANCE = 10;
 const CONTRAST_TOLERANCE_SHARE = 0.12;
 const CONTRAST_SAMPLE_PERIOD = 31;
+const MIN_BANNER_COVERAGE_SUM = 0.45 * FULL_COVERAGE * BLOCK_SIZE ** 2;
+const HOLE_SAMPLE_WEIGHT = 64;
 
 /** Luma or one chroma plane, modelled as smooth ink over paper. */
 export interface SeparatedPlane {
@@ -31,7 +33,7 @@ interface BlockColors {
   paper: Uint8Array;
 }
 
-function estimatePaper({ width, height, data }: Plane, { gridSize, membership }: InkRegion): Uint8Array {
+function collectPaper({ width, height, data }: Plane, { gridSize, membership }: InkRegion): WeightedGrid {
   const grid = new WeightedGrid(gridSize);
   const { sums, weights } = grid;
   for (let y = 0; y < height; y++) {
@@ -48,7 +50,30 @@ function estimatePaper({ width, height, data }: Plane, { gridSize, membership }:
       weights[block] += count;
     }
   }
-  return grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
+  return grid;
+}
+
+/**
+ * Light text on a dark banner is a hole in the mask, through which the background shows. No plain paper is near it, so
+ * the holes themselves must give the colour.
+ */
+function addHoleColors(
+  grid: WeightedGrid,
+  { data }: Plane,
+  { coverage, offsets, blocks }: InkRegion,
+  ink: Uint8Array,
+): void {
+  const hasPaper = grid.weights.map(Math.sign);
+  const coverageSums = new Uint16Array(ink.length);
+  for (let index = 0; index < offsets.length; index++) coverageSums[blocks[index]] += coverage[offsets[index]];
+  for (let index = 0; index < offsets.length; index++) {
+    const block = blocks[index];
+    if (hasPaper[block] || coverageSums[block] < MIN_BANNER_COVERAGE_SUM) continue;
+    const covered = coverage[offsets[index]] / FULL_COVERAGE;
+    const weight = HOLE_SAMPLE_WEIGHT * (1 - covered) ** 2;
+    grid.sums[block] += weight * (data[offsets[index]] - ink[block] * covered);
+    grid.weights[block] += weight * (1 - covered);
+  }
 }
 
 function estimateInk({ data }: Plane, { gridSize, coverage, offsets, blocks }: InkRegion, paper: Uint8Array): Plane {
@@ -129,8 +154,17 @@ function removeInk(
   return background;
 }
 
-export function separatePlane(source: Plane, region: InkRegion): SeparatedPlane {
-  const paper = estimatePaper(source, region);
+function estimatePaper(source: Plane, region: InkRegion, isLowResolution: boolean): Uint8Array {
+  const grid = collectPaper(source, region);
+  const paper = grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
+  // A background of a higher resolution can show a coloured banner whole, as a picture.
+  if (!isLowResolution) return paper;
+  addHoleColors(grid, source, region, estimateInk(source, region, paper).data);
+  return grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
+}
+
+export function separatePlane(source: Plane, region: InkRegion, isLowResolution: boolean): SeparatedPlane {
+  const paper = estimatePaper(source, region, isLowResolution);
   const ink = estimateInk(source, region, paper);
   const colors = { ink: ink.data, paper };
   const residuals = computeResiduals(source, region, colors);

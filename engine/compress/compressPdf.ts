@@ -1,16 +1,22 @@
 import type { CompressProgress, CompressRequest } from '@/domain/compress/operations';
 import type { ByteBreakdown, CompressionResult } from '@/domain/compress/result';
-import { assertCompressionSettings, type CompressionSettings } from '@/domain/compress/settings';
+import {
+  DPI_RANGE,
+  assertCompressionSettings,
+  getPresetSettings,
+  type CompressionSettings,
+} from '@/domain/compress/settings';
 import { throwIfCancelled } from '@/domain/errors';
 import { removePdfaClaim } from '@/engine/pdf/conformance';
 import { deduplicateObjects } from '@/engine/pdf/deduplicate';
+import type { PdfFile } from '@/engine/pdf/PdfFile';
 import { loadPdfForRewrite, writePdf } from '@/engine/pdf/storage';
 import type { OperationContext } from '@/engine/runtime/operation';
 import { getByteBreakdown } from './accounting/byteBreakdown';
 import { measurePageSizes } from './accounting/pageSizes';
 import { measureSourceObjects } from './accounting/sourceSizes';
-import { applyImages, serializePass, type Compression, type PassOutput } from './compressionPass';
-import { analyzeContent } from './content/analyzeContent';
+import { replaceImages, serializePass, type Compression, type PassOutput } from './compressionPass';
+import { analyzeContent, type ContentAnalysis } from './content/analyzeContent';
 import { listImageJobs } from './images/imageJobs';
 import { getImageSettings } from './images/imageSettings';
 import { compressImage } from './images/runImageTasks';
@@ -40,15 +46,39 @@ function scaleBreakdown(breakdown: ByteBreakdown, fromBytes: number, toBytes: nu
   return { images, fonts, content, attachments, other: toBytes - images - fonts - content - attachments };
 }
 
+/** Returns the best output, and leaves `file` in the state that it was serialized from. */
+async function compressDocument(
+  file: PdfFile,
+  analysis: ContentAnalysis,
+  settings: CompressionSettings,
+  tools: Pick<Compression, 'pool' | 'signal' | 'tracker'>,
+): Promise<PassOutput> {
+  const { preset, targetBytes, grayscale } = settings;
+  // PDF/A allows DeviceGray only with an output intent.
+  if (grayscale) removePdfaClaim(file.document);
+  const options = { isLossless: preset === 'lossless', isForScreen: preset !== 'lossless' && preset !== 'print' };
+  const structureOptimization = optimizeStructure(file.document, analysis, options, tools);
+  const compression = { ...tools, file, structureOptimization, jobs: listImageJobs(file.document, analysis.images) };
+  const output = await (targetBytes === null
+    ? compressOnce(compression, settings)
+    : compressToTarget(compression, targetBytes, grayscale));
+  replaceImages(compression, output.xObjects);
+  return output;
+}
+
+function getChosenSettings({ settings, images }: PassOutput): Pick<CompressionResult, 'chosenDpi' | 'chosenQuality'> {
+  if (!settings || !images.some((image) => image.isLossy)) return { chosenDpi: null, chosenQuality: null };
+  return { chosenDpi: Math.round(Math.min(settings.dpi, DPI_RANGE.max)), chosenQuality: Math.round(settings.quality) };
+}
+
 export async function compressPdf(
   request: CompressRequest,
-  context: OperationContext<CompressProgress>,
+  { host, pool, signal, reportProgress }: OperationContext<CompressProgress>,
 ): Promise<CompressionResult> {
-  const { host, pool, signal } = context;
   const { settings, outputUri } = request;
   const { targetBytes } = settings;
   assertCompressionSettings(settings);
-  const tracker = new ProgressTracker(context.reportProgress, targetBytes !== null);
+  const tracker = new ProgressTracker(reportProgress, targetBytes !== null);
   tracker.startStep('reading');
   pool.startWorkers();
 
@@ -59,48 +89,27 @@ export async function compressPdf(
   const sizesBefore = measurePageSizes(analysis, sourceSizes);
 
   tracker.startStep('images');
-  // PDF/A allows DeviceGray only with an output intent.
-  if (settings.grayscale) removePdfaClaim(file.document);
-  const isLossless = targetBytes === null ? settings.preset === 'lossless' : originalBytes <= targetBytes;
-  const isForScreen = !isLossless && settings.preset !== 'print';
-  const structureOptimization = optimizeStructure(file.document, analysis, { isLossless, isForScreen }, context);
-  const compression = {
-    file,
-    jobs: listImageJobs(file.document, analysis.images),
-    structureOptimization,
+  const fitsAlready = targetBytes !== null && originalBytes <= targetBytes && !settings.grayscale;
+  const output = await compressDocument(file, analysis, fitsAlready ? getPresetSettings('lossless') : settings, {
     pool,
     signal,
     tracker,
-  };
-  const output =
-    targetBytes === null
-      ? await compressOnce(compression, settings)
-      : await compressToTarget(compression, targetBytes, settings.grayscale);
+  });
 
   throwIfCancelled(signal);
   tracker.startStep('writing');
   const { serialized } = output;
-  applyImages(compression, output.images);
   const isSmaller = serialized.sizeBytes < originalBytes;
   if (isSmaller) await writePdf(host, outputUri, file, serialized.chunks);
   else await host.writeFile(outputUri, [file.bytes]);
 
   const outputBytes = Math.min(serialized.sizeBytes, originalBytes);
   const sizesAfter = isSmaller ? measurePageSizes(analysis, serialized.objectSizes) : sizesBefore;
-  const chosen =
-    isSmaller && settings.preset !== 'lossless' && output.images.some((image) => image.isLossy)
-      ? output.settings
-      : null;
   return {
     originalBytes,
     outputBytes,
-    pageSavings: sizesBefore.map((before, pageIndex) => ({
-      page: pageIndex + 1,
-      before,
-      after: sizesAfter[pageIndex],
-    })),
-    chosenDpi: chosen && Math.round(chosen.dpi),
-    chosenQuality: chosen && Math.round(chosen.quality),
+    pageSavings: sizesBefore.map((before, index) => ({ page: index + 1, before, after: sizesAfter[index] })),
+    ...getChosenSettings(isSmaller ? output : { ...output, settings: null }),
     targetMet: targetBytes === null || outputBytes <= targetBytes,
     outputBreakdown: scaleBreakdown(getByteBreakdown(file.document, serialized), serialized.sizeBytes, outputBytes),
   };

@@ -1,3 +1,4 @@
+import type { PDFStream } from 'pdf-lib';
 import { sumBy } from '@/domain/compress/sums';
 import { throwIfCancelled } from '@/domain/errors';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
@@ -6,7 +7,7 @@ import type { WorkerPool } from '@/engine/runtime/WorkerPool';
 import type { ImageJob } from './images/imageJobs';
 import type { ImageSettings } from './images/imageSettings';
 import type { CompressedImage } from './images/imageTaskTypes';
-import { replaceImage } from './images/replaceImage';
+import { createXObject } from './images/createXObject';
 import type { ProgressTracker } from './ProgressTracker';
 
 /** A document whose images can be compressed any number of times. */
@@ -23,16 +24,16 @@ export interface Compression {
 export interface PassOutput {
   /** Null for a lossless pass. */
   settings: ImageSettings | null;
-  /** One for each job. */
+  /** These two have one element for each job. */
   images: CompressedImage[];
+  xObjects: PDFStream[];
   serialized: SerializedPdf;
 }
 
 const OBJECT_STREAM_FLATE_LEVEL = 10;
 
-/** Puts `images` into the document. */
-export function applyImages({ jobs }: Compression, images: CompressedImage[]): void {
-  jobs.forEach((job, index) => replaceImage(job, images[index]));
+export function replaceImages({ file, jobs }: Compression, xObjects: PDFStream[]): void {
+  jobs.forEach((job, index) => file.document.context.assign(job.image.ref, xObjects[index]));
 }
 
 export async function serializePass(
@@ -41,8 +42,9 @@ export async function serializePass(
   images: CompressedImage[],
 ): Promise<PassOutput> {
   throwIfCancelled(compression.signal);
-  applyImages(compression, images);
-  return { settings, images, serialized: await serializePdf(compression.file, OBJECT_STREAM_FLATE_LEVEL) };
+  const xObjects = compression.jobs.map((job, index) => createXObject(job, images[index]));
+  replaceImages(compression, xObjects);
+  return { settings, images, xObjects, serialized: await serializePdf(compression.file, OBJECT_STREAM_FLATE_LEVEL) };
 }
 
 /** Returns, nearly, the size of the output without the data of its images. Call it before any image is replaced. */

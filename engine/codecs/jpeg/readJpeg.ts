@@ -20,6 +20,7 @@ interface PendingComponent extends DeclaredComponent {
 
 /** Every scan visits every block, so a small file with thousands of scans would take minutes. */
 const MAX_SCAN_COUNT = 100;
+const MAX_MCU_BLOCK_COUNT = 10;
 const AC_TABLE_CLASS = 0x10;
 const SEQUENTIAL_BAND: Band = { start: 0, end: BLOCK_LENGTH - 1, shift: 0, isRefinement: false };
 const EMPTY_TABLE = createHuffmanTable(new Uint8Array(MAX_CODE_LENGTH), new Uint8Array());
@@ -49,8 +50,11 @@ class JpegReader {
 
   finishFrame(): JpegFrame {
     const { width, height, hasJfifMarker, adobeTransform } = this.header;
-    const components = this.components.map((component) => {
-      const { id, horizontalSampling, verticalSampling, quantizationSteps, blocks } = component;
+    // Some encoders repeat an identifier, which works only while all components share one scan.
+    const hasDistinctIds = new Set(this.components.map(({ id }) => id)).size === this.components.length;
+    const components = this.components.map((component, index) => {
+      const id = hasDistinctIds ? component.id : index + 1;
+      const { horizontalSampling, verticalSampling, quantizationSteps, blocks } = component;
       if (!quantizationSteps || component.completedIndexes.includes(0)) {
         throw new Error(`JPEG component ${id} lacks a scan or a quantization table`);
       }
@@ -125,6 +129,13 @@ export function readJpeg(bytes: Uint8Array): JpegFrame {
   const header = readJpegHeader(bytes);
   if (header.width * header.height > MAX_IMAGE_PIXEL_COUNT) {
     throw new Error(`JPEG size ${header.width} x ${header.height} exceeds ${MAX_IMAGE_PIXEL_COUNT} pixels`);
+  }
+  const mcuBlockCount = header.components.reduce(
+    (count, component) => count + component.horizontalSampling * component.verticalSampling,
+    0,
+  );
+  if (header.components.length > 1 && mcuBlockCount > MAX_MCU_BLOCK_COUNT) {
+    throw new Error(`JPEG sampling factors give ${mcuBlockCount} blocks per MCU, more than ${MAX_MCU_BLOCK_COUNT}`);
   }
   const reader = new JpegReader(header);
   for (const segment of readSegments(bytes)) reader.readSegment(segment);

@@ -10,6 +10,10 @@ function collectPageRefs({ graph }: DocumentContent, page: PageContent): Set<PDF
   const objects = new Set<PDFObject | undefined>([page.dictionary]);
   for (const node of collectNodes([page.node, ...page.appearances.map((appearance) => appearance.node)])) {
     if (!node.isScanned) objects.add(node.resources);
+    // Compression may have replaced an image with a form that paints its cropped part or its layers.
+    for (const { imageRef } of node.images) {
+      objects.add(graph.context.lookup(imageRef, PDFStream).dict.get(PDFName.Resources));
+    }
     node.usedNames.forEach((names, definitions) => names.forEach((name) => objects.add(definitions.get(name))));
   }
   const refs = new Set<PDFRef>();

@@ -18,7 +18,6 @@ import {
   type Placement,
 } from '@/engine/pdf/content/ContentNode';
 import type { DocumentContent, PageContent } from '@/engine/pdf/content/scanDocument';
-import { getRef } from '@/engine/pdf/objects';
 import { getPageGeometry } from '@/engine/pdf/pageGeometry';
 
 export interface ImageUsage {
@@ -134,8 +133,6 @@ export function findImageUsages(content: DocumentContent): Map<PDFRef, ImageUsag
   for (const ref of [...usages.keys()]) {
     const image = content.graph.context.lookup(ref, PDFStream);
     if (content.unknownObjects.has(image)) usages.delete(ref);
-    for (const maskRef of [getRef(image.dict, 'SMask'), getRef(image.dict, 'Mask')])
-      if (maskRef) usages.delete(maskRef);
   }
   for (const node of collectNodes([...skippedNodes, ...listUnknownNodes(content)])) {
     node.images.forEach(({ imageRef }) => usages.delete(imageRef));

@@ -136,6 +136,21 @@ describe('cropping', () => {
     expect(await measurePageDifference(input, (await compressBytes(input)).output, 300)).toBeLessThan(0.2);
   });
 
+  it('counts a cropped image in the size of its page', async () => {
+    const { output, result } = await compressBytes(await createImagePdf(addPhoto, CLIPPED));
+    const [image] = await listImages(output);
+    expect(result.pageSavings[0].after).toBeGreaterThan(image.data.length);
+  });
+
+  it('leaves a soft mask whole when the page also draws it', async () => {
+    const input = await createImagePdf((context) => {
+      const mask = addImage(context, grey);
+      const Resources = { XObject: { M: mask, I: addJpegImage(context, photo, { SMask: mask }) } };
+      return addForm(context, '/M Do 0 0 .2 .2 re W n /I Do', mask, { Resources });
+    });
+    expect(await measurePageDifference(input, (await compressBytes(input)).output)).toBeLessThan(2);
+  });
+
   it('crops nothing with the lossless preset', async () => {
     expect(await compressImages(createImagePdf(addPhoto, CLIPPED), LOSSLESS)).toMatchObject([SIZE_AT_300_DPI]);
   });

@@ -1,6 +1,7 @@
 import { PDFStream, type PDFDocument, type PDFRef } from 'pdf-lib';
 import type { ImageUsage } from '@/engine/compress/content/analyzeContent';
-import { readImageSource } from '@/engine/images/pdf/readImageSource';
+import type { ImageDescription } from '@/engine/images/pdf/imageSource';
+import { describeImage } from '@/engine/images/pdf/readImageSource';
 import { getPdfaPart } from '@/engine/pdf/conformance';
 import { getArray, getName, getRef, getStream } from '@/engine/pdf/objects';
 import { getReachableObjects } from '@/engine/pdf/reachability';
@@ -17,7 +18,7 @@ export interface ImageObject {
 export interface ImageJob {
   image: ImageObject;
   softMask: ImageObject | null;
-  input: ImageInput;
+  input: ImageInput<ImageDescription>;
   sourceBytes: number;
   /** Of all the images of the document. */
   documentImageBytes: number;
@@ -27,10 +28,10 @@ export interface ImageJob {
 }
 
 /** Returns null for an image that the engine cannot read, which is kept as it is. */
-function readStreamInput(stream: PDFStream, constraint: ColorConstraint): StreamInput | null {
+function readStreamInput(stream: PDFStream, constraint: ColorConstraint): StreamInput<ImageDescription> | null {
   try {
     const isMasked = ['Mask', 'SMask'].some((key) => getStream(stream.dict, key));
-    return { source: readImageSource(stream), sourceBytes: stream.getContentsSize(), constraint, isMasked };
+    return { source: describeImage(stream), sourceBytes: stream.getContentsSize(), constraint, isMasked };
   } catch {
     return null;
   }
@@ -42,7 +43,7 @@ function hasMatte(softMask: PDFStream | undefined): boolean {
 
 class ImageJobLister {
   private readonly images = new Map<PDFRef, ImageObject>();
-  /** For each mask, the images that use it. */
+  /** For each mask, the images that use it. One that a page also draws counts as using itself. */
   private readonly maskOwners = new Map<PDFRef, PDFRef[]>();
   private readonly isPdfa: boolean;
   private readonly documentImageBytes: number = 0;
@@ -57,7 +58,9 @@ class ImageJobLister {
       this.images.set(ref, { ref, stream });
       this.documentImageBytes += stream.getContentsSize();
       for (const maskRef of [getRef(stream.dict, 'SMask'), getRef(stream.dict, 'Mask')]) {
-        if (maskRef) this.maskOwners.set(maskRef, [...(this.maskOwners.get(maskRef) ?? []), ref]);
+        if (!maskRef) continue;
+        if (!this.maskOwners.has(maskRef)) this.maskOwners.set(maskRef, usages.has(maskRef) ? [maskRef] : []);
+        this.maskOwners.get(maskRef)?.push(ref);
       }
     }
   }

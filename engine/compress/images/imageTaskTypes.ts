@@ -9,8 +9,8 @@ import type { ImagePlacement } from './imageSettings';
  */
 export type ColorConstraint = 'none' | 'colorSpace' | 'direct' | 'samples';
 
-export interface StreamInput {
-  source: ImageSource;
+export interface StreamInput<Source = ImageSource> {
+  source: Source;
   /** The length of the stream in the input file. */
   sourceBytes: number;
   constraint: ColorConstraint;
@@ -18,10 +18,10 @@ export interface StreamInput {
   isMasked: boolean;
 }
 
-export interface ImageInput {
-  image: StreamInput;
+export interface ImageInput<Source = ImageSource> {
+  image: StreamInput<Source>;
   /** Only a soft mask that no other image uses. */
-  softMask: StreamInput | null;
+  softMask: StreamInput<Source> | null;
   /** The colours are premultiplied by the soft mask, so both must keep one size. */
   hasMatte: boolean;
   /** Null if it is unknown: the image then loses nothing. */

@@ -17,6 +17,8 @@ const SUFFICIENT_USAGE = 0.95;
 const LOSSLESS_ESTIMATE_MARGIN = 1.15;
 /** Allows for the dictionaries of an image, which differ between its encodings. */
 const DICTIONARY_MARGIN_BYTES = 100;
+/** Sizes that still differ across a smaller gap do so because an image changes its codec there. */
+const MIN_LEVEL_GAP = 0.004;
 const PASS_PROGRESS_SHARE = 0.65;
 const BISECTION_STEP_COUNT = 20;
 
@@ -51,7 +53,8 @@ class TargetSearch {
       if (this.fitting) {
         const best = this.oversized ? await this.mixOutputs(this.fitting, this.oversized) : this.fitting;
         const isSufficient = best.serialized.sizeBytes >= SUFFICIENT_USAGE * this.targetBytes;
-        if (isSufficient || isLastPass || this.fitting.level === MAX_LEVEL) return best;
+        const levelGap = (this.oversized?.level ?? MAX_LEVEL) - this.fitting.level;
+        if (isSufficient || isLastPass || levelGap < MIN_LEVEL_GAP) return best;
       } else if (level === MIN_LEVEL) {
         return output;
       }

@@ -44,7 +44,7 @@ function createGridSamples(gridLength: number, componentCount: number): Uint8Arr
 /** Has PDFium convert the grid, so that converted images keep the colours that it displays. */
 export async function loadColorTable(source: ImageSource, assets: AssetLoader): Promise<ColorTable> {
   const { componentCount, palette } = source.colorSpace;
-  const { colorSpace, dependencies } = source.syntax;
+  const { text: colorSpace, dependencies } = source.pdfiumEntry;
   const decodeEntry = source.decodeRanges && !palette ? `/Decode[${source.decodeRanges.join(' ')}]` : '';
   const entries = `/BitsPerComponent 8/ColorSpace ${colorSpace}${decodeEntry}`;
   const key = concatBytes([encodeLatin1(entries), ...dependencies]);

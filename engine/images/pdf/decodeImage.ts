@@ -3,7 +3,7 @@ import { thresholdBitmap } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap, Bitmap } from '@/engine/codecs/bitmap';
 import { decodeFlatePrefix } from '@/engine/codecs/flate';
 import { openJpegFrame } from '@/engine/codecs/jpeg/decodeJpeg';
-import type { JpegFrame } from '@/engine/codecs/jpeg/frame';
+import { hasYccTransform, type JpegFrame } from '@/engine/codecs/jpeg/frame';
 import { readJpeg } from '@/engine/codecs/jpeg/readJpeg';
 import { mapSamples, type PlanarImage, type Plane } from '@/engine/codecs/planes';
 import { reversePredictor } from '@/engine/codecs/predictorDecoder';
@@ -53,18 +53,23 @@ function decodeJpegImage(source: ImageSource): DecodedImage {
   const frame = readJpeg(source.data);
   const { componentCount, palette } = source.colorSpace;
   assertLayout(source, frame, frame.components.length === componentCount && !palette && source.bitsPerComponent === 8);
+  const { colorTransform } = source;
+  const usesParameter = colorTransform !== undefined && frame.adobeTransform === null && componentCount >= 3;
+  if (usesParameter && hasYccTransform(frame) !== Boolean(colorTransform)) {
+    throw new Error(`ColorTransform ${colorTransform} contradicts the JPEG header`);
+  }
   return { kind: 'jpeg', frame };
 }
 
-async function decodeFilter(source: ImageSource, colorSpace: string, assets: AssetLoader): Promise<Bitmap> {
-  const { width, height, bitsPerComponent, filter, data, syntax } = source;
-  const entries = `/ColorSpace ${colorSpace}/BitsPerComponent ${bitsPerComponent}/Filter/${filter}/DecodeParms ${syntax.filterParameters}`;
+async function decodeFilter(source: ImageSource, extraEntries: string, assets: AssetLoader): Promise<Bitmap> {
+  const { width, height, bitsPerComponent, filter, data, pdfiumEntry } = source;
+  const entries = `/BitsPerComponent ${bitsPerComponent}/Filter/${filter}${extraEntries}`;
   const { decodeWithPdfium } = await import('./pdfiumDecoder');
-  return decodeWithPdfium({ width, height, entries, data, dependencies: syntax.dependencies }, assets);
+  return decodeWithPdfium({ width, height, entries, data, dependencies: pdfiumEntry.dependencies }, assets);
 }
 
 async function decodeFaxImage(source: ImageSource, assets: AssetLoader): Promise<DecodedImage> {
-  const bitmap = await decodeFilter(source, '/DeviceGray', assets);
+  const bitmap = await decodeFilter(source, `/ColorSpace/DeviceGray/DecodeParms ${source.pdfiumEntry.text}`, assets);
   assertLayout(source, bitmap, getSamplesPerPixel(source) * source.bitsPerComponent === 1);
   return { kind: 'bilevel', bitmap: thresholdBitmap(bitmap) };
 }
@@ -76,7 +81,8 @@ async function decodeJpeg2000Image(source: ImageSource, assets: AssetLoader): Pr
     throw new Error('viewers disagree on remapped JPEG 2000 samples');
   const isConverted = model !== 'grey' && model !== 'rgb';
   const deviceColorSpace = model === 'grey' ? '/DeviceGray' : '/DeviceRGB';
-  const bitmap = await decodeFilter(source, isConverted ? source.syntax.colorSpace : deviceColorSpace, assets);
+  const colorSpace = isConverted ? source.pdfiumEntry.text : deviceColorSpace;
+  const bitmap = await decodeFilter(source, `/ColorSpace ${colorSpace}`, assets);
   assertLayout(source, bitmap, isConverted || bitmap.channelCount === componentCount);
   return { kind: 'pixels', bitmap, isConverted };
 }

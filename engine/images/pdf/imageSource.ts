@@ -18,25 +18,29 @@ export type ImageFilter = (typeof IMAGE_FILTERS)[number];
 /** Object numbers below this one are for the document that holds the image. */
 export const FIRST_DEPENDENCY_NUMBER = 6;
 
-/** Entries of the image's dictionary as PDF syntax, for PDFium. */
-export interface ImageSyntax {
-  /** The base, if the colour space is Indexed. */
-  colorSpace: string;
-  filterParameters: string;
-  /** The indirect objects that these refer to, numbered from FIRST_DEPENDENCY_NUMBER. */
+/** An object as PDF syntax, with the indirect objects that it refers to, numbered from FIRST_DEPENDENCY_NUMBER. */
+export interface StandaloneObject {
+  text: string;
   dependencies: Uint8Array[];
 }
 
-/** An image XObject as plain data, which a worker can decode without the document. A stencil has the grey model. */
-export interface ImageSource extends Size {
+/** The dictionary of an image XObject. A stencil has the grey model. */
+export interface ImageDescription extends Size {
   colorSpace: SourceColorSpace;
   bitsPerComponent: number;
   isStencil: boolean;
   /** The /Decode array, unless it is the default. */
   decodeRanges: number[] | undefined;
-  /** The one filter that `data` is still encoded with. */
+  /** The last filter, if it is one of IMAGE_FILTERS. */
   filter: ImageFilter | null;
   predictor: PredictorParameters;
+  colorTransform: number | undefined;
+}
+
+/** An image XObject as plain data, which a worker can decode without the document. */
+export interface ImageSource extends ImageDescription {
+  /** Encoded with only `filter`. */
   data: Uint8Array;
-  syntax: ImageSyntax;
+  /** The filter parameters of a CCITT or JBIG2 image. For any other, its colour space or the base of its palette. */
+  pdfiumEntry: StandaloneObject;
 }

@@ -1,9 +1,7 @@
-import { PDFArray, PDFName, PDFNull, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFName, PDFNull, PDFRef, PDFStream, type PDFContext, type PDFDict, type PDFObject } from 'pdf-lib';
 import { MAX_IMAGE_PIXEL_COUNT } from '@/domain/limits';
-import { hasYccTransform } from '@/engine/codecs/jpeg/frame';
-import { readJpegHeader } from '@/engine/codecs/jpeg/readHeader';
 import { getBoolean, getEntry, getNumber, getNumbers, isString } from '@/engine/pdf/objects';
-import { decodeStream, getFilters } from '@/engine/pdf/streams';
+import { decodeStream, getFilters, type StreamFilter } from '@/engine/pdf/streams';
 import { getStringBytes } from '@/engine/pdf/syntax/strings';
 import { formatIndirectObject, formatObject } from '@/engine/pdf/writer/formatObject';
 import { concatBytes } from '@/engine/runtime/bytes';
@@ -12,7 +10,9 @@ import {
   IMAGE_FILTERS,
   type ColorModel,
   type ImageSource,
-  type ImageSyntax,
+  type ImageDescription,
+  type ImageFilter,
+  type StandaloneObject,
   type SourceColorSpace,
 } from './imageSource';
 
@@ -63,11 +63,7 @@ function readColorSpace(colorSpace: PDFObject | undefined): SourceColorSpace {
   return { ...base, palette: readPalette(table, (Math.min(255, Number(maxIndex)) + 1) * base.componentCount) };
 }
 
-function formatSyntax(
-  context: PDFContext,
-  colorSpace: PDFObject = PDFNull,
-  filterParameters: PDFObject = PDFNull,
-): ImageSyntax {
+function formatStandalone(context: PDFContext, object: PDFObject): StandaloneObject {
   const outputRefs = new Map<PDFRef, PDFRef>();
   const renumberLeaf = (leaf: PDFObject): PDFObject => {
     if (!(leaf instanceof PDFRef)) return leaf;
@@ -75,17 +71,22 @@ function formatSyntax(
     outputRefs.set(leaf, outputRef);
     return outputRef;
   };
-  const syntax: ImageSyntax = {
-    colorSpace: formatObject(colorSpace, renumberLeaf),
-    filterParameters: formatObject(filterParameters, renumberLeaf),
-    dependencies: [],
-  };
-  for (const [ref, outputRef] of outputRefs) {
-    syntax.dependencies.push(
-      concatBytes(formatIndirectObject(outputRef, context.lookup(ref) ?? PDFNull, null, renumberLeaf)),
-    );
-  }
-  return syntax;
+  const text = formatObject(object, renumberLeaf);
+  const dependencies = Array.from(outputRefs, ([ref, outputRef]) =>
+    concatBytes(formatIndirectObject(outputRef, context.lookup(ref) ?? PDFNull, null, renumberLeaf)),
+  );
+  return { text, dependencies };
+}
+
+function splitFilters(stream: PDFStream): {
+  outerFilters: StreamFilter[];
+  filter: ImageFilter | null;
+  parameters: PDFDict | undefined;
+} {
+  const outerFilters = getFilters(stream);
+  const filter = IMAGE_FILTERS.find((name) => name === outerFilters.at(-1)?.name) ?? null;
+  const parameters = filter ? outerFilters.pop()?.parameters : undefined;
+  return { outerFilters, filter, parameters };
 }
 
 function readDecodeRanges({ dict }: PDFStream, defaultMax: number): number[] | undefined {
@@ -93,8 +94,8 @@ function readDecodeRanges({ dict }: PDFStream, defaultMax: number): number[] | u
   return ranges?.some((value, index) => value !== (index % 2) * defaultMax) ? ranges : undefined;
 }
 
-/** `data` may be a view of the whole file. Throws if the image is malformed, too large or of an unsupported kind. */
-export function readImageSource(stream: PDFStream): ImageSource {
+/** Throws if the image is malformed, too large or of an unsupported kind. */
+export function describeImage(stream: PDFStream): ImageDescription {
   const { dict } = stream;
   const [width, height] = [getNumber(dict, 'Width') ?? 0, getNumber(dict, 'Height') ?? 0];
   if (
@@ -105,22 +106,7 @@ export function readImageSource(stream: PDFStream): ImageSource {
   }
   if (getNumber(dict, 'SMaskInData')) throw new Error('an opacity channel inside the image data is not supported');
 
-  const filters = getFilters(stream);
-  const filter = IMAGE_FILTERS.find((name) => name === filters.at(-1)?.name) ?? null;
-  const parameters = filter ? filters.pop()?.parameters : undefined;
-  const data = decodeStream(stream, filters);
-  const colorTransform = getNumber(parameters, 'ColorTransform');
-  if (filter === 'DCTDecode' && colorTransform !== undefined) {
-    const header = readJpegHeader(data);
-    if (
-      header.adobeTransform === null &&
-      header.components.length >= 3 &&
-      hasYccTransform(header) !== Boolean(colorTransform)
-    ) {
-      throw new Error(`ColorTransform ${colorTransform} contradicts the JPEG header`);
-    }
-  }
-
+  const { filter, parameters } = splitFilters(stream);
   const isStencil = getBoolean(dict, 'ImageMask') ?? false;
   const bitsPerComponent = isStencil ? 1 : (getNumber(dict, 'BitsPerComponent') ?? (filter === 'JPXDecode' ? 8 : 0));
   if (!BIT_DEPTHS.includes(bitsPerComponent)) throw new Error(`bitsPerComponent ${bitsPerComponent} is not valid`);
@@ -139,7 +125,17 @@ export function readImageSource(stream: PDFStream): ImageSource {
       bitsPerComponent: getNumber(parameters, 'BitsPerComponent') ?? 8,
       columns: getNumber(parameters, 'Columns') ?? 1,
     },
-    data,
-    syntax: formatSyntax(dict.context, getBaseColorSpace(stream), parameters),
+    colorTransform: getNumber(parameters, 'ColorTransform'),
   };
+}
+
+/** `data` may be a view of the whole file. Throws as `describeImage` does, and if an outer filter cannot be decoded. */
+export function readImageSource(stream: PDFStream): ImageSource {
+  const { outerFilters, filter, parameters } = splitFilters(stream);
+  const isBilevelFilter = filter === 'CCITTFaxDecode' || filter === 'JBIG2Decode';
+  const pdfiumEntry = formatStandalone(
+    stream.dict.context,
+    (isBilevelFilter ? parameters : getBaseColorSpace(stream)) ?? PDFNull,
+  );
+  return { ...describeImage(stream), data: decodeStream(stream, outerFilters), pdfiumEntry };
 }

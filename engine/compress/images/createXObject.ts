@@ -1,4 +1,4 @@
-import { PDFName, type PDFContext, type PDFDict, type PDFStream } from 'pdf-lib';
+import { PDFName, PDFRawStream, type PDFContext, type PDFDict, type PDFStream } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
 import { createImageStream } from '@/engine/images/embedImage';
 import { getBaseColorSpace } from '@/engine/images/pdf/readImageSource';
@@ -45,22 +45,23 @@ function createReplacement(original: PDFStream, encoding: Encoding, cropRegion: 
   return replacement;
 }
 
-function removeSoftMask(stream: PDFStream): PDFStream {
-  const copy = stream.dict.context.stream(stream.getContents());
-  stream.dict.entries().forEach(([key, value]) => copy.dict.set(key, value));
+/** Returns a copy of `image`. The old mask is not overwritten, in case something else draws it. */
+function replaceSoftMask(image: PDFStream, softMask: PDFStream | null): PDFStream {
+  const dictionary = image.dict.clone();
   // A soft mask overrides any other mask, which must not take effect in its place.
-  ['SMask', 'Mask'].forEach((key) => copy.dict.delete(PDFName.of(key)));
-  return copy;
+  ['SMask', 'Mask'].forEach((key) => dictionary.delete(PDFName.of(key)));
+  if (softMask) dictionary.set(PDFName.of('SMask'), dictionary.context.register(softMask));
+  return PDFRawStream.of(dictionary, image.getContents());
 }
 
-/** Leaves the original streams unchanged, so that a later pass can replace the same image again. */
-export function replaceImage({ image, softMask }: ImageJob, result: CompressedImage): void {
-  const { context } = image.stream.dict;
-  const original = result.softMask === 'opaque' ? removeSoftMask(image.stream) : image.stream;
-  context.assign(image.ref, result.image ? createReplacement(original, result.image, result.cropRegion) : original);
-  if (!softMask || result.softMask === 'opaque') return;
-  context.assign(
-    softMask.ref,
-    result.softMask ? createReplacement(softMask.stream, result.softMask, null) : softMask.stream,
-  );
+/** Leaves the original streams unchanged, so that a later pass can start from them again. */
+export function createXObject({ image, softMask }: ImageJob, result: CompressedImage): PDFStream {
+  let { stream } = image;
+  if (softMask && result.softMask) {
+    stream = replaceSoftMask(
+      stream,
+      result.softMask === 'opaque' ? null : createReplacement(softMask.stream, result.softMask, null),
+    );
+  }
+  return result.image ? createReplacement(stream, result.image, result.cropRegion) : stream;
 }

@@ -66,11 +66,15 @@ export async function publishFile(stagedPath: string, preferredPath: string, ove
   });
 }
 
-/** Has `produceFile` write a staged file, then publishes it. A failure leaves nothing behind. */
+/**
+ * Has `produceFile` write a staged file, then publishes it. A failure leaves nothing behind.
+ * If `mayReplace` returns false, the output gets an unused name in spite of --overwrite.
+ */
 export async function writeOutput<Result>(
   { inputPath, suffix, extension = 'pdf' }: OutputTarget,
   options: OutputOptions,
   produceFile: (stagedPath: string) => Promise<Result>,
+  mayReplace: (result: Result, preferredPath: string) => boolean = () => true,
 ): Promise<{ outputPath: string; result: Result }> {
   if (!existsSync(inputPath)) throw new SlimleafError('fileNotFound', `no such file or directory: ${inputPath}`);
   assertOutputIsFree(options);
@@ -80,9 +84,8 @@ export async function writeOutput<Result>(
     const stagedPath = path.join(stagingDirectory, `output.${extension}`);
     const result = await produceFile(stagedPath);
     assertOutputIsFree(options);
-    return {
-      outputPath: await publishFile(stagedPath, path.join(outputDirectory, fileName), options.overwrite),
-      result,
-    };
+    const preferredPath = path.join(outputDirectory, fileName);
+    const overwrite = options.overwrite && mayReplace(result, preferredPath);
+    return { outputPath: await publishFile(stagedPath, preferredPath, overwrite), result };
   });
 }

@@ -1,13 +1,14 @@
 import { Option } from 'commander';
-import type { RegisterCommands } from '@/cli/context';
+import { COMPRESSED_SUFFIX, compressBatch } from '@/cli/batch/compressBatch';
+import { isDirectory } from '@/cli/batch/inputFiles';
+import { formatMissedTarget, formatResult } from '@/cli/batch/report';
+import type { CliContext, RegisterCommands } from '@/cli/context';
 import { EXIT_TARGET_NOT_MET } from '@/cli/exitCodes';
 import { withPdfSource } from '@/cli/input';
 import { addRewriteOptions, createIntegerParser, createNumberParser, type RewriteOptions } from '@/cli/options';
 import { writeOutput } from '@/cli/output';
 import { printNotice, printProgress, printResult } from '@/cli/terminal';
-import { formatByteSize } from '@/domain/byteSize';
 import type { CompressProgress } from '@/domain/compress/operations';
-import { getSavingPercent, isAlreadyOptimized, type CompressionResult } from '@/domain/compress/result';
 import {
   DEFAULT_PRESET,
   DPI_RANGE,
@@ -29,6 +30,14 @@ interface CompressOptions extends RewriteOptions {
   grayscale: boolean;
 }
 
+const HELP_FOOTER = `
+A batch takes the files directly inside a directory. It skips files that are not
+PDFs, need a password or are digitally signed, and continues after a failure.
+
+Examples:
+  slimleaf compress report.pdf --target-mb 5
+  slimleaf compress scans/ --preset screen --output-directory small/`;
+
 function getBaseSettings({ preset, dpi, quality, targetMb }: CompressOptions): CompressionSettings {
   if (targetMb !== undefined) return getTargetSettings(targetMb);
   const presetSettings = getPresetSettings(preset);
@@ -40,26 +49,37 @@ function showProgress({ fraction, passNumber }: CompressProgress): void {
   printProgress(`Compressing: ${Math.round(fraction * 100)}%${passNumber === null ? '' : ` (pass ${passNumber})`}`);
 }
 
-function formatResult(result: CompressionResult, outputPath: string): string {
-  const { originalBytes, outputBytes } = result;
-  if (isAlreadyOptimized(result)) return `Already optimised (${formatByteSize(originalBytes)}): ${outputPath}`;
-  const saving = getSavingPercent(originalBytes, outputBytes);
-  return `${formatByteSize(originalBytes)} -> ${formatByteSize(outputBytes)} (-${saving}%): ${outputPath}`;
+async function compressOneFile(
+  inputPath: string,
+  settings: CompressionSettings,
+  options: RewriteOptions,
+  { engine, signal }: CliContext,
+): Promise<void> {
+  const { removeSignatures } = options;
+  const { outputPath, result } = await writeOutput(
+    { inputPath, suffix: COMPRESSED_SUFFIX },
+    options,
+    (outputUri) =>
+      withPdfSource(inputPath, (source) =>
+        engine.run(
+          'compress.compressPdf',
+          { source, outputUri, settings, removeSignatures },
+          { signal, onProgress: showProgress },
+        ),
+      ),
+    ({ targetMet }) => targetMet,
+  );
+  printResult(options, { ...result, outputPath }, formatResult(result, outputPath));
+  if (result.targetMet) return;
+  printNotice(formatMissedTarget(result));
+  process.exitCode = EXIT_TARGET_NOT_MET;
 }
 
-function formatMissedTarget({ outputBytes, outputBreakdown }: CompressionResult): string {
-  const shares = Object.entries(outputBreakdown)
-    .filter(([, bytes]) => bytes > 0)
-    .sort(([, first], [, second]) => second - first)
-    .map(([category, bytes]) => `${category} ${formatByteSize(bytes)}`);
-  return `Target not met. Smallest possible: ${formatByteSize(outputBytes)} (${shares.join(', ')})`;
-}
-
-export const registerCompressCommand: RegisterCommands = (program, { engine, signal }) => {
+export const registerCompressCommand: RegisterCommands = (program, context) => {
   const command = program
     .command('compress')
-    .description('make a PDF smaller')
-    .argument('<input>', 'PDF file')
+    .description('make PDFs smaller')
+    .argument('<input...>', 'a PDF file; several files or a directory make a batch')
     .addOption(
       new Option('--preset <name>', 'named settings')
         .choices(NAMED_PRESETS)
@@ -74,21 +94,12 @@ export const registerCompressCommand: RegisterCommands = (program, { engine, sig
         .conflicts(['dpi', 'quality']),
     )
     .option('--grayscale', 'convert images to greyscale', false);
-  addRewriteOptions(command).action(async (inputPath: string, options: CompressOptions) => {
-    const { grayscale, removeSignatures } = options;
-    const settings = { ...getBaseSettings(options), grayscale };
-    const { outputPath, result } = await writeOutput({ inputPath, suffix: '-compressed' }, options, (outputUri) =>
-      withPdfSource(inputPath, (source) =>
-        engine.run(
-          'compress.compressPdf',
-          { source, outputUri, settings, removeSignatures },
-          { signal, onProgress: showProgress },
-        ),
-      ),
-    );
-    printResult(options, { ...result, outputPath }, formatResult(result, outputPath));
-    if (result.targetMet) return;
-    printNotice(formatMissedTarget(result));
-    process.exitCode = EXIT_TARGET_NOT_MET;
-  });
+  addRewriteOptions(command)
+    .addHelpText('after', HELP_FOOTER)
+    .action((inputPaths: string[], options: CompressOptions) => {
+      const settings = { ...getBaseSettings(options), grayscale: options.grayscale };
+      return inputPaths.length > 1 || isDirectory(inputPaths[0])
+        ? compressBatch(inputPaths, settings, options, context)
+        : compressOneFile(inputPaths[0], settings, options, context);
+    });
 };

@@ -1,1 +1,3 @@
-export const BATCH_SCREENS = {};
+import { BatchScreen } from './BatchScreen';
+
+export const BATCH_SCREENS = { Batch: BatchScreen };

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { runWithProgress } from '@/components/overlay/ProgressSheet';
+import { useSystemAutomation } from '@/features/automation/useSystemAutomation';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAction, useErrorReporter } from '@/hooks/useAction';
 import { useImport } from '@/hooks/useImport';
@@ -30,6 +31,8 @@ export function useAppEvents(): void {
       .catch(reportError);
   });
   useEffect(() => incomingFiles.subscribe((files, origin) => receiveFiles(files, origin)), [incomingFiles]);
+
+  useSystemAutomation();
 
   const [startOpening] = useAction(pickAndOpenFiles);
   useGlobalShortcut('open', startOpening);

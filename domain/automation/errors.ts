@@ -1,1 +1,1 @@
-export type AutomationErrorCode = never;
+export type AutomationErrorCode = 'conflictingSettings' | 'fileNotSupplied' | 'purchaseRequired';

@@ -1,26 +1,71 @@
 // Files and directories that belong to other apps.
-import { Directory, type File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { APPLICATION_ID } from '@/constants/application';
+import { SlimleafError } from '@/domain/errors';
+import { splitFileName } from '@/domain/fileNames';
+import { MAX_PHONE_FILE_BYTES, assertFileSize } from '@/domain/limits';
 import type { PickedFile } from '@/services/device/FilePicker';
+import { isInsideDirectory } from '@/services/device/FileStore';
 import type { TemporaryFiles } from '@/services/TemporaryFiles';
 import { attemptWrite } from './attemptWrite';
+import { automationModule } from './automation/nativeModule';
 
 /** On iOS, and on Android. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
-/** The file is copied into a directory, because only then does Android name the copy by a content URI's display name. */
+/** Another app must not be able to name a private file, by its path or through this app's own content providers. */
+function isForeignContentUri(uri: string): boolean {
+  const authority = /^content:\/\/([\w.@-]+)\//.exec(uri)?.[1];
+  return authority !== undefined && !authority.toLowerCase().includes(APPLICATION_ID);
+}
+
+/** iOS copies an opened file to `Documents/Inbox` or `tmp/BUNDLE_ID-Inbox`, and an App Intent to `INDEX-Inbox`. */
+function isInboxUri(uri: string): boolean {
+  return isInsideDirectory(uri, 'file://') && Paths.dirname(uri).endsWith('Inbox');
+}
+
+/** True if `uri` has the form in which this system hands over another app's file. */
+export function isSuppliedFileUri(uri: string): boolean {
+  return Platform.OS === 'ios' ? isInboxUri(uri) : isForeignContentUri(uri);
+}
+
+async function readDisplayName(file: File): Promise<string> {
+  const providerName = file.uri.startsWith('content://') ? await automationModule?.getDisplayName(file.uri) : null;
+  return providerName ?? file.name;
+}
+
+/** The copy's path never contains the display name: a content provider chooses that name, and it may hold `../`. */
 export async function copyExternalFile(file: File, temporaryFiles: TemporaryFiles): Promise<PickedFile> {
-  const directory = new Directory(temporaryFiles.createDirectoryUri());
+  const name = await readDisplayName(file);
+  const copy = new File(temporaryFiles.createFileUri(splitFileName(name).extension || 'bin'));
   try {
     await attemptWrite(file.size, () => {
-      directory.create({ intermediates: true });
-      return file.copy(directory);
+      copy.parentDirectory.create({ intermediates: true, idempotent: true });
+      return file.copy(copy);
     });
   } catch (error) {
-    await temporaryFiles.discardEntry(directory.uri);
+    await temporaryFiles.discardEntry(copy.uri);
     throw error;
   }
-  const [{ uri, name }] = directory.list();
-  return { uri, name };
+  return { uri: copy.uri, name };
+}
+
+/** Copies the files that another app sent. A failure leaves no copy. */
+export async function copySuppliedFiles(uris: string[], temporaryFiles: TemporaryFiles): Promise<PickedFile[]> {
+  const copies: PickedFile[] = [];
+  try {
+    for (const uri of uris) {
+      if (!isSuppliedFileUri(uri)) throw new SlimleafError('fileNotSupplied', `${uri} is not another app's file`);
+      const file = new File(uri);
+      assertFileSize(file.size, MAX_PHONE_FILE_BYTES);
+      copies.push(await copyExternalFile(file, temporaryFiles));
+    }
+    return copies;
+  } catch (error) {
+    await Promise.all(copies.map(({ uri }) => temporaryFiles.discardEntry(uri)));
+    throw error;
+  }
 }
 
 /** Resolves to null when the user cancels, which the module reports as an error. */

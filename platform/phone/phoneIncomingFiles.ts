@@ -1,45 +1,40 @@
-import { File, Paths } from 'expo-file-system';
 import { addEventListener, getInitialURL } from 'expo-linking';
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { APPLICATION_ID } from '@/constants/application';
-import { MAX_PHONE_FILE_BYTES, assertFileSize } from '@/domain/limits';
 import type { PickedFile } from '@/services/device/FilePicker';
 import type { FileStore } from '@/services/device/FileStore';
 import type { IncomingFiles } from '@/services/device/IncomingFiles';
 import { TemporaryFiles } from '@/services/TemporaryFiles';
-import { copyExternalFile } from './externalFiles';
+import { copySuppliedFiles, isSuppliedFileUri } from './externalFiles';
 
-/** iOS copies an opened file to `Documents/Inbox` or `tmp/BUNDLE_ID-Inbox`. */
-function isInboxUrl(url: string): boolean {
-  return url.startsWith('file://') && Paths.dirname(url).endsWith('Inbox');
+/** A share intent has no URL of its own, so expo-sharing reports it as a link to this host. */
+const SHARE_URL_ENDING = '://expo-sharing';
+
+function takeFileUris(url: string): string[] {
+  if (Platform.OS !== 'android' || !url.endsWith(SHARE_URL_ENDING)) return isSuppliedFileUri(url) ? [url] : [];
+  const uris = getSharedPayloads().map((payload) => payload.value);
+  clearSharedPayloads();
+  return uris;
 }
 
-/** Another app must not be able to name a private file, by its path or through this app's own content providers. */
-export function isForeignContentUrl(url: string): boolean {
-  const authority = /^content:\/\/([\w.@-]+)\//.exec(url)?.[1];
-  return authority !== undefined && !authority.toLowerCase().includes(APPLICATION_ID);
-}
-
-/** "Open with": the system launches or resumes the app with the file's URL. */
+/** "Open with" and Android's share sheet: the system launches or resumes the app with a URL. */
 export function createPhoneIncomingFiles(fileStore: FileStore): IncomingFiles {
   const temporaryFiles = new TemporaryFiles(fileStore);
-  const isOpenedFileUrl = Platform.OS === 'ios' ? isInboxUrl : isForeignContentUrl;
   let hasReadInitialUrl = false;
 
-  async function receiveFile(url: string): Promise<PickedFile[]> {
-    const file = new File(url);
+  async function receiveFiles(uris: string[]): Promise<PickedFile[]> {
     try {
-      assertFileSize(file.size, MAX_PHONE_FILE_BYTES);
-      return [await copyExternalFile(file, temporaryFiles)];
+      return await copySuppliedFiles(uris, temporaryFiles);
     } finally {
-      if (isInboxUrl(url)) await temporaryFiles.discardEntry(url);
+      if (Platform.OS === 'ios') await Promise.all(uris.map((inboxUri) => temporaryFiles.discardEntry(inboxUri)));
     }
   }
 
   return {
     subscribe(listener) {
       const handleUrl = (url: string | null): void => {
-        if (url && isOpenedFileUrl(url)) listener(receiveFile(url));
+        const uris = url ? takeFileUris(url) : [];
+        if (uris.length > 0) listener(receiveFiles(uris));
       };
       if (!hasReadInitialUrl) void getInitialURL().then(handleUrl);
       hasReadInitialUrl = true;

@@ -1,4 +1,8 @@
-import type { FileStore } from '@/services/device/FileStore';
 import type { AutomationDeviceServices } from '@/services/automation/deviceServices';
+import type { FileStore } from '@/services/device/FileStore';
+import { automationModule } from './nativeModule';
+import { createPhoneAutomation } from './phoneAutomation';
 
-export const createPhoneAutomationServices = (_fileStore: FileStore): AutomationDeviceServices => ({});
+export function createPhoneAutomationServices(fileStore: FileStore): AutomationDeviceServices {
+  return automationModule ? { systemAutomation: createPhoneAutomation(automationModule, fileStore) } : {};
+}

@@ -5,19 +5,17 @@ export const TEXT_FONT_FAMILIES = ['Arimo', 'Tinos', 'Cousine', 'Carlito', 'Cala
 export const HANDWRITING_FONT_FAMILIES = ['Great Vibes', 'Caveat', 'Marck Script'] as const;
 
 /** For characters that the chosen family lacks. Each has one style. */
-export const FALLBACK_FONT_FAMILIES = [
-  'Scheherazade New',
-  'Noto Sans Symbols 2',
-  'Noto Sans Math',
-  'Noto Emoji',
-  'Noto Sans SC',
-  'Noto Sans JP',
-  'Noto Sans KR',
-] as const;
+type FallbackFontFamily =
+  | 'Scheherazade New'
+  | 'Noto Sans Symbols 2'
+  | 'Noto Sans Math'
+  | 'Noto Emoji'
+  | 'Noto Sans SC'
+  | 'Noto Sans JP'
+  | 'Noto Sans KR';
 
 export type TextFontFamily = (typeof TEXT_FONT_FAMILIES)[number];
 export type HandwritingFontFamily = (typeof HANDWRITING_FONT_FAMILIES)[number];
-export type FallbackFontFamily = (typeof FALLBACK_FONT_FAMILIES)[number];
 export type FontFamily = TextFontFamily | HandwritingFontFamily | FallbackFontFamily;
 
 export const DEFAULT_FONT_FAMILY: TextFontFamily = 'Arimo';

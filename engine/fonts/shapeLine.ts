@@ -5,7 +5,7 @@ import { INVISIBLE_CHARACTER, hasCharacter, type FontStack, type StyledFont } fr
 
 export type TextDirection = 'ltr' | 'rtl';
 
-export interface ShapingOptions {
+interface ShapingOptions {
   /** The paragraph's direction. By default, that of the first letter. */
   direction?: TextDirection;
   /** OpenType feature tags, such as "kern". */

@@ -14,7 +14,7 @@ interface CanvasFont {
   stack: FontStack;
 }
 
-export interface PositionedText {
+interface PositionedText {
   line: ShapedLine;
   size: number;
   metrics: FontMetrics;

@@ -4,7 +4,7 @@ import type { Properties } from './properties';
 import type { WordDocument, WordPart } from './WordDocument';
 
 /** A field whose end has not been read. It can span paragraphs, as a table of contents does. */
-export interface OpenField {
+interface OpenField {
   instruction: string;
   /** False while the instruction is read, and for a stored result that is replaced. */
   isResultShown: boolean;

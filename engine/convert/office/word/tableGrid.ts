@@ -13,7 +13,7 @@ export interface GridCell {
   columnSpan: number;
 }
 
-export interface GridRow {
+interface GridRow {
   properties: Properties;
   /** This row's exceptions to the table's properties. */
   tableProperties: Properties;

@@ -13,15 +13,15 @@ interface PageOptions extends RewriteOptions {
 
 const PAGES_DESCRIPTION = 'page numbers, such as 2,5-7 or 8-';
 
-function addPageCommand(program: Command, name: string, description: string): Command {
+export function addPageCommand(program: Command, name: string, description: string): Command {
   return addRewriteOptions(program.command(name)).description(description).argument('<input>', 'PDF file');
 }
 
-function createOptionalPagesOption(): Option {
+export function createOptionalPagesOption(): Option {
   return new Option('--pages <list>', PAGES_DESCRIPTION).default(ALL_PAGES, 'all');
 }
 
-function createEditAction<Options extends RewriteOptions>(
+export function createEditAction<Options extends RewriteOptions>(
   { engine, signal }: CliContext,
   suffix: string,
   createEdit: (options: Options) => RequestedEdit,

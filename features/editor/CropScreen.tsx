@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
@@ -21,6 +21,7 @@ import type { ScreenProps } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useDocument, useDocumentSource } from '@/hooks/useDocument';
 import { useEditedPages, useEditSessions } from '@/hooks/useEditSession';
+import { useSwipeBackDisabled } from '@/hooks/useSwipeBackDisabled';
 import { CropCanvas } from './CropCanvas';
 
 const WHOLE_PAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
@@ -41,8 +42,7 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactEle
   const isWholePage = fractions.width === 1 && fractions.height === 1;
   const changesPages = !isWholePage || pageIndexes.some((pageIndex) => pages?.[pageIndex].cropRect);
 
-  // iOS's back swipe would take the drag of a handle near the left edge.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  useSwipeBackDisabled();
 
   const [applyCrop] = useAction(async () => {
     if (!pages || !navigation.isFocused()) return;

@@ -34,8 +34,8 @@ const INPUT_TYPES: InputType[] = [
   { format: 'text', extensions: ['txt', 'text'], mimeTypes: ['text/plain'] },
   {
     format: 'image',
-    extensions: ['jpg', 'jpeg', 'png', 'webp', 'tif', 'tiff', ...HEIC_EXTENSIONS],
-    mimeTypes: ['image/jpeg', 'image/png', 'image/webp', 'image/tiff', 'image/heic', 'image/heif'],
+    extensions: ['jpg', 'jpeg', 'png', 'gif', 'webp', 'tif', 'tiff', ...HEIC_EXTENSIONS],
+    mimeTypes: ['image/jpeg', 'image/png', 'image/gif', 'image/webp', 'image/tiff', 'image/heic', 'image/heif'],
   },
   {
     format: 'legacyOffice',

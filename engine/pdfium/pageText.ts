@@ -25,6 +25,8 @@ const MATRIX_PROBE_LENGTH = 1000;
 const MAX_GAP_IN_WORD = 0.6;
 const MAX_OFFSET_IN_WORD = 0.1;
 
+const FPDF_OBJECT_NAME = 4;
+const MIN_LEVEL_WATERMARK_SIZE = 18;
 const MIN_PLAUSIBLE_FONT_SIZE = 2;
 const FONT_SIZE_SAMPLE_LENGTH = 12;
 
@@ -120,10 +122,20 @@ class WordReader {
       isBold: isStroked || BOLD_FONT_NAME.test(name) || (flags & FONT_FLAG_FORCE_BOLD) !== 0,
       isItalic: ITALIC_FONT_NAME.test(name) || (flags & FONT_FLAG_ITALIC) !== 0,
       isMonospace: MONOSPACE_FONT_NAME.test(name),
+      isWatermark: (a * b !== 0 || drawnSize >= MIN_LEVEL_WATERMARK_SIZE) && this.isPaginationArtifact(textObject),
       rotation: (((quarterTurns + 4) % 4) * 90) as Rotation,
     };
     this.stylesByObject.set(textObject, style);
     return style;
+  }
+
+  /** Only these marks have a /Subtype. PDFium cannot read its value, which tells a watermark from a header. */
+  private isPaginationArtifact(textObject: number): boolean {
+    const { pdfium } = this;
+    const marks = Array.from({ length: pdfium.FPDFPageObj_CountMarks(textObject) }, (_, index) =>
+      pdfium.FPDFPageObj_GetMark(textObject, index),
+    );
+    return marks.some((mark) => pdfium.FPDFPageObjMark_GetParamValueType(mark, 'Subtype') === FPDF_OBJECT_NAME);
   }
 
   /** A Type 3 font scales its glyphs itself, so its size is judged from the tallest of the next characters. */

@@ -6,6 +6,8 @@ export interface TextStyle {
   isBold: boolean;
   isItalic: boolean;
   isMonospace: boolean;
+  /** Marked as a pagination artifact, and slanted or large. */
+  isWatermark: boolean;
   /** The direction of the baseline on the displayed page, to the nearest quarter turn. */
   rotation: Rotation;
 }

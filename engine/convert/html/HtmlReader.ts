@@ -24,6 +24,7 @@ const OMITTED_ELEMENTS = new Map<string, Omission>([
   ['video', 'media'],
   ['canvas', 'embeddedObjects'],
   ['embed', 'embeddedObjects'],
+  ['object', 'embeddedObjects'],
   ['iframe', 'externalResources'],
   ['frame', 'externalResources'],
 ]);
@@ -88,7 +89,9 @@ export class HtmlReader implements ContentReader {
   private styleElement(element: Element, parentStyle: ComputedStyle): StyledElement | null {
     const { cascade, path, omissions } = this.environment;
     const style = computeStyle(element, parentStyle, cascade);
-    if (style.display === 'none' || style.declarations.get('visibility') === 'hidden') return null;
+    const isHidden = style.display === 'none' || style.declarations.get('visibility') === 'hidden';
+    // Some pages hide everything until a script has run.
+    if (isHidden && element.name !== 'html' && element.name !== 'body') return null;
     if (style.declarations.get('writing-mode')?.startsWith('vertical')) omissions.add('layout');
     const href = element.name === 'a' && element.attribs.href?.trim();
     if (href) {

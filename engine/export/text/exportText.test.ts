@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFOperator, PDFOperatorNames, degrees, endMarkedContent } from 'pdf-lib';
 import { convertFiles, repeatLines } from '@/testing/conversion';
 import { exportPdf } from '@/testing/exporting';
 import { createTextDocument, createTextPdf, encryptPdf } from '@/testing/pdfFixtures';
@@ -134,6 +134,16 @@ describe('sources', () => {
     const document = await createTextDocument(2);
     document.getPage(0).setCropBox(0, 0, 595, 400);
     expect(await exportString(await document.save())).toBe('Page 2\n');
+  });
+
+  it('leaves out a watermark', async () => {
+    const document = await createTextDocument();
+    const page = document.getPage(0);
+    const properties = '/Artifact <</Type/Pagination/Subtype/Watermark>>';
+    page.pushOperators(PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [properties]));
+    page.drawText('DRAFT', { x: 200, y: 300, size: 60, rotate: degrees(30) });
+    page.pushOperators(endMarkedContent());
+    expect(await exportString(await document.save())).toBe('Page 1\n');
   });
 
   it('reads a protected PDF with its password', async () => {

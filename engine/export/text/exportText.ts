@@ -6,6 +6,7 @@ import { parsePageIndexes } from '@/domain/pages/pageRanges';
 import type { ExportOutput } from '@/engine/export/ExportOutput';
 import { readPageLines } from '@/engine/pdfium/pageText';
 import type { PdfiumDocument } from '@/engine/pdfium/PdfiumDocument';
+import { groupLines, type TextLine } from '@/engine/pdfium/textLines';
 import type { OperationContext } from '@/engine/runtime/operation';
 import { yieldToEventLoop } from '@/engine/runtime/WorkerPool';
 import { formatMarkdown } from './formatMarkdown';
@@ -18,9 +19,14 @@ async function encodeBlocks(blocks: TextBlock[], format: TextFormat): Promise<Ui
   return new TextEncoder().encode(format === 'md' ? formatMarkdown(blocks) : formatPlainText(blocks));
 }
 
+function readBodyLines(document: PdfiumDocument, pageIndex: number): TextLine[] {
+  const words = readPageLines(document, pageIndex).flatMap((line) => line.words);
+  return groupLines(words.filter(({ style }) => !style.isWatermark));
+}
+
 export async function hasText(document: PdfiumDocument, signal: AbortSignal): Promise<boolean> {
   for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
-    if (readPageLines(document, pageIndex).length > 0) return true;
+    if (readBodyLines(document, pageIndex).length > 0) return true;
     await yieldToEventLoop();
     throwIfCancelled(signal);
   }
@@ -37,7 +43,7 @@ export async function exportText(
   const pageIndexes = parsePageIndexes(pageList, document.pageCount);
   const pages: Segment[][][] = [];
   for (const [position, pageIndex] of pageIndexes.entries()) {
-    const lines = readPageLines(document, pageIndex);
+    const lines = readBodyLines(document, pageIndex);
     if (lines.length > 0) pages.push(splitIntoSegments(lines));
     reportProgress({ completedCount: position + 1, totalCount: pageIndexes.length });
     await yieldToEventLoop();

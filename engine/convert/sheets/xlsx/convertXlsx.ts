@@ -22,7 +22,7 @@ import { createSheetTable } from './createSheetTable';
 import { findRepeatedRows, getPrintedGrid } from './printedGrid';
 import { MARGIN_FONT, createMarginBlocks } from './printSettings';
 import { readWorkbook, type Sheet } from './readWorkbook';
-import { widenColumns } from './textOverflow';
+import { measureDrawingOverflow, widenColumns } from './textOverflow';
 
 /** The room past the last column that overflowing text gets even on a full page. */
 const MIN_TRAILING_WIDTH = 60;
@@ -56,17 +56,23 @@ function createSections(sheet: Sheet, area: CellRange, digitWidth: number, shape
   const { rowIndexes, columnIndexes } = printedGrid;
   if (columnIndexes.length === 0) return [];
   const columns = columnIndexes.map((index) => ({ index, width: sheet.columnWidths[index] * digitWidth }));
-  const overflowWidth = widenColumns(new CellGrid(sheet, rowIndexes, columns), shaper);
+  const grid = new CellGrid(sheet, rowIndexes, columns);
+  const overflowWidth = widenColumns(grid, shaper);
   const setup = print.fitsOnOnePage
     ? print.pageSetup
     : chooseOrientation(print.pageSetup, sumWidths(columns) * print.scale);
-  const freeWidth = getContentSize(setup).width / print.scale - sumWidths(columns);
-  // A column that the sheet lacks holds the text that runs past its last one.
-  columns.push({ index: Infinity, width: clampNumber(freeWidth, MIN_TRAILING_WIDTH, overflowWidth) });
+  const bands = splitIntoBands(columns, setup, print.fitsOnOnePage ? MIN_FITTED_SCALE : MIN_SCALE * print.scale);
+  const lastBand = bands[bands.length - 1];
+  const freeWidth = getContentSize(setup).width / print.scale - sumWidths(lastBand);
+  const trailingWidth = Math.max(
+    clampNumber(freeWidth, MIN_TRAILING_WIDTH, overflowWidth),
+    measureDrawingOverflow(grid),
+  );
+  // A column that the sheet lacks holds what runs past its last one.
+  lastBand.push({ index: Infinity, width: trailingWidth });
 
   const repeatedRows = findRepeatedRows(sheet, printedGrid);
-  const minScale = print.fitsOnOnePage ? MIN_FITTED_SCALE : MIN_SCALE * print.scale;
-  return splitIntoBands(columns, setup, minScale).map((band) => {
+  return bands.map((band) => {
     const table = createSheetTable(new CellGrid(sheet, rowIndexes, band), repeatedRows);
     return {
       ...setup,

@@ -79,6 +79,9 @@ export async function readWorksheet(
   if (!root) throw createDocumentError(`worksheet "${path}" is missing`);
   const relationships = new Relationships(environment.archive, path);
   addHyperlinks(root, rows, relationships);
+  // Table styles and conditional formats are not applied.
+  if (getChild(root, 'tableParts', 'tablePart') ?? getChild(root, 'conditionalFormatting'))
+    environment.context.omissions.add('layout');
   if (getChild(root, 'oleObjects')) environment.context.omissions.add('embeddedObjects');
 
   const view = getChild(root, 'sheetViews', 'sheetView');

@@ -55,3 +55,11 @@ export function widenColumns(grid: CellGrid, shaper: TextShaper): number {
   });
   return trailingWidth;
 }
+
+/** Returns how far pictures and text boxes extend past the last column. */
+export function measureDrawingOverflow(grid: CellGrid): number {
+  return grid.sheet.drawings.reduce((overflow, { end }) => {
+    const position = grid.columnIndexes.indexOf(end.columnIndex);
+    return position < 0 ? overflow : Math.max(overflow, end.x - grid.measureColumns(position, grid.columns.length));
+  }, 0);
+}

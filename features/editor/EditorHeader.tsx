@@ -27,10 +27,13 @@ interface EditorHeaderProps {
   onBack: () => void;
 }
 
+/** On a narrower screen, a second detail beside "Edited" would wrap and push the pages down. */
+const MIN_TWO_DETAIL_WIDTH = 360;
+
 export function EditorHeader({ document, pageCount, pageActions, onRead, onBack }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
-  const { isWide, hasSidebar } = useLayout();
+  const { contentWidth, isWide, hasSidebar } = useLayout();
   const hasEdits = useEditHistory(document.id).edits.length > 0;
   const commands = useFileCommands(document, hasEdits);
   const [runCommand] = useAction((name: keyof FileCommands) => commands[name]());
@@ -50,7 +53,7 @@ export function EditorHeader({ document, pageCount, pageActions, onRead, onBack 
     },
   ];
   const details = [
-    t('common.pageCount', { count: pageCount }),
+    (contentWidth >= MIN_TWO_DETAIL_WIDTH || !hasEdits) && t('common.pageCount', { count: pageCount }),
     (isWide || !hasEdits) && formatSize(document.sizeBytes),
     hasEdits && t('editor.edited'),
   ];

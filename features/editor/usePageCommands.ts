@@ -37,7 +37,7 @@ export function usePageCommands(document: LibraryDocument, pageCount: number): P
       extractPages(services, documentId, { pageIndexes, name: t('editor.extractName', { name }), signal }),
     );
     const action = { label: t('actions.open'), onPress: () => openDocument(extract) };
-    showSnackbar({ message: t('editor.savedAs', { name: extract.name }), action });
+    showSnackbar({ message: t('split.done', { count: 1 }), action });
   });
 
   const [startSplit] = useAction(async (pageIndexes: number[]) => {
@@ -63,6 +63,7 @@ export function usePageCommands(document: LibraryDocument, pageCount: number): P
       title: t('editor.moveTitle', { count: pageIndexes.length }),
       label: t('editor.movePosition'),
       submitLabel: t('editor.moveSubmit'),
+      inputMode: 'numeric',
       getHint: () => rangeMessage,
       getError: (text) => (text !== '' && parsePageNumber(text, max) === null ? rangeMessage : undefined),
       submitText: async (text) => {

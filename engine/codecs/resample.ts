@@ -28,50 +28,78 @@ function evaluateKernel(distance: number, slope: number): number {
   return x < KERNEL_RADIUS ? slope * (((x - 5) * x + 8) * x - 4) : 0;
 }
 
+/** `firstDistance` is from the centre of the kernel to the first tap, and `step` is between taps. */
+function writeWeights(
+  weights: Int16Array,
+  start: number,
+  end: number,
+  firstDistance: number,
+  step: number,
+  slope: number,
+): void {
+  let total = 0;
+  for (let tap = start; tap < end; tap++) total += evaluateKernel(firstDistance + (tap - start) * step, slope);
+  // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
+  for (let tap = start, sum = 0, assignedSum = 0; tap < end; tap++) {
+    sum += evaluateKernel(firstDistance + (tap - start) * step, slope);
+    weights[tap] = Math.round((sum / total) * (1 << WEIGHT_BITS)) - assignedSum;
+    assignedSum += weights[tap];
+  }
+}
+
 function createFilter(sourceLength: number, regionStart: number, regionLength: number, length: number): Filter {
   const ratio = regionLength / length;
   const stretch = Math.max(1, ratio);
   const slope = ratio < 1 ? UPSAMPLING_SLOPE : DOWNSAMPLING_SLOPE;
-  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * stretch));
-  const starts = new Int32Array(length);
-  const weights = new Int16Array(length * tapCount);
-  const sums = new Float64Array(tapCount + 1);
+  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * stretch)) | 0;
+  const filter = { tapCount, starts: new Int32Array(length), weights: new Int16Array(length * tapCount) };
   for (let index = 0; index < length; index++) {
     const center = regionStart + (index + 0.5) * ratio - 0.5;
     const start = clampNumber(Math.floor(center - tapCount / 2) + 1, 0, sourceLength - tapCount);
-    starts[index] = start;
-    for (let tap = 0; tap < tapCount; tap++) {
-      sums[tap + 1] = sums[tap] + evaluateKernel((start + tap - center) / stretch, slope);
-    }
-    // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
-    const scale = (1 << WEIGHT_BITS) / sums[tapCount];
-    for (let tap = 0; tap < tapCount; tap++) {
-      weights[index * tapCount + tap] = Math.round(sums[tap + 1] * scale) - Math.round(sums[tap] * scale);
-    }
+    filter.starts[index] = start;
+    writeWeights(
+      filter.weights,
+      index * tapCount,
+      (index + 1) * tapCount,
+      (start - center) / stretch,
+      1 / stretch,
+      slope,
+    );
   }
-  return { tapCount, starts, weights };
+  return filter;
+}
+
+/** Paper, screenshots and chroma mostly repeat from row to row, and then need no arithmetic. */
+function isRepeatedDown(source: DataView, offset: number, width: number, rowCount: number): boolean {
+  const samples = source.getInt32(offset, true);
+  let row = 1;
+  while (row < rowCount && source.getInt32((offset += width), true) === samples) row++;
+  return row === rowCount;
 }
 
 /** Writes output row `y`, at the source's width, to every fourth element of `rows`. */
 function filterVertically(source: DataView, width: number, filter: Filter, y: number, rows: Int32Array): void {
   const { tapCount, weights } = filter;
-  const [firstTap, endTap] = [y * tapCount, (y + 1) * tapCount];
+  const firstTap = y * tapCount;
   const rowOffset = filter.starts[y] * width;
+  const rowIndex = y % GROUP_SIZE;
   for (let groupX = 0; groupX < width; groupX += GROUP_SIZE) {
     const x = Math.min(groupX, width - GROUP_SIZE);
+    const isRepeated = isRepeatedDown(source, rowOffset + x, width, tapCount);
+    const endTap = firstTap + (isRepeated ? 1 : tapCount);
     let sum0 = 0;
     let sum1 = 0;
     let sum2 = 0;
     let sum3 = 0;
     for (let tap = firstTap, offset = rowOffset + x; tap < endTap; tap++, offset += width) {
       const samples = source.getInt32(offset, true);
-      const weight = weights[tap];
-      sum0 = (sum0 + (samples & 0xff) * weight) | 0;
-      sum1 = (sum1 + ((samples >> 8) & 0xff) * weight) | 0;
-      sum2 = (sum2 + ((samples >> 16) & 0xff) * weight) | 0;
-      sum3 = (sum3 + (samples >>> 24) * weight) | 0;
+      const weight = isRepeated ? 1 << WEIGHT_BITS : weights[tap];
+      sum0 = (sum0 + Math.imul(samples & 0xff, weight)) | 0;
+      sum1 = (sum1 + Math.imul((samples >> 8) & 0xff, weight)) | 0;
+      sum2 = (sum2 + Math.imul((samples >> 16) & 0xff, weight)) | 0;
+      sum3 = (sum3 + Math.imul(samples >>> 24, weight)) | 0;
     }
-    const index = x * GROUP_SIZE + (y % GROUP_SIZE);
+    const index = x * GROUP_SIZE + rowIndex;
     rows[index] = sum0;
     rows[index + GROUP_SIZE] = sum1;
     rows[index + 2 * GROUP_SIZE] = sum2;
@@ -121,7 +149,7 @@ export function resamplePlane(plane: Plane, { width, height }: Size, region = ge
   const output = createBitmap({ width, height }, 1);
   for (let top = 0; top < height; top += GROUP_SIZE) {
     const bottom = Math.min(height, top + GROUP_SIZE);
-    for (let y = top; y < bottom; y++) filterVertically(source, plane.width, verticalFilter, y, rows);
+    for (let y = top; y < bottom; y++) filterVertically(source, plane.width | 0, verticalFilter, y, rows);
     filterHorizontally(rows, horizontalFilter, outputRows);
     output.data.set(outputRows.subarray(0, (bottom - top) * width), top * width);
   }

@@ -2,12 +2,15 @@ import type { Rect, Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { interleavePlanes, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
 import { resamplePlane } from '@/engine/codecs/resample';
-import { BLOCK_SIZE, getComponentScale, hasYccTransform, type JpegComponent, type JpegFrame } from './frame';
+import { BLOCK_SIZE, getComponentScale, hasYccTransform, type JpegFrame } from './frame';
 import { OUTPUT_BLOCK_SIZES, decodeBlocks } from './inverseDct';
 import { readJpeg } from './readJpeg';
 
-/** Resampling by a ratio near 1 blurs unevenly, so the scaled transform leaves the filter something to reduce. */
-const MIN_OVERSAMPLING = 1.15;
+/**
+ * Resampling by a ratio near 1 blurs unevenly, so the scaled transform leaves the filter something to reduce. That
+ * blur does not show in chroma, whose value only allows for rounded sizes.
+ */
+const MIN_OVERSAMPLING = { chroma: 0.98, other: 1.15 };
 
 /** An encoder may pad the last blocks with anything, which must not reach the resampling filter. */
 function repeatEdges({ width, height, data }: Plane, unpaddedWidth: number, unpaddedHeight: number): void {
@@ -17,12 +20,15 @@ function repeatEdges({ width, height, data }: Plane, unpaddedWidth: number, unpa
   for (let y = unpaddedHeight; y < height; y++) data.copyWithin(y * width, (y - 1) * width, y * width);
 }
 
-function decodeComponent(frame: JpegFrame, component: JpegComponent, size: Size, region: Rect): Plane {
+function decodeComponent(frame: JpegFrame, index: number, size: Size, region: Rect): Plane {
+  const component = frame.components[index];
+  const isChroma = hasYccTransform(frame) && (index === 1 || index === 2);
   const scale = getComponentScale(frame, component);
   const [blocksPerColumn, blocksPerRow] = [scale.width / BLOCK_SIZE, scale.height / BLOCK_SIZE];
   const [left, top] = [region.x * blocksPerColumn, region.y * blocksPerRow];
   const [width, height] = [region.width * blocksPerColumn, region.height * blocksPerRow];
-  const minBlockSize = Math.max(size.width / width, size.height / height) * MIN_OVERSAMPLING;
+  const minBlockSize =
+    Math.max(size.width / width, size.height / height) * MIN_OVERSAMPLING[isChroma ? 'chroma' : 'other'];
   const blockSize = OUTPUT_BLOCK_SIZES.find((candidate) => candidate >= minBlockSize) ?? BLOCK_SIZE;
   const [x, y] = [Math.floor(left), Math.floor(top)];
   const right = Math.min(Math.ceil(left + width), frame.width * blocksPerColumn);
@@ -47,7 +53,7 @@ export function openJpegFrame(frame: JpegFrame): PlanarImage {
     height: frame.height,
     planeCount: frame.components.length,
     isYcc: hasYccTransform(frame),
-    readPlane: (index, size, region) => decodeComponent(frame, frame.components[index], size, region),
+    readPlane: (index, size, region) => decodeComponent(frame, index, size, region),
   };
 }
 

@@ -82,10 +82,16 @@ class BlockPainter {
     this.samples = new Uint8ClampedArray(plane.data.buffer);
   }
 
-  paintBlock(blockIndex: number, outputOffset: number): void {
+  paintRow(firstBlockIndex: number, blockCount: number, outputOffset: number): void {
+    for (let column = 0; column < blockCount; column++) {
+      this.paintBlock(firstBlockIndex + column, outputOffset + column * this.size);
+    }
+  }
+
+  private paintBlock(blockIndex: number, outputOffset: number): void {
     const { block, factors, samples, size } = this;
     const { dcValues, acStarts, acCounts, acEntries } = this.component.blocks;
-    const { width } = this.plane;
+    const width = this.plane.width | 0;
     const mean = dcValues[blockIndex] * factors[0] + 128;
     if (acCounts[blockIndex] === 0 || size === 1) {
       const value = (mean + 0.5) | 0;
@@ -115,9 +121,7 @@ export function decodeBlocks(component: JpegComponent, blockRect: Rect, size: nu
   const painter = new BlockPainter(component, size, plane);
   for (let row = 0; row < blockRect.height; row++) {
     const firstBlockIndex = ((blockRect.y + row) * component.blocks.columnCount + blockRect.x) | 0;
-    for (let column = 0; column < blockRect.width; column++) {
-      painter.paintBlock(firstBlockIndex + column, ((row * plane.width + column) * size) | 0);
-    }
+    painter.paintRow(firstBlockIndex, blockRect.width | 0, (row * plane.width * size) | 0);
   }
   return plane;
 }

@@ -38,7 +38,11 @@ class PlaneQuantizer {
     this.minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;
   }
 
-  quantizeBlock(column: number, row: number): void {
+  quantizeRow(row: number): void {
+    for (let column = 0; column < this.blocks.columnCount; column++) this.quantizeBlock(column, row);
+  }
+
+  private quantizeBlock(column: number, row: number): void {
     const { blocks, statistics, factors } = this;
     const blockIndex = row * blocks.columnCount + column;
     const mean = statistics.getMean(column, row);
@@ -115,8 +119,6 @@ export function quantizePlane(
   const quantizationSteps = createQuantizationSteps(kind, quality);
   const blocks = new BlockGrid(sizeInBlocks);
   const quantizer = new PlaneQuantizer(plane, statistics, quantizationSteps, blocks);
-  for (let row = 0; row < blocks.rowCount; row++) {
-    for (let column = 0; column < blocks.columnCount; column++) quantizer.quantizeBlock(column, row);
-  }
+  for (let row = 0; row < blocks.rowCount; row++) quantizer.quantizeRow(row);
   return { blocks, quantizationSteps };
 }

@@ -20,9 +20,20 @@ interface Candidate {
 
 /** An estimate from a sample is at most about this much above the real size. */
 const ESTIMATE_MARGIN = 1.3;
+/** Recoding saves more than this only on a nearly blank page. */
+const MIN_JPEG_RECODING_RATIO = 0.4;
 
 function estimateKeptBytes(encoder: StreamEncoder): number {
   return Math.min(encoder.input.sourceBytes, encoder.estimateLosslessBytes());
+}
+
+/** A lower bound on the lossless size that costs nothing to compute. */
+function getLosslessFloor({ input }: StreamEncoder): number {
+  return input.source.filter === 'DCTDecode' ? input.sourceBytes * MIN_JPEG_RECODING_RATIO : 0;
+}
+
+function estimateLosslessFloor(encoder: StreamEncoder): number {
+  return Math.min(encoder.input.sourceBytes, encoder.estimateLosslessBytes() / ESTIMATE_MARGIN);
 }
 
 function selectLossless(encoder: StreamEncoder, isThorough: boolean): Candidate {
@@ -103,18 +114,9 @@ export class ImageCompressor {
     }
     const lossyBytes = sumBy(lossy, ({ sizeBytes }) => sizeBytes);
     const isMadeGrey = settings.grayscale && lossyBytes < Infinity && !lossy[0].encoding?.keepsColorSpace;
-    const isClearlySmaller = (): boolean =>
-      isWorthLoss(
-        lossyBytes,
-        sumBy(group, ({ input }) => input.sourceBytes),
-        settings,
-      ) &&
-      isWorthLoss(
-        lossyBytes * ESTIMATE_MARGIN,
-        sumBy(group, (encoder) => encoder.estimateLosslessBytes()),
-        settings,
-      );
-    if (isMadeGrey || isClearlySmaller()) return lossy;
+    const beatsBound = (getBound: (encoder: StreamEncoder) => number): boolean =>
+      isWorthLoss(lossyBytes, sumBy(group, getBound), settings);
+    if (isMadeGrey || beatsBound(getLosslessFloor) || beatsBound(estimateLosslessFloor)) return lossy;
     const lossless = group.map((encoder) => selectLossless(encoder, false));
     return isWorthLoss(
       lossyBytes,

@@ -13,11 +13,19 @@ export interface NodeThreadData {
   buildDirectory: string;
 }
 
+/** Tasks allocate typed arrays rather than objects, so the default young generation wastes about 25 MB a worker. */
+const TASK_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
+
 export async function startNodeThread<Methods extends RpcMethods>(
   workerData: NodeThreadData,
 ): Promise<Thread<Methods>> {
+  const resourceLimits = workerData.role === 'tasks' ? TASK_RESOURCE_LIMITS : {};
   // Standard output carries --json and MCP messages, so whatever a library logs is not forwarded to it.
-  const worker = new Worker(path.join(workerData.buildDirectory, 'worker.mjs'), { workerData, stdout: true });
+  const worker = new Worker(path.join(workerData.buildDirectory, 'worker.mjs'), {
+    workerData,
+    resourceLimits,
+    stdout: true,
+  });
   const peer = new RpcPeer<Methods>((message, transferList) => worker.postMessage(message, transferList));
   const reportTermination = (cause: string): void =>
     peer.close(new SlimleafError('engineTerminated', `the ${workerData.moduleName} worker terminated: ${cause}`));

@@ -18,6 +18,8 @@ const host = createNodeHost((name) => path.join(buildDirectory, 'assets', name))
 
 async function loadOperationServer(): Promise<RpcHandlers<OperationServerMethods>> {
   const pool = new WorkerPool(NODE_LIMITS, host, () => startNodeThread({ role: 'tasks', moduleName, buildDirectory }));
+  // Every compression uses the pool, so its workers load while this thread does.
+  if (moduleName === 'compress') pool.startWorkers();
   return createOperationServer(await importHandlers(moduleName), { host, pool, limits: NODE_LIMITS });
 }
 

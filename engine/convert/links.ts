@@ -11,10 +11,6 @@ export function createDestination(page: PDFPage, top: number): PDFArray {
   return page.doc.context.obj([page.ref, 'XYZ', null, page.getHeight() - top, null]);
 }
 
-export function isAllowedUrl(url: string): boolean {
-  return ALLOWED_URL.test(url);
-}
-
 /** A URI action holds 7-bit ASCII. */
 function encodeUrl(url: string): Uint8Array {
   return encodeLatin1(url.replace(/\p{Cs}/gu, '').replace(/[^!-~]+/g, encodeURIComponent));
@@ -22,7 +18,7 @@ function encodeUrl(url: string): Uint8Array {
 
 /** `rect` is from the top left of the page, and `target` is a URL or a destination. A URL that is not allowed is dropped. */
 export function addLink(page: PDFPage, rect: Rect, target: string | PDFArray): void {
-  if (typeof target === 'string' && !isAllowedUrl(target)) return;
+  if (typeof target === 'string' && !ALLOWED_URL.test(target)) return;
   const { context } = page.doc;
   const top = page.getHeight() - rect.y;
   const annotation = context.obj({

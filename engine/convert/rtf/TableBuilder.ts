@@ -7,8 +7,9 @@ import {
   type Table,
   type TableCell,
 } from '@/engine/convert/layout/model';
+import { TWIPS_PER_POINT } from '@/engine/convert/office/units';
 import type { HeaderTables } from './HeaderTables';
-import { TWIPS_PER_POINT, type RtfControl } from './parseRtf';
+import { type RtfControl } from './parseRtf';
 
 interface CellDefinition {
   style: CellStyle & Required<Pick<CellStyle, 'borders'>>;

@@ -3,11 +3,12 @@ import type { PDFContext } from 'pdf-lib';
 import type { ConversionContext, Converter } from '@/engine/convert/converter';
 import { embedDocumentImage } from '@/engine/convert/documentImage';
 import { createPageSetup, type InlineImage, type PageSetup, type Section } from '@/engine/convert/layout/model';
+import { TWIPS_PER_POINT } from '@/engine/convert/office/units';
 import { renderDocument } from '@/engine/convert/layout/renderDocument';
 import { createPdf } from '@/engine/pdf/PdfFile';
 import { encodeLatin1 } from '@/engine/runtime/bytes';
 import { HeaderTables } from './HeaderTables';
-import { TWIPS_PER_POINT, findControlValue, findGroups, getDestination, parseRtf, type RtfGroup } from './parseRtf';
+import { findControlValue, findGroups, getDestination, parseRtf, type RtfGroup } from './parseRtf';
 import { RtfReader, type RtfEnvironment } from './RtfReader';
 
 const TWIPS_PER_PIXEL = 15;

@@ -9,8 +9,9 @@ import {
   type SpanStyle,
   type TabStop,
 } from '@/engine/convert/layout/model';
+import { TWIPS_PER_POINT } from '@/engine/convert/office/units';
 import type { HeaderTables } from './HeaderTables';
-import { TWIPS_PER_POINT, type RtfControl } from './parseRtf';
+import { type RtfControl } from './parseRtf';
 
 /** The values of the formatting controls in effect, by control word. */
 type Properties = Readonly<Record<string, number | undefined>>;

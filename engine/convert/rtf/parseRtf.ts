@@ -22,8 +22,6 @@ export interface RtfGroup {
 
 export type RtfNode = RtfControl | RtfBytes | RtfGroup;
 
-export const TWIPS_PER_POINT = 20;
-
 /** Adjoining bytes stay together, because a character can take two. */
 function appendText({ nodes }: RtfGroup, data: string): void {
   const last = nodes.at(-1);

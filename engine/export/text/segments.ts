@@ -20,7 +20,7 @@ const MAX_MARKER_GAP = 3.5;
 const RIGHT_TO_LEFT_LETTER = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
 /** Returns the value of `getValue` that the most characters have. */
-export function findDominantValue<Value>(words: Word[], getValue: (word: Word) => Value): Value | undefined {
+function findDominantValue<Value>(words: Word[], getValue: (word: Word) => Value): Value | undefined {
   const counts = new Map<Value, number>();
   for (const word of words) counts.set(getValue(word), (counts.get(getValue(word)) ?? 0) + word.text.length);
   return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];

@@ -1,6 +1,7 @@
 import { convertFiles, readWords, repeatLines } from '@/testing/conversion';
 import { createSolidPng, createWorkbook, formatRelationships } from '@/testing/conversionFixtures';
 import { readBookmarks } from '@/testing/navigationInspection';
+import { setUpOfficeEnvironment } from '@/testing/officeEnvironment';
 import { getPixel, renderPdfPage } from '@/testing/pdfInspection';
 
 function convertWorkbook(...workbook: Parameters<typeof createWorkbook>) {
@@ -11,11 +12,22 @@ function defineName(name: string, range: string) {
   return `<definedNames><definedName name="_xlnm.${name}" localSheetId="0">'Sheet 1'!${range}</definedName></definedNames>`;
 }
 
-function convertDrawing(content: string) {
+const CHART_FRAME =
+  '<graphicFrame><a:graphic><a:graphicData><c:chart r:id="r1"/></a:graphicData></a:graphic></graphicFrame>';
+const RED_PIE_CHART = `<chartSpace xmlns="http://schemas.openxmlformats.org/drawingml/2006/chart"
+  xmlns:a="http://schemas.openxmlformats.org/drawingml/2006/main"><chart><plotArea><pieChart><varyColors val="0"/>
+  <ser><idx val="0"/><spPr><a:solidFill><a:srgbClr val="FF0000"/></a:solidFill></spPr>
+  <val><numLit><ptCount val="1"/><pt idx="0"><v>5</v></pt></numLit></val></ser></pieChart></plotArea></chart></chartSpace>`;
+
+function convertDrawing(content: string, chart = '') {
   const entries = {
     'xl/_rels/sheet0.xml.rels': formatRelationships([['drawing', 'drawing.xml']]),
     'xl/drawing.xml': `<wsDr><oneCellAnchor><from><row>1</row></from><ext cx="1270000" cy="952500"/>${content}</oneCellAnchor></wsDr>`,
-    'xl/_rels/drawing.xml.rels': formatRelationships([['image', 'red.png']]),
+    'xl/_rels/drawing.xml.rels': formatRelationships([
+      ['image', 'red.png'],
+      ['chart', 'chart.xml'],
+    ]),
+    'xl/chart.xml': chart,
     'xl/red.png': createSolidPng([255, 0, 0]),
   };
   return convertWorkbook([{ rows: [['Title']], after: '<drawing r:id="r0"/>' }], { entries });
@@ -120,12 +132,19 @@ describe('pages', () => {
 });
 
 describe('drawings', () => {
+  beforeAll(setUpOfficeEnvironment);
+
   it('draws a picture at its cell', async () => {
     const { bytes } = await convertDrawing('<pic><blipFill><a:blip r:embed="r0"/></blipFill></pic>');
     expect(getPixel(await renderPdfPage(bytes), 140, 130)).toEqual([255, 0, 0]);
   });
 
-  it('reports a chart', async () => {
-    expect((await convertDrawing('<graphicFrame><c:chart/></graphicFrame>')).omissions).toEqual(['charts']);
+  it('draws a chart at its cell', async () => {
+    const { bytes } = await convertDrawing(CHART_FRAME, RED_PIE_CHART);
+    expect(getPixel(await renderPdfPage(bytes), 105, 110)).toEqual([255, 0, 0]);
+  });
+
+  it('reports a chart that has no saved values', async () => {
+    expect((await convertDrawing(CHART_FRAME, '<chartSpace/>')).omissions).toEqual(['charts']);
   });
 });

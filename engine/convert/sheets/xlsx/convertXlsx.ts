@@ -28,6 +28,9 @@ import { measureDrawingOverflow, widenColumns } from './textOverflow';
 const MIN_TRAILING_WIDTH = 60;
 /** "Fit to one page" is followed down to this scale. */
 const MIN_FITTED_SCALE = 0.3;
+/** Any sheet shrinks this far rather than put its last few rows on a second page. */
+const MIN_UNREQUESTED_SCALE = 0.9;
+const MAX_FITTED_ROW_COUNT = 300;
 
 function* listSheetSpans(sheets: Sheet[]): Generator<TextSpan> {
   for (const { name, rows, drawings, print } of sheets) {
@@ -38,7 +41,7 @@ function* listSheetSpans(sheets: Sheet[]): Generator<TextSpan> {
   }
 }
 
-function fitOnOnePage(table: Table, setup: PageSetup, shaper: TextShaper): Table {
+function fitOnOnePage(table: Table, setup: PageSetup, minScale: number, shaper: TextShaper): Table {
   const pageHeight = getContentSize(setup).height;
   const height = layOutBlocks(
     [table],
@@ -47,7 +50,7 @@ function fitOnOnePage(table: Table, setup: PageSetup, shaper: TextShaper): Table
     0,
   );
   const scale = Math.min(1, pageHeight / (height + 1));
-  return scale >= MIN_FITTED_SCALE ? { ...table, maxScale: scale } : table;
+  return scale >= minScale ? { ...table, maxScale: scale * (table.maxScale ?? 1) } : table;
 }
 
 function createSections(sheet: Sheet, area: CellRange, digitWidth: number, shaper: TextShaper): Section[] {
@@ -72,11 +75,13 @@ function createSections(sheet: Sheet, area: CellRange, digitWidth: number, shape
   lastBand.push({ index: Infinity, width: trailingWidth });
 
   const repeatedRows = findRepeatedRows(sheet, printedGrid);
+  const mayFitOnePage = rowIndexes.length <= MAX_FITTED_ROW_COUNT;
+  const minScale = print.fitsOnOnePage ? MIN_FITTED_SCALE : MIN_UNREQUESTED_SCALE;
   return bands.map((band) => {
     const table = createSheetTable(new CellGrid(sheet, rowIndexes, band), repeatedRows);
     return {
       ...setup,
-      blocks: [{ kind: 'anchor', name }, print.fitsOnOnePage ? fitOnOnePage(table, setup, shaper) : table],
+      blocks: [{ kind: 'anchor', name }, mayFitOnePage ? fitOnOnePage(table, setup, minScale, shaper) : table],
       createHeader: (pageNumber, pageCount) => createMarginBlocks(print.header, name, pageNumber, pageCount),
       createFooter: (pageNumber, pageCount) => createMarginBlocks(print.footer, name, pageNumber, pageCount),
     };
@@ -90,6 +95,7 @@ export const convertXlsx: Converter = async (bytes, context) => {
     pdfContext: file.document.context,
     context,
     frames: new Map(),
+    charts: [],
   });
   const digit = createTextSpan('0', styles.getFormat(0).font);
   const shaper = await TextShaper.loadFonts(context.host, [digit, ...listSheetSpans(sheets)]);

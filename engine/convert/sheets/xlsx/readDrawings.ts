@@ -4,9 +4,12 @@ import type { Point, Size } from '@/domain/geometry';
 import type { Archive } from '@/engine/convert/archive';
 import type { ConversionContext } from '@/engine/convert/converter';
 import { embedDocumentImage } from '@/engine/convert/documentImage';
+import { EMUS_PER_POINT } from '@/engine/convert/office/units';
 import { findDescendants, getChild, getNumberAttribute, getTextContent, readXmlEntry } from '@/engine/convert/xml';
 import type { ImageFrame } from '@/engine/images/files/embedImageFile';
 import { Relationships } from '@/engine/convert/Relationships';
+import { findAscii } from '@/engine/runtime/bytes';
+import type { Chart } from './drawCharts';
 
 /** `x` and `y` are in points from the top left of the cell. */
 export interface CellPosition extends Point {
@@ -14,7 +17,7 @@ export interface CellPosition extends Point {
   columnIndex: number;
 }
 
-/** A picture, or the text of a shape, that floats over the cells. */
+/** A picture, a chart or the text of a shape, that floats over the cells. */
 export interface Drawing {
   start: CellPosition;
   end: CellPosition;
@@ -27,9 +30,12 @@ export interface DrawingEnvironment {
   context: ConversionContext;
   /** By path, so that a logo on every sheet is embedded once. */
   frames: Map<string, ImageFrame | null>;
+  /** Collects the charts of all sheets, to be drawn together. */
+  charts: Chart[];
 }
 
-const EMUS_PER_POINT = 12_700;
+/** Libraries that write workbooks often save a chart without the values that it shows. */
+const CACHED_VALUE_TAG = 'pt idx=';
 
 function readPosition(marker: Element | undefined): CellPosition {
   const [rowIndex, columnIndex, x, y] = ['row', 'col', 'colOff', 'rowOff'].map(
@@ -57,6 +63,21 @@ async function embedPicture(
   return frames.get(path) ?? null;
 }
 
+function reserveChart(
+  path: string,
+  size: Size,
+  { archive, pdfContext, context, charts }: DrawingEnvironment,
+): ImageFrame | null {
+  const xml = archive.readEntry(path);
+  if (!xml || findAscii(xml, CACHED_VALUE_TAG) < 0 || size.width <= 0 || size.height <= 0) {
+    context.omissions.add('charts');
+    return null;
+  }
+  const frame = { ...size, ref: pdfContext.nextRef(), dpi: null };
+  charts.push({ ...frame, xml });
+  return frame;
+}
+
 async function readContent(
   anchor: Element,
   relationships: Relationships,
@@ -68,12 +89,15 @@ async function readContent(
     .map((paragraph) => findDescendants(paragraph, 't').map(getTextContent).join(''))
     .join('\n')
     .trim();
-  if (findDescendants(anchor, 'chart').length > 0) environment.context.omissions.add('charts');
-  else if (!text || !getChild(anchor, 'sp')) environment.context.omissions.add('embeddedObjects');
+  if (!text || !getChild(anchor, 'sp')) environment.context.omissions.add('embeddedObjects');
   return text || null;
 }
 
-export async function readDrawings(path: string, environment: DrawingEnvironment): Promise<Drawing[]> {
+export async function readDrawings(
+  path: string,
+  environment: DrawingEnvironment,
+  measureRange: (start: CellPosition, end: CellPosition) => Size,
+): Promise<Drawing[]> {
   const relationships = new Relationships(environment.archive, path);
   const drawings: Drawing[] = [];
   for (const anchor of findDescendants(
@@ -83,11 +107,14 @@ export async function readDrawings(path: string, environment: DrawingEnvironment
     'absoluteAnchor',
   )) {
     if (getChild(anchor, 'clientData')?.attribs.fPrintsWithSheet === '0') continue;
-    const content = await readContent(anchor, relationships, environment);
     const start = readPosition(getChild(anchor, 'from'));
     const { width, height } = readExtent(anchor);
     const endMarker = getChild(anchor, 'to');
     const end = endMarker ? readPosition(endMarker) : { ...start, x: start.x + width, y: start.y + height };
+    const chart = getChild(anchor, 'graphicFrame', 'graphic', 'graphicData', 'chart');
+    const content = chart
+      ? reserveChart(relationships.getTarget(chart), measureRange(start, end), environment)
+      : await readContent(anchor, relationships, environment);
     if (content) drawings.push({ start, end, content });
   }
   return drawings;

@@ -3,6 +3,7 @@ import { createDocumentError } from '@/engine/convert/converter';
 import { getChild, getChildren, getTextContent, readXmlEntry } from '@/engine/convert/xml';
 import { WHOLE_SHEET, parseRange, type CellRange, type IndexRange } from './cellRange';
 import { readRichText, type RichText, type Workbook } from './cellValues';
+import { drawCharts } from './drawCharts';
 import type { DrawingEnvironment } from './readDrawings';
 import { readWorksheet, type Worksheet } from './readWorksheet';
 import { Relationships } from '@/engine/convert/Relationships';
@@ -28,7 +29,7 @@ function readDefinedRanges(root: Element, name: string, sheetIndex: number): Cel
 
 /** Returns the sheets that are not hidden. */
 export async function readWorkbook(environment: DrawingEnvironment): Promise<{ sheets: Sheet[]; styles: StyleSheet }> {
-  const { archive } = environment;
+  const { archive, charts, pdfContext, context } = environment;
   const path = new Relationships(archive, '').findTargetByType('officeDocument');
   const root = readXmlEntry(archive, path);
   if (root?.name !== 'workbook') throw createDocumentError('the workbook part is missing');
@@ -59,5 +60,6 @@ export async function readWorkbook(environment: DrawingEnvironment): Promise<{ s
       titleRows: titles.find(({ rows }) => rows.last < WHOLE_SHEET.rows.last)?.rows,
     });
   }
+  await drawCharts(charts, archive.readEntry(relationships.findTargetByType('theme')), pdfContext, context);
   return { sheets, styles };
 }

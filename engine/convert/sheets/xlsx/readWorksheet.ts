@@ -1,10 +1,11 @@
 import type { Element } from 'domhandler';
+import type { Size } from '@/domain/geometry';
 import { createDocumentError } from '@/engine/convert/converter';
 import { getChild, getChildren, getNumberAttribute, readXmlEntry } from '@/engine/convert/xml';
 import { WHOLE_SHEET, parseRange, parseReference, type CellRange } from './cellRange';
 import { isUncalculated, readCell, type Cell, type Workbook } from './cellValues';
 import { readPrintSettings, type PrintSettings } from './printSettings';
-import { readDrawings, type Drawing, type DrawingEnvironment } from './readDrawings';
+import { readDrawings, type CellPosition, type Drawing, type DrawingEnvironment } from './readDrawings';
 import { Relationships } from '@/engine/convert/Relationships';
 import { isTrue } from './StyleSheet';
 
@@ -29,6 +30,7 @@ export interface Worksheet {
 
 const DEFAULT_ROW_HEIGHT = 15;
 const DEFAULT_COLUMN_WIDTH = 9.14;
+const DEFAULT_DIGIT_WIDTH = 5.6;
 
 function readRow(row: Element, workbook: Workbook, { context }: DrawingEnvironment): Row {
   const cells: Row['cells'] = [];
@@ -50,6 +52,23 @@ function readColumnWidths(worksheet: Element): Float32Array {
     widths.fill(isTrue(column.attribs.hidden) ? 0 : width, min - 1, max);
   }
   return widths;
+}
+
+/** Returns the distance between two positions, with columns as wide as in Excel's default font. */
+function measureRange(
+  { rows, defaultRowHeight, columnWidths }: Pick<Worksheet, 'rows' | 'defaultRowHeight' | 'columnWidths'>,
+  start: CellPosition,
+  end: CellPosition,
+): Size {
+  const digitCount = columnWidths
+    .subarray(start.columnIndex, end.columnIndex)
+    .reduce((total, width) => total + width, 0);
+  let height = (end.rowIndex - start.rowIndex) * defaultRowHeight + end.y - start.y;
+  for (const [rowIndex, row] of rows) {
+    if (rowIndex >= start.rowIndex && rowIndex < end.rowIndex)
+      height += (row.height ?? defaultRowHeight) - defaultRowHeight;
+  }
+  return { width: digitCount * DEFAULT_DIGIT_WIDTH + end.x - start.x, height };
 }
 
 function addHyperlinks(worksheet: Element, rows: Map<number, Row>, relationships: Relationships): void {
@@ -86,12 +105,17 @@ export async function readWorksheet(
 
   const view = getChild(root, 'sheetViews', 'sheetView');
   const pane = getChild(view, 'pane');
-  return {
+  const geometry = {
     rows,
     defaultRowHeight: getNumberAttribute(getChild(root, 'sheetFormatPr'), 'defaultRowHeight') || DEFAULT_ROW_HEIGHT,
     columnWidths: readColumnWidths(root),
+  };
+  return {
+    ...geometry,
     merges: getChildren(getChild(root, 'mergeCells')).map(({ attribs }) => parseRange(attribs.ref)),
-    drawings: await readDrawings(relationships.getTarget(getChild(root, 'drawing')), environment),
+    drawings: await readDrawings(relationships.getTarget(getChild(root, 'drawing')), environment, (start, end) =>
+      measureRange(geometry, start, end),
+    ),
     frozenRowCount: pane?.attribs.state?.startsWith('frozen') ? (getNumberAttribute(pane, 'ySplit') ?? 0) : 0,
     showsGridLines: isTrue(view?.attribs.showGridLines ?? '1'),
     print: readPrintSettings(root),

@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { fitSize, rotateSize, type Size } from '@/domain/geometry';
-import { getVisibleRect, type EditedPage } from '@/domain/pages/editedPage';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitSize, type Rect, type Size } from '@/domain/geometry';
+import { getDisplaySize, getVisibleRect, type EditedPage } from '@/domain/pages/editedPage';
 import type { PdfSource } from '@/domain/pdf';
+import { getAnnotationChanges } from '@/domain/stamp/annotations';
+import { listPageStamps } from '@/domain/stamp/pageStamps';
 import { PageImage } from './PageImage';
+import { PageRegionImage } from './PageRegionImage';
+import { getRectStyle, getRotatedRectStyle } from './rectStyle';
+import { AnnotationImage, PageStampImage } from './stamps/StampImages';
 
 export interface EditedPageImageProps {
   /** The saved file. */
@@ -14,42 +19,55 @@ export interface EditedPageImageProps {
   pageCount: number;
   /** The layout size of the parent, which clips the image. */
   size: Size;
-  /** The layout length that sets the resolution. While it stays the same, a rotation needs no new image. */
+  /** The layout length that sets the resolution. While it stays the same, a rotation or zoom needs no new image. */
   longEdge?: number;
+  /** The part, in source space, to render again at the resolution of `size`. */
+  sharpRegion?: Rect | null;
+  /** Drawn on the page's content, in source space. */
+  sourceOverlay?: ReactNode;
 }
 
-/** A page with its pending edits. */
-export function EditedPageImage({ source, page, size, ...props }: EditedPageImageProps): ReactElement {
-  const { sourceIndex, sourceSize, cropRect, rotation } = page;
-  const { longEdge = Math.max(size.width, size.height) } = props;
-  const unrotatedSize = rotateSize(size, rotation);
+/** The saved page and what follows its rotation and crop. */
+function SourceLayers(props: EditedPageImageProps & { scale: number }): ReactElement {
+  const { source, page, size, scale, sharpRegion, longEdge = Math.max(size.width, size.height) } = props;
+  const { sourceIndex, sourceSize, cropRect } = page;
+  const { annotations, replacedIndexes } = getAnnotationChanges(page);
+  const regionProps = { source, pageIndex: sourceIndex, hiddenAnnotationIndexes: replacedIndexes, scale };
+  const renderBounds = { width: longEdge, height: longEdge };
   const visibleRect = getVisibleRect(page);
-  const scale = unrotatedSize.width / visibleRect.width;
-  const renderSize = fitSize(sourceSize, { width: longEdge, height: longEdge });
   return (
-    <View
-      style={{
-        ...unrotatedSize,
-        position: 'absolute',
-        left: (size.width - unrotatedSize.width) / 2,
-        top: (size.height - unrotatedSize.height) / 2,
-        transform: [{ rotate: `${rotation}deg` }],
-      }}
-    >
-      <View
-        style={{
-          position: 'absolute',
-          left: -visibleRect.x * scale,
-          top: -visibleRect.y * scale,
-          width: sourceSize.width * scale,
-          height: sourceSize.height * scale,
-        }}
-      >
-        <PageImage source={source} pageIndex={sourceIndex} width={renderSize.width} />
-      </View>
-      {cropRect && (
-        <PageImage source={source} pageIndex={sourceIndex} region={cropRect} width={unrotatedSize.width} isOverlay />
+    <View style={getRectStyle({ x: -visibleRect.x, y: -visibleRect.y, ...sourceSize }, scale)}>
+      <PageImage source={source} pageIndex={sourceIndex} width={fitSize(sourceSize, renderBounds).width} />
+      {(cropRect !== null || replacedIndexes.length > 0) && (
+        <PageRegionImage {...regionProps} region={visibleRect} width={fitSize(visibleRect, renderBounds).width} />
       )}
+      {sharpRegion && <PageRegionImage {...regionProps} region={sharpRegion} width={sharpRegion.width * scale} />}
+      {annotations.map((annotation) => (
+        <AnnotationImage key={annotation.id} annotation={annotation} scale={scale} />
+      ))}
+      {props.sourceOverlay}
     </View>
   );
 }
+
+/** A page with its pending edits. */
+export function EditedPageImage(props: EditedPageImageProps): ReactElement {
+  const { page, pageIndex, pageCount, size } = props;
+  const displaySize = getDisplaySize(page);
+  const scale = size.width / displaySize.width;
+  return (
+    // The key keeps a recycled list cell from showing another page's layers while its own load.
+    <View key={`${props.source.uri}#${page.sourceIndex}`} style={styles.layers}>
+      <View style={getRotatedRectStyle({ x: 0, y: 0, ...displaySize }, page.rotation, scale)}>
+        <SourceLayers {...props} scale={scale} />
+      </View>
+      {listPageStamps(page, pageIndex, pageCount).map((stamp, index) => (
+        <PageStampImage key={`${stamp.type}${index}`} stamp={stamp} size={displaySize} scale={scale} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

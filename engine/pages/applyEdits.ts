@@ -53,6 +53,11 @@ export async function loadEditedSource(request: EditRequest, context: OperationC
   let pages = createEditedPages(nodes.map((node) => getPageGeometry(node).displaySize));
   for (const edit of request.edits) pages = reduceEdits(pages, [resolveEdit(edit, pages.length)]);
   pages.forEach((page) => applyGeometry(nodes[page.sourceIndex], page));
+  if (pages.some((page) => page.stamps.length > 0)) {
+    // Imported on demand, because text shaping would slow the start of every other page command.
+    const { applyStampEdits } = await import('@/engine/stamp/applyStampEdits');
+    await applyStampEdits(file, pages, context);
+  }
   return { file, pages };
 }
 

@@ -1,1 +1,3 @@
-export const ANNOTATE_SCREENS = {};
+import { AnnotateScreen } from './AnnotateScreen';
+
+export const ANNOTATE_SCREENS = { Annotate: AnnotateScreen };

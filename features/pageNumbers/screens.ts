@@ -1,1 +1,3 @@
-export const PAGE_NUMBERS_SCREENS = {};
+import { PageNumbersScreen } from './PageNumbersScreen';
+
+export const PAGE_NUMBERS_SCREENS = { PageNumbers: PageNumbersScreen };

@@ -1,1 +1,3 @@
-export const READER_SCREENS = {};
+import { ReaderScreen } from './ReaderScreen';
+
+export const READER_SCREENS = { Reader: ReaderScreen };

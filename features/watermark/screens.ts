@@ -1,1 +1,3 @@
-export const WATERMARK_SCREENS = {};
+import { WatermarkScreen } from './WatermarkScreen';
+
+export const WATERMARK_SCREENS = { Watermark: WatermarkScreen };

@@ -1,5 +1,5 @@
 import { A4_SIZE, LETTER_SIZE } from '@/domain/paperSizes';
-import { containsPoint, getQuadArea, type Quad } from '@/domain/scan/quad';
+import { getQuadArea, type Quad } from '@/domain/scan/quad';
 import { listGridPixels } from '@/engine/scan/homography';
 import { estimatePagePose } from '@/engine/scan/pagePose';
 import { getMean, saturateValue } from '@/engine/scan/statistics';
@@ -48,7 +48,6 @@ export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
       Math.max(0, -getSideMean('lighterInside')) * saturateValue(getSideMaximum('outsideInk'), HALF_PRINT_DENSITY),
     borderSideCount: quad.length - sides.length,
     size: saturateValue(getQuadArea(quad) / (edges.width * edges.height), HALF_AREA_FRACTION),
-    coversCenter: Number(containsPoint(quad, { x: edges.width / 2, y: edges.height / 2 })),
     centerOffset: Math.hypot(centerX - 0.5, centerY - 0.5),
     skew: saturateValue(skew, HALF_SKEW),
     elongation: Math.max(0, elongation - A4_ELONGATION),

@@ -25,7 +25,6 @@ export const FEATURE_WEIGHTS = {
   interiorChroma: -3,
   interiorPrint: 5,
   interiorEdges: -6.5,
-  coversCenter: -0.2,
   // Not fitted: cropping to a picture loses the text around it, which costs more than a missed dark cover.
   pictureOnPage: -10,
 };

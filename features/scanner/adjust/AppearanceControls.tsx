@@ -12,8 +12,6 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import type { PageDraft } from './usePageDraft';
 
 const TONE_NAMES = ['contrast', 'brightness'] as const;
-/** Starts at zero, because the slider takes a value of zero for no value and shows its minimum. */
-const SLIDER_RANGE = { min: 0, max: TONE_RANGE.max - TONE_RANGE.min };
 
 /** The four modes, each with its preview, and the two sliders. */
 export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isCompact: boolean }): ReactElement {
@@ -48,11 +46,11 @@ export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isC
         <LabeledSlider
           key={name}
           label={t(`scan.adjust.${name}`)}
-          range={SLIDER_RANGE}
-          value={page[name] - TONE_RANGE.min}
+          range={TONE_RANGE}
+          value={page[name]}
           valueText={(page[name] > 0 ? '+' : '') + formatNumber(page[name])}
-          onValueChange={(value) => previewChanges({ [name]: value + TONE_RANGE.min })}
-          onSlidingComplete={(value) => saveChanges({ [name]: value + TONE_RANGE.min })}
+          onValueChange={(value) => previewChanges({ [name]: value })}
+          onSlidingComplete={(value) => saveChanges({ [name]: value })}
         />
       ))}
     </View>

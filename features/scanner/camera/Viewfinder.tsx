@@ -50,9 +50,9 @@ export function Viewfinder({
           <Preview {...previewProps} onReady={onStreamChange} />
           <EdgeOverlay tracker={tracker} viewSize={viewSize} />
           <Animated.View style={[styles.blink, blinkStyle]} />
-          <View style={styles.hint}>{hint}</View>
         </View>
       )}
+      <View style={[styles.hint, { height: viewSize?.height }]}>{hint}</View>
     </View>
   );
 }
@@ -62,5 +62,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   view: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.surfaceRaised },
   rounded: { borderRadius: RADII.card },
   blink: { position: 'absolute', inset: 0, backgroundColor: colors.paper, pointerEvents: 'none' },
-  hint: { marginTop: SPACING.lg },
+  hint: { position: 'absolute', width: '100%', paddingTop: SPACING.md },
 }));

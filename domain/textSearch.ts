@@ -1,8 +1,9 @@
-/** Removes the differences that a search ignores: letter case, accents, ligatures and full-width forms. */
+/** Removes the differences that a search ignores: letter case, accents, soft hyphens, ligatures and full-width forms. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f]|\u00ad/g, '')
+    .replaceAll('ı', 'i')
     .toLowerCase();
 }
 

@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { DEFAULT_LANGUAGE } from '@/domain/languages';
-import { ENGLISH_BUNDLES, type Translations } from './en';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@/domain/languages';
+import { TRANSLATIONS, type Translations } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,8 +16,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
-  resources: {},
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: TRANSLATIONS[language] }])),
   // React Native renders strings as text, so there is no markup to escape.
   interpolation: { escapeValue: false },
 });
-ENGLISH_BUNDLES.forEach((bundle) => i18n.addResourceBundle('en', 'translation', bundle, true));

@@ -1,10 +1,8 @@
 import type { Language } from '@/domain/languages';
-import type { Translations } from '@/locales/en';
-import automation from '@/locales/en/automation.json';
-import common from '@/locales/en/common.json';
+import { TRANSLATIONS, type Translations } from '@/locales/translations';
 
 export type NativeTranslations = Pick<Translations, 'native' | 'presets'>;
 
-export function readTranslations(_language: Language): NativeTranslations {
-  return { native: automation.native, presets: common.presets };
+export function readTranslations(language: Language): NativeTranslations {
+  return TRANSLATIONS[language];
 }

@@ -28,7 +28,7 @@ import Type from 'lucide-react-native/icons/type';
 import Zap from 'lucide-react-native/icons/zap';
 import type { CategoryColor } from '@/constants/theme';
 import type { RouteParams } from '@/hooks/navigation';
-import type { Translations } from '@/locales/en';
+import type { Translations } from '@/locales/translations';
 
 type DocumentRoute = 'Compress' | 'Editor' | 'Annotate' | 'Watermark' | 'PageNumbers' | 'Sign' | 'Protect' | 'Export';
 

@@ -49,7 +49,7 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
     [pages, document.pageCount],
   );
   const selectedIndexes = new Set(selection.pageIndexes);
-  const sharedProps = { grid, source, pageCount: items.length };
+  const sharedProps = { source, pageCount: items.length };
 
   function movePage({ fromIndex, targetIndex }: Move): void {
     if (pages) sessions.addEdit(document.id, createDragEdit(fromIndex, targetIndex, selection.pageIndexes));
@@ -104,7 +104,7 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
           movedCount={selectedIndexes.has(fromIndex) ? selectedIndexes.size : 1}
         />
       )}
-      renderDropSlot={(page, slotIndex) => <PageDropSlot grid={grid} page={page} pageNumber={slotIndex + 1} />}
+      renderDropSlot={(page, slotIndex) => <PageDropSlot page={page} pageNumber={slotIndex + 1} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { EditedPageImage, type EditedPageImageProps } from '@/components/page/EditedPageImage';
 import { PageFrame } from '@/components/page/PageFrame';
 import { PageTile } from '@/components/page/PageTile';
-import { CELL_PADDING, type PageGrid } from '@/components/page/usePageGrid';
+import { CELL_PADDING, usePageGrid } from '@/components/page/usePageGrid';
 import { SelectionMark } from '@/components/SelectionMark';
 import { Skeleton } from '@/components/Skeleton';
 import { StatusTag } from '@/components/StatusTag';
@@ -14,9 +14,7 @@ import { fitSize } from '@/domain/geometry';
 import { getDisplaySize, type EditedPage } from '@/domain/pages/editedPage';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-interface GridPageProps extends Omit<EditedPageImageProps, 'size'> {
-  grid: PageGrid;
-}
+type GridPageProps = Omit<EditedPageImageProps, 'size'>;
 
 interface EditorPageTileProps extends GridPageProps {
   pageNumber: number;
@@ -26,7 +24,8 @@ interface EditorPageTileProps extends GridPageProps {
 }
 
 export const EditorPageTile = memo(function EditorPageTile(props: EditorPageTileProps): ReactElement {
-  const { grid, pageNumber, isLoading, isSelecting, isSelected, ...imageProps } = props;
+  const { pageNumber, isLoading, isSelecting, isSelected, ...imageProps } = props;
+  const grid = usePageGrid();
   return (
     <PageTile
       grid={grid}
@@ -47,8 +46,9 @@ export const EditorPageTile = memo(function EditorPageTile(props: EditorPageTile
 });
 
 /** The page under the pointer. `movedCount` includes the other selected pages that move with it. */
-export function LiftedPage({ grid, movedCount, ...imageProps }: GridPageProps & { movedCount: number }): ReactElement {
+export function LiftedPage({ movedCount, ...imageProps }: GridPageProps & { movedCount: number }): ReactElement {
   const styles = useStyles();
+  const grid = usePageGrid();
   const size = fitSize(getDisplaySize(imageProps.page), grid.pageBounds);
   return (
     <View style={[styles.pageBox, grid.pageBounds]}>
@@ -62,16 +62,9 @@ export function LiftedPage({ grid, movedCount, ...imageProps }: GridPageProps & 
   );
 }
 
-export function PageDropSlot({
-  grid,
-  page,
-  pageNumber,
-}: {
-  grid: PageGrid;
-  page: EditedPage;
-  pageNumber: number;
-}): ReactElement {
+export function PageDropSlot({ page, pageNumber }: { page: EditedPage; pageNumber: number }): ReactElement {
   const styles = useStyles();
+  const grid = usePageGrid();
   return (
     <View style={styles.cell}>
       <View style={[styles.pageBox, grid.pageBounds]}>

@@ -1,4 +1,3 @@
-import { COMPRESS_ASSETS } from './compress/assets';
 import { CONVERT_ASSETS } from './convert/assets';
 import { OFFICE_ASSETS } from './convert/office/assets';
 import { FONT_ASSETS } from './fonts/assets';
@@ -8,7 +7,6 @@ import { IMAGE_FILE_ASSETS } from './images/assets';
 export const ASSET_PATHS = {
   'pdfium.wasm': '@embedpdf/pdfium/dist/pdfium.wasm',
   ...IMAGE_FILE_ASSETS,
-  ...COMPRESS_ASSETS,
   ...CONVERT_ASSETS,
   ...OFFICE_ASSETS,
   ...FONT_ASSETS,

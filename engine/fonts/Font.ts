@@ -64,8 +64,9 @@ export class Font {
     this.metrics = this.readMetrics();
   }
 
-  copyBytes(): Uint8Array {
-    return new Uint8Array(this.harfBuzz.memory.buffer, this.dataPointer, this.byteLength).slice();
+  /** The view is detached when HarfBuzz's memory grows, so use it before shaping more text. */
+  getBytes(): Uint8Array {
+    return new Uint8Array(this.harfBuzz.memory.buffer, this.dataPointer, this.byteLength);
   }
 
   hasCharacter(codePoint: number): boolean {

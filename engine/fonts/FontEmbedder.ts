@@ -1,5 +1,4 @@
 import type { PDFContext } from 'pdf-lib';
-import type { AssetLoader } from '@/engine/runtime/host';
 import type { Font } from './Font';
 import { FontSubset } from './FontSubset';
 
@@ -15,7 +14,7 @@ export class FontEmbedder {
     return subset;
   }
 
-  async writeFonts(assets: AssetLoader): Promise<void> {
-    for (const subset of this.subsets.values()) await subset.writeObjects(assets);
+  writeFonts(): void {
+    for (const subset of this.subsets.values()) subset.writeObjects();
   }
 }

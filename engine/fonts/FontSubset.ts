@@ -1,8 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
+import { encodeUint16s } from '@/engine/fonts/binary';
 import { createFlateStream } from '@/engine/pdf/streams';
 import { encodeLatin1 } from '@/engine/runtime/bytes';
-import type { AssetLoader } from '@/engine/runtime/host';
 import type { Font } from './Font';
 import { subsetFont } from './subsetFont';
 import { formatHexCode, formatToUnicodeCMap } from './toUnicode';
@@ -14,8 +14,8 @@ const ITALIC_FLAG = 1 << 6;
 const NOMINAL_STEM_WIDTH = 80;
 const SUBSET_TAG_LENGTH = 6;
 
-function createSubsetTag(fontProgram: Uint8Array): string {
-  const letterCodes = sha256(fontProgram).map((byte) => 'A'.charCodeAt(0) + (byte % 26));
+function createSubsetTag(cidToGlyphIdMap: Uint8Array): string {
+  const letterCodes = sha256(cidToGlyphIdMap).map((byte) => 'A'.charCodeAt(0) + (byte % 26));
   return String.fromCharCode(...letterCodes.subarray(0, SUBSET_TAG_LENGTH));
 }
 
@@ -55,11 +55,11 @@ export class FontSubset {
     return Math.round(this.font.getGlyphAdvance(glyphId) * GLYPH_UNITS_PER_EM);
   }
 
-  async writeObjects(assets: AssetLoader): Promise<void> {
+  writeObjects(): void {
     const glyphIds = this.entries.map(({ glyphId }) => glyphId);
-    const fontProgram = await subsetFont(assets, this.font.copyBytes(), glyphIds);
-    if (!fontProgram) throw new Error(`HarfBuzz cannot subset ${this.font.name}`);
-    const fontName = `${createSubsetTag(fontProgram)}+${this.font.name}`;
+    const fontProgram = subsetFont(this.font.getBytes(), glyphIds);
+    const cidToGlyphIdMap = encodeUint16s(glyphIds);
+    const fontName = `${createSubsetTag(cidToGlyphIdMap)}+${this.font.name}`;
     const descendantFont = this.context.obj({
       Type: 'Font',
       Subtype: 'CIDFontType2',
@@ -67,7 +67,7 @@ export class FontSubset {
       CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Identity'), Supplement: 0 },
       FontDescriptor: this.registerDescriptor(fontName, fontProgram),
       W: [0, glyphIds.map((glyphId) => this.getGlyphWidth(glyphId))],
-      CIDToGIDMap: this.registerStream(Uint8Array.from(glyphIds.flatMap((glyphId) => [glyphId >> 8, glyphId & 0xff]))),
+      CIDToGIDMap: this.registerStream(cidToGlyphIdMap),
     });
     const fontDictionary = this.context.obj({
       Type: 'Font',

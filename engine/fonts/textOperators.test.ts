@@ -36,7 +36,7 @@ async function createTextPdf(...layouts: TextLayout[]) {
     page.set(PDFName.Resources, context.obj({ Font: fonts }));
     page.set(PDFName.Contents, context.register(context.stream(operators)));
   }
-  await embedder.writeFonts(installedAssets);
+  embedder.writeFonts();
   return serializeToBytes(file);
 }
 

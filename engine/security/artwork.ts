@@ -61,7 +61,7 @@ async function createTypedArtwork(context: PDFContext, graphic: TypedGraphic, ho
   if (!inkBounds) throw createEmptyGraphicError();
   const embedder = new FontEmbedder(context);
   const { operators, fonts } = createTextOperators(layout, embedder);
-  await embedder.writeFonts(host);
+  embedder.writeFonts();
   const inkBottom = layout.height - inkBounds.y - inkBounds.height;
   const translation = formatNumbers([1, 0, 0, 1, TEXT_PADDING - inkBounds.x, TEXT_PADDING - inkBottom]);
   return {

@@ -39,6 +39,6 @@ export async function applyStampEdits(
     for (const stamp of listPageStamps(page, pageIndex, pages.length)) await stamper.drawStamp(sourcePage.node, stamp);
     await writeAnnotationChanges(target, sourcePage, page);
   }
-  await target.embedder.writeFonts(host);
+  target.embedder.writeFonts();
   updateConformance(file, pages);
 }

@@ -39,7 +39,7 @@ export async function renderStamp(host: EngineHost, request: RenderStampRequest)
     stamp.type === 'textBox'
       ? await createTextBoxForm(target, stamp.content, { x: 0, y: 0, ...size })
       : await new PageStamper(target).createStampForm(stamp, size);
-  await target.embedder.writeFonts(host);
+  target.embedder.writeFonts();
 
   const scale = Math.min(pixelsPerPoint, MAX_LENGTH_PIXELS / Math.max(rect.width, rect.height));
   const [width, height] = [rect.width, rect.height].map((length) => Math.ceil(length * scale));

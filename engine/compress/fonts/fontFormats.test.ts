@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { subsetFont } from '@/engine/fonts/subsetFont';
 import { decodeLatin1, encodeLatin1 } from '@/engine/runtime/bytes';
 import { installedAssets } from '@/testing/memoryHost';
 import { TYPE1_GLYPHS, assembleCharstring, createType1Program } from '@/testing/type1Fixtures';
@@ -84,16 +83,12 @@ describe('rewritePrograms', () => {
     expect(rewriteProgram('type1', program)).toEqual([]);
   });
 
-  it.each<[ProgramFormat, () => Promise<Uint8Array | null>]>([
+  it.each<[ProgramFormat, () => Promise<Uint8Array>]>([
     ['type1', async () => createType1Program()],
     ['cff', async () => rewriteProgram('type1', createType1Program())[0].bytes],
-    [
-      'trueType',
-      async () =>
-        subsetFont(installedAssets, await installedAssets.loadAsset('Arimo-Regular.ttf'), [36, 37, 38, 39, 40]),
-    ],
+    ['trueType', async () => rewriteProgram('trueType', await installedAssets.loadAsset('Arimo-Regular.ttf'))[0].bytes],
   ])('rejects a corrupted %s program or writes one that it can read again', async (format, createProgram) => {
-    const program = (await createProgram())!;
+    const program = await createProgram();
     const mutations = fc.array(fc.tuple(fc.nat(program.length - 1), fc.nat(255)), { maxLength: 4 });
     const property = fc.property(mutations, fc.nat(4 * program.length), (changes, length) => {
       const bytes = program.slice(0, length);

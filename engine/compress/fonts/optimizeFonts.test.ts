@@ -10,8 +10,8 @@ import { readCff } from './cff/readCff';
 import { writeCff } from './cff/writeCff';
 import { PROGRAM_KEYS } from './embeddedPrograms';
 import { readCharacterMaps } from './truetype/cmap';
-import { readGlyphs, writeGlyphs } from './truetype/glyphs';
-import { getTable, readTables, writeTables } from './truetype/sfnt';
+import { readGlyphs, writeGlyphs } from '@/engine/fonts/truetype/glyphs';
+import { getTable, readTables, writeTables } from '@/engine/fonts/truetype/sfnt';
 
 let arimo: Uint8Array;
 let fixture: ContentFixture;

@@ -5,7 +5,7 @@ import { getEntry, getName } from '@/engine/pdf/objects';
 import { createFlateStream } from '@/engine/pdf/streams';
 import { getTotalLength } from '@/engine/runtime/bytes';
 import type { WorkerPool } from '@/engine/runtime/WorkerPool';
-import { encodeUint16s } from './binary';
+import { encodeUint16s } from '@/engine/fonts/binary';
 import { PROGRAM_KEYS, type EmbeddedProgram, type ProgramUser } from './embeddedPrograms';
 import type { DeflatedProgram } from './GlyphUse';
 

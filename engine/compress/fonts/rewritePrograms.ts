@@ -2,7 +2,7 @@ import { readCff } from './cff/readCff';
 import { createCffSubset, mergeCff, writeCffSubset, type CffSubset, type GlyphSource } from './cff/subsetCff';
 import type { GlyphUse, ProgramSource, RewrittenProgram } from './GlyphUse';
 import { mergeTrueType } from './truetype/mergeTrueType';
-import { getTable, readTables, writeTables } from './truetype/sfnt';
+import { getTable, readTables, writeTables } from '@/engine/fonts/truetype/sfnt';
 import {
   readTrueTypeSubset,
   removeUnusedTables,

@@ -1,5 +1,5 @@
 // Shrinks an ICC profile (ICC.1:2022) that only describes source colours, for which viewers use its AToB tables.
-import { createView, encodeUint32s, getRange } from '@/engine/compress/fonts/binary';
+import { createView, encodeUint32s, getRange } from '@/engine/fonts/binary';
 import { concatBytes, decodeLatin1, encodeLatin1 } from '@/engine/runtime/bytes';
 
 const HEADER_LENGTH = 128;

@@ -1,5 +1,5 @@
 import { PDFString, type PDFDict, type PDFDocument } from 'pdf-lib';
-import { encodeUint32s } from '@/engine/compress/fonts/binary';
+import { encodeUint32s } from '@/engine/fonts/binary';
 import { getPdfaPart } from '@/engine/pdf/conformance';
 import { getDictionaries, getElements, getEntry, getStream } from '@/engine/pdf/objects';
 import { claimsLegacyPdfx } from '@/engine/pdf/pdfx';

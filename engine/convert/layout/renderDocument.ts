@@ -135,6 +135,6 @@ export async function renderDocument(
   }
   writeNavigation(file, flowDocument, navigation);
   if (title) file.document.setTitle(title);
-  await embedder.writeFonts(context.host);
+  embedder.writeFonts();
   return file;
 }

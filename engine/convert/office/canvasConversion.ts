@@ -1,6 +1,6 @@
 // What the Word and PowerPoint conversions through @silurus/ooxml share.
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { LoadOptions } from '@silurus/ooxml/docx';
-import { fromByteArray } from 'base64-js';
 import { throwIfCancelled } from '@/domain/errors';
 import { POINTS_PER_INCH, transformRect, type Matrix, type Rect } from '@/domain/geometry';
 import { MAX_EXPANDED_BYTES } from '@/domain/limits';
@@ -39,7 +39,7 @@ export async function createLoadOptions(
 ): Promise<SharedLoadOptions & { signal: AbortSignal }> {
   return {
     // The parser decodes a data URL itself, so this needs no network permission.
-    wasmUrl: `data:application/wasm;base64,${fromByteArray(await host.loadAsset(parserAsset))}`,
+    wasmUrl: `data:application/wasm;base64,${toBase64(await host.loadAsset(parserAsset))}`,
     tiff: { render: (bytes) => createImageBitmap(new Blob([bytes.slice()])) },
     resourceLimits: { maxArchiveEntryBytes: MAX_EXPANDED_BYTES, maxTotalInflatedBytes: MAX_EXPANDED_BYTES },
     cjkFallback: 'sc',
@@ -80,7 +80,7 @@ export async function convertThroughCanvas(
     const environment = { output, pdfium, canvasText };
     return withCanvasGlobals(environment, () => drawDocument(environment));
   });
-  const file = await output.finishFile();
+  const file = output.finishFile();
   deduplicateObjects(file.document);
   return file;
 }

@@ -1,10 +1,16 @@
 import { Worker, type TransferListItem } from 'node:worker_threads';
 
-/** A MessagePort has the `postMessage`, `onmessage` and `addEventListener` of a worker's global scope. */
+/**
+ * Node loads its HTTP client on the first use of `MessageEvent`, `Request` or `Response`, which doubles a thread's
+ * start-up time. The parsers fetch nothing, so the script avoids the first and removes the others.
+ */
 const BOOTSTRAP_SCRIPT = `
-  import('node:worker_threads').then(({ parentPort, workerData }) => {
-    globalThis.self = parentPort;
-    return import(workerData);
+  import('node:worker_threads').then(async ({ parentPort, workerData }) => {
+    delete globalThis.Request;
+    delete globalThis.Response;
+    globalThis.self = { postMessage: (message, transferList) => parentPort.postMessage(message, transferList) };
+    await import(workerData);
+    parentPort.on('message', (data) => self.onmessage({ data }));
   });`;
 
 class WebWorker extends EventTarget {
@@ -13,7 +19,7 @@ class WebWorker extends EventTarget {
   constructor(moduleUrl: string) {
     super();
     this.thread = new Worker(BOOTSTRAP_SCRIPT, { eval: true, workerData: moduleUrl });
-    this.thread.on('message', (data) => this.dispatchEvent(new MessageEvent('message', { data })));
+    this.thread.on('message', (data) => this.dispatchEvent(Object.assign(new Event('message'), { data })));
     this.thread.on('error', ({ message }) => this.dispatchEvent(Object.assign(new Event('error'), { message })));
     this.thread.unref();
   }

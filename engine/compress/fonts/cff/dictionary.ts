@@ -1,4 +1,4 @@
-import { createView } from '@/engine/compress/fonts/binary';
+import { createView } from '@/engine/fonts/binary';
 import { ESCAPE, encodeInteger, getIntegerLength, isIntegerPrefix, readInteger } from './charstringSyntax';
 
 const LONG_INTEGER_PREFIX = 29;

@@ -1,5 +1,5 @@
 // The tables of a CFF font that give each glyph its name or CID, its code and its subfont.
-import { createView, getRange } from '@/engine/compress/fonts/binary';
+import { createView, getRange } from '@/engine/fonts/binary';
 
 const LAST_PREDEFINED_CHARSET = 2;
 const ISO_ADOBE_GLYPH_COUNT = 229;

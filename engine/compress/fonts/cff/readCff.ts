@@ -1,4 +1,4 @@
-import { createView, getRange } from '@/engine/compress/fonts/binary';
+import { createView, getRange } from '@/engine/fonts/binary';
 import { decodeLatin1 } from '@/engine/runtime/bytes';
 import { DictionaryKey, type CffDictionary, type CffSubfont, type GlyphKey } from './CffFont';
 import { StepBudget } from './charstringSyntax';

@@ -1,4 +1,4 @@
-import { encodeUint16s } from '@/engine/compress/fonts/binary';
+import { encodeUint16s } from '@/engine/fonts/binary';
 import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
 import { DictionaryKey, type CffDictionary, type CffFont, type GlyphKey } from './CffFont';
 import { encodeOperator } from './charstringSyntax';

@@ -1,4 +1,4 @@
-import { createView, encodeUint16s, encodeUint32s } from '@/engine/compress/fonts/binary';
+import { createView, encodeUint16s, encodeUint32s } from '@/engine/fonts/binary';
 import { concatBytes } from '@/engine/runtime/bytes';
 
 /** One subtable of the `cmap` table. */

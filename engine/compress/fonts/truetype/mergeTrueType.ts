@@ -1,10 +1,10 @@
-import { createView } from '@/engine/compress/fonts/binary';
+import { createView } from '@/engine/fonts/binary';
 import { assertNestingDepth } from '@/domain/limits';
 import { decodeLatin1 } from '@/engine/runtime/bytes';
 import { agreeOnSharedKeys, addEntries } from '@/engine/compress/fonts/maps';
 import type { CharacterMap } from './cmap';
-import { BLANK_GLYPH, listComponentOffsets, type Glyph } from './glyphs';
-import { getTable } from './sfnt';
+import { BLANK_GLYPH, listComponentOffsets, type Glyph } from '@/engine/fonts/truetype/glyphs';
+import { getTable } from '@/engine/fonts/truetype/sfnt';
 import { HINTING_TAGS, type TrueTypeSubset } from './subsetTrueType';
 
 const MAX_GLYPH_COUNT = 0xffff;

@@ -1,10 +1,10 @@
-import { createView } from '@/engine/compress/fonts/binary';
+import { createView } from '@/engine/fonts/binary';
 import { MAC_ROMAN_ENCODING, getCodePoint, listCandidateNames } from '@/engine/compress/fonts/encodings';
 import type { GlyphUse, ShownCharacter } from '@/engine/compress/fonts/GlyphUse';
 import { MACINTOSH_PLATFORM_ID, isUnicodeMap, readCharacterMaps, writeCharacterMaps, type CharacterMap } from './cmap';
-import { getGlyphCount, readGlyphs, writeGlyphs, type Glyph } from './glyphs';
-import { compactNameTable } from './nameTable';
-import { readTables, writeTables, type Tables } from './sfnt';
+import { getGlyphCount, readGlyphs, writeGlyphs, type Glyph } from '@/engine/fonts/truetype/glyphs';
+import { compactNameTable } from '@/engine/fonts/truetype/nameTable';
+import { readTables, writeTables, type Tables } from '@/engine/fonts/truetype/sfnt';
 
 /** The used part of a TrueType program. Glyphs keep their IDs, so content streams need no change. */
 export interface TrueTypeSubset {

@@ -1,4 +1,4 @@
-import { createView } from '@/engine/compress/fonts/binary';
+import { createView } from '@/engine/fonts/binary';
 import {
   ESCAPE,
   LONG_NUMBER_LENGTH,

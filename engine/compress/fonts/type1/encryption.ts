@@ -1,5 +1,5 @@
 // The obfuscation of Type 1 fonts (Adobe Type 1 Font Format, chapter 7).
-import { createView, getRange } from '@/engine/compress/fonts/binary';
+import { createView, getRange } from '@/engine/fonts/binary';
 import { concatBytes, decodeLatin1 } from '@/engine/runtime/bytes';
 
 export const CHARSTRING_KEY = 4330;

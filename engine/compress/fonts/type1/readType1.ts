@@ -1,5 +1,5 @@
 // A Type 1 font is a PostScript program. Like viewers, this reads it by its conventional layout without running it.
-import { getRange } from '@/engine/compress/fonts/binary';
+import { getRange } from '@/engine/fonts/binary';
 import { DictionaryKey, NOTDEF_NAME, type CffDictionary } from '@/engine/compress/fonts/cff/CffFont';
 import { StepBudget } from '@/engine/compress/fonts/cff/charstringSyntax';
 import type { GlyphSource } from '@/engine/compress/fonts/cff/subsetCff';

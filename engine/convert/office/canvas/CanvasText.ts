@@ -1,5 +1,5 @@
 import { DEFAULT_FONT_FAMILY } from '@/domain/fonts';
-import type { Point } from '@/domain/geometry';
+import type { Point, Rect } from '@/domain/geometry';
 import type { GetFontStack } from './documentFonts';
 import { replaceSymbols } from '@/engine/convert/office/symbolFonts';
 import type { FontMetrics } from '@/engine/fonts/Font';
@@ -12,10 +12,17 @@ interface CanvasFont {
   name: string;
   size: number;
   stack: FontStack;
+  /** By direction, kerning, letter spacing and text. All sizes of `stack` share it. */
+  shapedTexts: Map<string, ShapedText>;
 }
 
-interface PositionedText {
+/** In ems, with y down. */
+interface ShapedText {
   line: ShapedLine;
+  inkBounds: Rect;
+}
+
+interface PositionedText extends ShapedText {
   size: number;
   metrics: FontMetrics;
   /** From the anchor that `fillText` is given to the left end of the alphabetic baseline. */
@@ -26,13 +33,35 @@ const CSS_FONT = /^(.*?)([\d.e+-]+)px (.*)$/;
 const BOLD_WEIGHT = /bold|[6-9]00/;
 /** Office forms no ligatures by default. */
 const LIGATURE_FEATURES = ['liga', 'clig'];
+const MAX_CACHED_TEXT_COUNT = 2000;
 const EMPTY_BOUNDS = { x: 0, y: 0, width: 0, height: 0 };
 
 function addLetterSpacing(line: ShapedLine, spacingEms: number): void {
-  if (!spacingEms) return;
   const baseGlyphs = line.runs.flatMap(({ glyphs }) => glyphs).filter(({ advance }) => advance !== 0);
   for (const glyph of baseGlyphs) glyph.advance += spacingEms;
   line.advance += baseGlyphs.length * spacingEms;
+}
+
+function shapeText(text: string, stack: FontStack, spacingEms: number, state: StateContext): ShapedText {
+  const line = shapeLine(text, stack, {
+    direction: state.direction === 'rtl' ? 'rtl' : 'ltr',
+    disabledFeatures: state.fontKerning === 'none' ? [...LIGATURE_FEATURES, 'kern'] : LIGATURE_FEATURES,
+  });
+  if (spacingEms) addLetterSpacing(line, spacingEms);
+  return { line, inkBounds: getLineInkBounds(line) ?? EMPTY_BOUNDS };
+}
+
+/** Layout measures each text many times. */
+function getShapedText(text: string, { size, stack, shapedTexts }: CanvasFont, state: StateContext): ShapedText {
+  const spacingEms = parseFloat(state.letterSpacing) / size;
+  const key = `${state.direction} ${state.fontKerning} ${spacingEms} ${text}`;
+  let shapedText = shapedTexts.get(key);
+  if (!shapedText) {
+    shapedText = shapeText(text, stack, spacingEms, state);
+    if (shapedTexts.size >= MAX_CACHED_TEXT_COUNT) shapedTexts.clear();
+    shapedTexts.set(key, shapedText);
+  }
+  return shapedText;
 }
 
 function getAlignmentFraction({ textAlign, direction }: StateContext): number {
@@ -48,27 +77,24 @@ function getBaselineOffset(textBaseline: CanvasTextBaseline, { ascent, descent }
 /** Shapes and measures canvas text with the bundled fonts, so that every host breaks lines and pages alike. */
 export class CanvasText {
   private readonly fonts = new Map<string, CanvasFont>();
+  private readonly shapedTextsByStack = new Map<FontStack, CanvasFont['shapedTexts']>();
 
   constructor(private readonly getFontStack: GetFontStack) {}
 
   positionText(text: string, state: StateContext): PositionedText {
-    const { name, size, stack } = this.fonts.get(state.font) ?? this.parseFont(state.font);
-    const line = shapeLine(replaceSymbols(text.replace(/\p{Cc}/gu, ' '), name), stack, {
-      direction: state.direction === 'rtl' ? 'rtl' : 'ltr',
-      disabledFeatures: state.fontKerning === 'none' ? [...LIGATURE_FEATURES, 'kern'] : LIGATURE_FEATURES,
-    });
-    addLetterSpacing(line, parseFloat(state.letterSpacing) / size);
+    const font = this.fonts.get(state.font) ?? this.parseFont(state.font);
+    const { name, size, stack } = font;
+    const { line, inkBounds } = getShapedText(replaceSymbols(text.replace(/\p{Cc}/gu, ' '), name), font, state);
     const { metrics } = stack[0].font;
     const offset = {
       x: -line.advance * size * getAlignmentFraction(state),
       y: getBaselineOffset(state.textBaseline, metrics) * size,
     };
-    return { line, size, metrics, offset };
+    return { line, inkBounds, size, metrics, offset };
   }
 
   measureText(text: string, state: StateContext): Partial<TextMetrics> {
-    const { line, size, metrics, offset } = this.positionText(text, state);
-    const ink = getLineInkBounds(line) ?? EMPTY_BOUNDS;
+    const { line, inkBounds: ink, size, metrics, offset } = this.positionText(text, state);
     return {
       width: line.advance * size,
       fontBoundingBoxAscent: metrics.ascent * size - offset.y,
@@ -89,7 +115,9 @@ export class CanvasText {
       isBold: BOLD_WEIGHT.test(keywords),
       isItalic: keywords.includes('italic'),
     });
-    const font = { name: names[0], size: Number(size), stack };
+    const shapedTexts = this.shapedTextsByStack.get(stack) ?? new Map<string, ShapedText>();
+    this.shapedTextsByStack.set(stack, shapedTexts);
+    const font = { name: names[0], size: Number(size), stack, shapedTexts };
     this.fonts.set(cssFont, font);
     return font;
   }

@@ -94,8 +94,8 @@ export class PdfOutput {
     page.node.set(PDFName.Resources, this.collectResources(operators));
   }
 
-  async finishFile(): Promise<PdfFile> {
-    await this.embedder.writeFonts(this.conversion.host);
+  finishFile(): PdfFile {
+    this.embedder.writeFonts();
     return this.file;
   }
 }

@@ -67,7 +67,8 @@ function getLineHeight(properties: Properties, spans: TextSpan[], { gridPitch }:
 /** Word measures tab stops from the margin, and the layout from the indent. */
 function listTabStops(properties: Properties, indent: number, story: Story): TabStop[] {
   const stops: TabStop[] = [{ position: indent, alignment: 'left' }];
-  for (const [key, type = ''] of Object.entries(properties)) {
+  for (const key in properties) {
+    const type = properties[key] ?? '';
     const position = parseTwips(TAB_KEY.exec(key)?.[1]);
     if (position === undefined || type === 'clear' || type === 'bar') continue;
     const leader = TAB_LEADERS[properties[`${key}.leader`] ?? ''];

@@ -23,7 +23,8 @@ function addAttribute(properties: Properties, key: string, qualifiedName: string
   if (name === 'val') properties[key] = value;
   else if (name === 'hanging') properties[`${key}.firstLine`] = `-${value}`;
   else if (key === 'ind') properties[`ind.${SIDE_ALIASES[name] ?? name}`] = value;
-  else properties[`${key}.${name.replace(THEME_FONT_ATTRIBUTE, '$1')}`] = value;
+  else if (key === 'rFonts') properties[`rFonts.${name.replace(THEME_FONT_ATTRIBUTE, '$1')}`] = value;
+  else properties[`${key}.${name}`] = value;
 }
 
 function getElementKey(element: Element, prefix: string): string {

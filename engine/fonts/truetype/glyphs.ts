@@ -1,5 +1,5 @@
 // The `glyf`, `loca` and `hmtx` tables.
-import { createView, encodeUint16s, encodeUint32s, getRange } from '@/engine/compress/fonts/binary';
+import { createView, encodeUint16s, encodeUint32s, getRange } from '@/engine/fonts/binary';
 import { getTable, type Tables } from './sfnt';
 
 export interface Glyph {

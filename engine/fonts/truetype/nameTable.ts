@@ -1,4 +1,4 @@
-import { createView, encodeUint16s } from '@/engine/compress/fonts/binary';
+import { createView, encodeUint16s } from '@/engine/fonts/binary';
 import { concatBytes } from '@/engine/runtime/bytes';
 
 /** Copyright, family and PostScript name. FreeType recognizes by family the fonts that hinting must assemble. */

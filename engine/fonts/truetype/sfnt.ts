@@ -1,5 +1,5 @@
 // The table container of TrueType and OpenType fonts.
-import { createView, encodeUint16s, getRange } from '@/engine/compress/fonts/binary';
+import { createView, encodeUint16s, getRange } from '@/engine/fonts/binary';
 import { decodeLatin1, encodeLatin1 } from '@/engine/runtime/bytes';
 
 export type Tables = Map<string, Uint8Array>;

@@ -24,8 +24,7 @@ export function openHostedPage(
   const env = { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1', NO_AT_BRIDGE: '1' };
   const host = spawn(command, args, { env, stdio: ['pipe', 'pipe', 'inherit'] });
   const postMessage = (text: string) => void host.stdin.write(`${text}\n`);
-  // xvfb-run merges the toolkit's warnings into standard output.
-  createInterface({ input: host.stdout }).on('line', (line) => line.startsWith('{') && listener.onMessage(line));
+  createInterface({ input: host.stdout }).on('line', listener.onMessage);
   host.on('exit', listener.onTerminate);
   host.stdin.on('error', listener.onTerminate);
   postMessage(JSON.stringify({ html: ENGINE_PAGE_HTML, baseUrl: ENGINE_PAGE_URL, setupScript }));

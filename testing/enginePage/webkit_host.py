@@ -6,10 +6,14 @@ The program exits when standard input closes or the web process dies.
 """
 
 import json
+import os
 import sys
 import threading
 
 import gi
+
+# xvfb-run merges standard error into standard output, where a toolkit warning would corrupt a message.
+os.dup2(os.open(os.devnull, os.O_WRONLY), sys.stderr.fileno())
 
 gi.require_version("Gtk", "3.0")
 gi.require_version("WebKit2", "4.1")

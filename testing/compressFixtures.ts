@@ -14,7 +14,7 @@ import { drawPhoto } from './photoFixtures';
 import { createTestEngine } from './testEngine';
 
 /** Two inches, so an image that covers the page has half as many DPI as it has pixels across. */
-export const PAGE_LENGTH = 144;
+const PAGE_LENGTH = 144;
 export const SIZE_AT_300_DPI = { width: 600, height: 600 };
 
 type AddXObject = (context: PDFContext, pageIndex: number) => PDFRef;

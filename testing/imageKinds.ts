@@ -7,6 +7,7 @@ import { convertToYcc, splitPlanes } from '@/engine/codecs/planes';
 import { addImage, addJpegImage } from './compressFixtures';
 import type { Entries } from './contentFixtures';
 import { drawBitmap } from './drawBitmap';
+import { createSwappedRgbProfile } from './iccFixtures';
 import { drawPhoto } from './photoFixtures';
 
 const SIZE = { width: 450, height: 450 };
@@ -51,6 +52,10 @@ export const IMAGE_KINDS: Record<string, (context: PDFContext) => PDFRef> = {
   ...BILEVEL_IMAGE_KINDS,
   'an RGB JPEG': (context) => addJpegImage(context, rgb),
   'an RGB JPEG with a Decode array': (context) => addJpegImage(context, rgb, { Decode: [1, 0, 0, 1, 0, 0.5] }),
+  'a JPEG with an ICC profile': (context) => {
+    const profile = context.register(context.stream(createSwappedRgbProfile(), { N: 3 }));
+    return addJpegImage(context, rgb, { ColorSpace: ['ICCBased', profile] });
+  },
   'a CMYK JPEG with an Adobe marker': (context) => addCmykJpeg(context, false),
   'an inverted CMYK JPEG': (context) => addCmykJpeg(context, false, { Decode: INVERTED_CMYK }),
   'an inverted YCCK JPEG': (context) => addCmykJpeg(context, true, { Decode: INVERTED_CMYK }),

@@ -107,7 +107,7 @@ export function convertToYcc(planes: Plane[]): Plane[] {
   return convertPlanes(planes, writeYcc);
 }
 
-export function convertFromYcc(planes: Plane[]): Plane[] {
+function convertFromYcc(planes: Plane[]): Plane[] {
   return convertPlanes(planes, writeRgb);
 }
 

@@ -1,7 +1,6 @@
-import type { Rect, Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertToYcc, getBounds, splitPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
-import { createPlanarImage } from '@/engine/codecs/resample';
+import { convertToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { resamplePlane } from '@/engine/codecs/resample';
 import { quantizePlane } from './quantization';
 import { writeJpeg } from './writeJpeg';
 
@@ -17,11 +16,10 @@ export const MAX_JPEG_LENGTH = 65_500;
 const ADOBE_NO_TRANSFORM = 0;
 const ADOBE_YCCK_TRANSFORM = 2;
 
-/** Reads a plane at half of `size`. If a length is odd, the last sample extends past `region`. */
-export function readSubsampledPlane(image: PlanarImage, planeIndex: number, size: Size, region: Rect): Plane {
-  const [width, height] = [Math.ceil(size.width / 2), Math.ceil(size.height / 2)];
-  const extent = { width: (region.width * 2 * width) / size.width, height: (region.height * 2 * height) / size.height };
-  return image.readPlane(planeIndex, { width, height }, { ...region, ...extent });
+/** If a length is odd, the last sample extends past the edge. */
+function subsamplePlane(plane: Plane): Plane {
+  const [width, height] = [Math.ceil(plane.width / 2), Math.ceil(plane.height / 2)];
+  return resamplePlane(plane, { width, height }, { x: 0, y: 0, width: 2 * width, height: 2 * height });
 }
 
 /** `isYcc` is as in PlanarImage. Chroma planes may be subsampled by two. */
@@ -50,9 +48,6 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
 /** Alpha is ignored. */
 export function encodeJpeg(bitmap: Bitmap, options: JpegOptions): Uint8Array {
   if (bitmap.channelCount === 1) return encodeJpegPlanes([bitmap], false, options);
-  const planes = convertToYcc(splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3));
-  const chroma = [1, 2].map((index) =>
-    readSubsampledPlane(createPlanarImage(planes), index, bitmap, getBounds(bitmap)),
-  );
-  return encodeJpegPlanes([planes[0], ...chroma], true, options);
+  const [luma, ...chroma] = convertToYcc(splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3));
+  return encodeJpegPlanes([luma, ...chroma.map(subsamplePlane)], true, options);
 }

@@ -34,7 +34,7 @@ export interface ImageUsage {
 
 /** Forms that each draw the next twice give exponentially many placements. */
 const MAX_PLACEMENT_COUNT = 1_000_000;
-const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
+export const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Returns `inner`, which is relative to the content placed at `outer`, relative to the page. */
 function composePlacements(inner: Placement, outer: Placement): Placement {

@@ -1,5 +1,6 @@
 import { PDFName, PDFRawStream, type PDFContext, type PDFDict, type PDFStream } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
+import { UNIT_SQUARE } from '@/engine/compress/content/imageUsage';
 import { createImageStream } from '@/engine/images/embedImage';
 import { getBaseColorSpace } from '@/engine/images/pdf/readImageSource';
 import type { ImageJob } from './imageJobs';
@@ -9,7 +10,6 @@ import type { CompressedImage, Encoding } from './imageTaskTypes';
 const PAINTING_KEYS = ['SMask', 'Mask', 'Matte', 'Intent', 'Interpolate'];
 /** Entries about the XObject that content streams name, whether that is an image or a form. */
 const IDENTITY_KEYS = ['OC', 'StructParent', 'Metadata', 'Measure', 'PtData', 'AF'];
-const UNIT_SQUARE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 const MATRIX_FRACTION_DIGITS = 6;
 
 function copyEntries(source: PDFDict, target: PDFDict, keys: string[]): void {

@@ -1,7 +1,9 @@
 import type { Size } from '@/domain/geometry';
+import { getSamplePosition } from '@/engine/codecs/samplePosition';
 
 export const INDEX_BITS = 6;
 export const INDEX_MASK = (1 << INDEX_BITS) - 1;
+const SAMPLE_RUN_LENGTH = 24;
 
 /**
  * The quantized DCT blocks of one component, in row-major order. Most AC coefficients are zero, so only the others
@@ -43,15 +45,16 @@ export class BlockGrid {
     this.acEntryCount = acEnd;
   }
 
-  /** Returns every `rowPeriod`th row, sharing this grid's entries. */
-  sampleRows(rowPeriod: number): BlockGrid {
-    const { columnCount } = this;
-    const sample = new BlockGrid({ width: columnCount, height: Math.floor(this.rowCount / rowPeriod) }, this.acEntries);
-    for (let row = 0; row < sample.rowCount; row++) {
-      const start = (row * rowPeriod + (rowPeriod >> 1)) * columnCount;
-      sample.acStarts.set(this.acStarts.subarray(start, start + columnCount), row * columnCount);
-      sample.acCounts.set(this.acCounts.subarray(start, start + columnCount), row * columnCount);
+  /** Returns about `blockCount` blocks, as evenly spaced runs that share this grid's entries. */
+  sampleBlocks(blockCount: number): BlockGrid {
+    const width = Math.min(SAMPLE_RUN_LENGTH, this.blockCount);
+    const sample = new BlockGrid({ width, height: Math.ceil(blockCount / width) }, this.acEntries);
+    for (let run = 0; run < sample.rowCount; run++) {
+      const start = Math.floor(getSamplePosition(run, sample.rowCount) * (this.blockCount - width));
+      sample.acStarts.set(this.acStarts.subarray(start, start + width), run * width);
+      sample.acCounts.set(this.acCounts.subarray(start, start + width), run * width);
     }
+    sample.acEntryCount = sample.acCounts.reduce((total, count) => total + count, 0);
     return sample;
   }
 

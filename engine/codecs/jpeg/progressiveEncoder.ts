@@ -8,7 +8,7 @@ const LAST_INDEX = BLOCK_LENGTH - 1;
 const MAX_SHIFT = 3;
 const SPLIT_INDEXES = [2, 5, 9, 20];
 /** The search codes its sample about ten times. */
-const MIN_SAMPLE_PERIOD = 11;
+const MAX_SAMPLE_FRACTION = 0.1;
 const MAX_SAMPLE_BLOCK_COUNT = 1500;
 
 function writeFirstBits(writer: ScanWriter, blocks: BlockGrid, band: Band, blockIndex: number): void {
@@ -78,12 +78,13 @@ export function writeAcBand(writer: ScanWriter, blocks: BlockGrid, band: Band): 
 
 /** Finds, on a sample of the blocks, the division into scans that takes the fewest bytes. */
 export function selectAcBands(writer: ScanWriter, blocks: BlockGrid): { bands: Band[]; estimatedBytes: number } {
-  const rowPeriod = Math.max(MIN_SAMPLE_PERIOD, Math.ceil(blocks.blockCount / MAX_SAMPLE_BLOCK_COUNT));
-  const sample = blocks.sampleRows(Math.min(blocks.rowCount, rowPeriod));
+  const sample = blocks.sampleBlocks(Math.min(MAX_SAMPLE_BLOCK_COUNT, blocks.blockCount * MAX_SAMPLE_FRACTION));
+  // Bytes follow the number of coefficients, which is known exactly, more closely than the number of blocks.
+  const scale = (blocks.acEntryCount + 1) / (sample.acEntryCount + 1);
   const measureBands = (bands: Band[]): number =>
     bands.reduce((total, band) => {
       writeAcBand(writer, sample, band);
-      return total + writer.measureScan(blocks.blockCount / sample.blockCount);
+      return total + writer.measureScan(scale);
     }, 0);
   const createBand = (start: number, end: number, shift: number, isRefinement = false): Band => ({
     start,

@@ -11,7 +11,7 @@ import {
 import { encodeDirectImage, encodeFlateImage, encodeIndexedImage } from '@/engine/images/flateImage';
 import { unpackSamples, type ContinuousImage } from '@/engine/images/pdf/decodeImage';
 import type { Encoding, StreamInput } from './imageTaskTypes';
-import { sampleRows } from './sampling';
+import { FLATE_SAMPLE_CORRECTION, sampleRows } from './sampling';
 
 function findMaxValue(values: Uint8Array): number {
   let max = 0;
@@ -60,5 +60,5 @@ export function estimateLosslessBytes(image: ContinuousImage, input: StreamInput
   if (image.kind === 'jpeg') return estimateJpegLength(image.frame);
   const { data, height } = sampleRows(image.samples, input.source.height);
   const encoded = encodeSamples(data, { ...input, source: { ...input.source, height } });
-  return getEncodedLength(encoded) + encoded.data.length * (input.source.height / height - 1);
+  return getEncodedLength(encoded) + encoded.data.length * FLATE_SAMPLE_CORRECTION * (input.source.height / height - 1);
 }

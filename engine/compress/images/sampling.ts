@@ -1,6 +1,7 @@
 // Size estimates encode evenly spaced strips of an image instead of all of it.
 import type { Rect, Size } from '@/domain/geometry';
 import type { PlanarImage, Plane } from '@/engine/codecs/planes';
+import { getSamplePosition } from '@/engine/codecs/samplePosition';
 import { concatBytes } from '@/engine/runtime/bytes';
 import type { Encoding } from './imageTaskTypes';
 import { getEncodingBytes } from './streamEncoder';
@@ -11,18 +12,18 @@ const JPEG_OVERHEAD_BYTES = 400;
 const STRIP_HEIGHT = 16;
 const SAMPLED_FRACTION = 1 / 22;
 const MIN_STRIP_COUNT = 5;
-/** Fractional multiples of the golden ratio vary the spacing, so that strips do not all fall between lines of text. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+/** Flate finds fewer matches in strips than in the whole image, and a sample is not refined. */
+export const FLATE_SAMPLE_CORRECTION = 0.9;
 
 /** Returns the first row of each strip, or null if the image is too small to sample. */
 function getStripRows(height: number): number[] | null {
   const rowCount = Math.floor(height / STRIP_HEIGHT);
   const stripCount = Math.max(MIN_STRIP_COUNT, Math.round(rowCount * SAMPLED_FRACTION));
   if (stripCount >= rowCount) return null;
-  return Array.from({ length: stripCount }, (_, index) => {
-    const position = (index + (((index + 1) * GOLDEN_RATIO) % 1)) / stripCount;
-    return STRIP_HEIGHT * Math.floor(position * rowCount);
-  });
+  return Array.from(
+    { length: stripCount },
+    (_, index) => STRIP_HEIGHT * Math.floor(getSamplePosition(index, stripCount) * rowCount),
+  );
 }
 
 export function getSampledHeight(height: number): number {
@@ -66,6 +67,7 @@ export async function estimateFromStrips(
   const encoding = await encodeImage(sampleStrips(image, size.height), { width: size.width, height });
   if (!encoding) return Infinity;
   const [{ filter, data }] = encoding.layers;
-  const variableBytes = Math.max(0, data.length - (filter === 'DCTDecode' ? JPEG_OVERHEAD_BYTES : 0));
+  const variableBytes =
+    filter === 'DCTDecode' ? Math.max(0, data.length - JPEG_OVERHEAD_BYTES) : data.length * FLATE_SAMPLE_CORRECTION;
   return getEncodingBytes(encoding) + variableBytes * (size.height / height - 1);
 }

@@ -29,6 +29,8 @@ const MAX_TARGET_QUALITY = 95;
 const STRIP_SCALE = 4;
 /** The headers and tables of the two JPEG layers, which do not grow with the image. */
 const LAYER_OVERHEAD_BYTES = 600;
+/** Strips cut through characters, and give the JBIG2 coder less data to adapt to. */
+const SAMPLE_CORRECTION = 0.8;
 
 /**
  * The target search raises the resolution before the quality. A mask stops gaining from resolution early, so its
@@ -92,5 +94,5 @@ export function estimateScanBytes(image: PlanarImage, geometry: ImageGeometry, s
   const fraction = maskSize.height / height;
   const size = { width: geometry.size.width, height: Math.ceil(geometry.size.height * fraction) };
   const [background, foreground] = encodeScanLayers(layers, { size, quality: plan.quality }).map(getEncodedLength);
-  return (background + foreground - LAYER_OVERHEAD_BYTES) / fraction + LAYER_OVERHEAD_BYTES;
+  return ((background + foreground - LAYER_OVERHEAD_BYTES) * SAMPLE_CORRECTION) / fraction + LAYER_OVERHEAD_BYTES;
 }

@@ -27,6 +27,7 @@ class TargetSearch {
   /** The highest level that fits, and the lowest that does not. */
   private fitting: LevelOutput | null = null;
   private oversized: LevelOutput | null = null;
+  private lossless: PassOutput | null = null;
 
   constructor(
     private readonly compression: Compression,
@@ -37,8 +38,8 @@ class TargetSearch {
 
   async findLosslessOutput(): Promise<PassOutput | null> {
     if (this.fixedBytes + this.model.losslessBytes / LOSSLESS_ESTIMATE_MARGIN > this.targetBytes) return null;
-    const output = await this.runPass(null);
-    return output.serialized.sizeBytes <= this.targetBytes ? output : null;
+    this.lossless = await this.runPass(null);
+    return this.isWithinTarget(this.lossless) ? this.lossless : null;
   }
 
   /** If nothing fits, returns the output of the lowest level. */
@@ -47,18 +48,29 @@ class TargetSearch {
       const isLastPass = this.passCount === MAX_TARGET_PASS_COUNT - 1;
       const level = isLastPass && !this.fitting ? MIN_LEVEL : this.predictLevel();
       const output = { level, ...(await this.runPass(getLevelSettings(level, grayscale))) };
-      if (output.serialized.sizeBytes <= this.targetBytes) this.fitting = output;
+      if (this.isWithinTarget(output)) this.fitting = output;
       else this.oversized = output;
 
       if (this.fitting) {
         const best = this.oversized ? await this.mixOutputs(this.fitting, this.oversized) : this.fitting;
         const isSufficient = best.serialized.sizeBytes >= SUFFICIENT_USAGE * this.targetBytes;
         const levelGap = (this.oversized?.level ?? MAX_LEVEL) - this.fitting.level;
-        if (isSufficient || isLastPass || levelGap < MIN_LEVEL_GAP) return best;
+        if (isSufficient || isLastPass) return best;
+        if (levelGap < MIN_LEVEL_GAP) return this.oversized ? best : this.restoreLosslessImages(best);
       } else if (level === MIN_LEVEL) {
         return output;
       }
     }
+  }
+
+  private isWithinTarget({ serialized }: PassOutput): boolean {
+    return serialized.sizeBytes <= this.targetBytes;
+  }
+
+  /** Spends what the highest level leaves of the target on images that lose nothing. */
+  private async restoreLosslessImages(fitting: PassOutput): Promise<PassOutput> {
+    const lossless = fitting.settings?.grayscale ? fitting : (this.lossless ?? (await this.runPass(null)));
+    return this.isWithinTarget(lossless) ? lossless : this.mixOutputs(fitting, lossless);
   }
 
   private async runPass(settings: ImageSettings | null): Promise<PassOutput> {
@@ -108,7 +120,7 @@ class TargetSearch {
     });
     if (images.every((image, index) => image === fitting.images[index])) return fitting;
     const mixed = await serializePass(this.compression, fitting.settings, images);
-    return mixed.serialized.sizeBytes <= this.targetBytes ? mixed : fitting;
+    return this.isWithinTarget(mixed) ? mixed : fitting;
   }
 }
 

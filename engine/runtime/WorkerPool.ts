@@ -83,6 +83,8 @@ export class WorkerPool {
 
 /** Lets queued messages, such as a cancellation, be delivered. A hidden page throttles timers, but not ports. */
 export function yieldToEventLoop(): Promise<void> {
+  // Node 20 loads its whole HTTP client, which takes 50 ms, to construct its first MessageEvent.
+  if (typeof setImmediate === 'function') return new Promise((resolve) => setImmediate(resolve));
   return new Promise((resolve) => {
     const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => {

@@ -1,5 +1,6 @@
 import type { PageImageFormat } from '@/domain/export/formats';
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { convertToGrey, isExactlyGrey } from '@/engine/codecs/channels';
 import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
 import { encodePng } from '@/engine/codecs/png/encodePng';
 import { concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
@@ -30,7 +31,9 @@ export const encodeImageTask: Task<EncodeImageInput, Uint8Array> = {
   name: 'encodeImage',
   run({ bitmap, format, dpi }) {
     if (format === 'png') return encodePng(bitmap, { dpi });
-    const jpeg = encodeJpeg(bitmap, { quality: JPEG_QUALITY, content: 'text' });
+    // Converting and subsampling colour is most of the encoding time, and a page of black text needs neither.
+    const pixels = isExactlyGrey(bitmap) ? convertToGrey(bitmap) : bitmap;
+    const jpeg = encodeJpeg(pixels, { quality: JPEG_QUALITY, content: 'text' });
     return dpi ? addJfifHeader(jpeg, dpi) : jpeg;
   },
 };

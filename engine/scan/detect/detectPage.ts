@@ -1,17 +1,12 @@
 import { clampNumber } from '@/domain/numbers';
-import { containsPoint, isConvexQuad, mapQuad, normalizeQuad, scaleQuad, type Quad } from '@/domain/scan/quad';
+import { isConvexQuad, mapQuad, normalizeQuad, scaleQuad, type Quad } from '@/domain/scan/quad';
 import type { Photo } from '@/engine/scan/Photo';
-import { findCandidates } from './candidates';
 import { computeEdgeMap, type EdgeMap } from './edgeMap';
-import { scorePage } from './pageScore';
 import { refineCorners, type RefinementSearch } from './refineCorners';
-import { findSegments } from './segments';
+import { selectPage } from './selectPage';
 
 /** The pixel distances in this directory are chosen for an edge map of this size. */
 const EDGE_MAP_LONG_EDGE = 400;
-const MIN_PAGE_ODDS = 0.4;
-/** Of several objects that look like a page, the user means the one that the camera is aimed at. */
-const CENTER_BONUS = 4;
 /** Finds the real corners of a curled or folded page, which lie off its straight sides. */
 const CURL_SEARCH: RefinementSearch = { stepCount: 14, stepPixels: 1, sideFraction: 0.3, minGain: 2.5 };
 /** Covers this many pixels of the edge map on each side of an edge. */
@@ -20,17 +15,6 @@ const MAX_FINE_STEP_COUNT = 16;
 
 export function computePhotoEdges(photo: Photo): EdgeMap {
   return computeEdgeMap(photo.shrinkTo(EDGE_MAP_LONG_EDGE));
-}
-
-/** The odds of all candidates add up, because a pile of sheets has several plausible outlines and is still a page. */
-function selectPage(edges: EdgeMap): Quad | null {
-  const candidates = findCandidates(edges, findSegments(edges));
-  const scores = candidates.map((quad) => scorePage(edges, quad));
-  const pageOdds = scores.reduce((sum, score) => sum + Math.exp(score), 0);
-  if (pageOdds < MIN_PAGE_ODDS) return null;
-  const center = { x: edges.width / 2, y: edges.height / 2 };
-  const ranks = candidates.map((quad, index) => scores[index] + (containsPoint(quad, center) ? CENTER_BONUS : 0));
-  return candidates[ranks.indexOf(Math.max(...ranks))];
 }
 
 function createFineSearch(photo: Photo, edges: EdgeMap): RefinementSearch {

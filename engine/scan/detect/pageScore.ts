@@ -18,7 +18,7 @@ const HALF_RATIO_ERROR = 0.08;
 const A4_ELONGATION = Math.log(A4_SIZE.height / A4_SIZE.width);
 const LETTER_ELONGATION = Math.log(LETTER_SIZE.height / LETTER_SIZE.width);
 
-export function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
+function measureFeatures(edges: EdgeMap, quad: Quad): PageFeatures {
   const sides = quad.flatMap((corner, index) => measureSide(edges, corner, quad[(index + 1) % 4]) ?? []);
   const getSideMean = (name: keyof SideEvidence): number => getMean(sides.map((side) => side[name]));
   const getSideMinimum = (name: keyof SideEvidence): number => Math.min(1, ...sides.map((side) => side[name]));

@@ -43,6 +43,8 @@ const EPSILON = 0.01;
 /** The content areas of a section's pages, stacked without gaps: page N covers y from N to N + 1 times `pageHeight`. */
 export class Canvas {
   readonly items: Item[] = [];
+  /** The pages that are part of the output even without text or images. */
+  readonly keptPageIndexes = new Set<number>();
   /** The space at the top of each page that is reserved for repeated table headers. */
   topInset = 0;
 
@@ -83,6 +85,14 @@ export class Canvas {
     if (top === contentTop && footnoteFraction === 0) return top;
     const contentBottom = (pageIndex + 1 - footnoteFraction) * this.pageHeight;
     return top + height <= contentBottom + EPSILON ? top : this.findSpace(contentTop + this.pageHeight, height);
+  }
+
+  /** Keeps each page that the range from `top` to `bottom` touches. */
+  keepPages(top: number, bottom: number): void {
+    for (let pageIndex = this.getPageIndex(top); pageIndex <= this.getEndPageIndex(bottom); pageIndex++) {
+      assertPageCount(pageIndex + 1);
+      this.keptPageIndexes.add(pageIndex);
+    }
   }
 
   /** Takes over `items`, and moves them by the offset. */
@@ -151,6 +161,7 @@ export class Canvas {
     for (const [pageIndex, { items, height }] of this.footnotes.areas) {
       for (const item of items) (pages[pageIndex] ??= []).push({ ...item, y: this.pageHeight - height + item.y });
     }
+    for (const pageIndex of this.keptPageIndexes) pages[pageIndex] ??= [];
     return Array.from(pages, (items) => items ?? []);
   }
 }

@@ -8,6 +8,7 @@ import {
   resolveLength,
   type Block,
   type Box,
+  type PageBreak,
   type Paragraph,
   type RotatedParagraph,
   type Side,
@@ -38,7 +39,9 @@ function getBorderColumn({ margin = NO_EDGES, width, alignment = 'left' }: Box, 
 }
 
 /** Stacks blocks from the top down. */
-class BlockFlow {
+export class BlockFlow {
+  /** The top of the page that the latest page break started. */
+  private pageBreakY = 0;
   private pendingMargin = 0;
   private readonly pendingAnchorNames: string[] = [];
   private readonly pendingMarkers: { line: Line; x: number }[] = [];
@@ -67,8 +70,7 @@ class BlockFlow {
         this.pendingAnchorNames.push(block.name);
         return;
       case 'pageBreak':
-        this.y = this.canvas.findPageStart(this.y);
-        this.pendingMargin = 0;
+        return this.addPageBreak(block);
     }
   }
 
@@ -84,6 +86,17 @@ class BlockFlow {
     const top = this.canvas.findSpace(this.y, this.pendingMargin + height);
     const fitsWithMargin = top <= this.y && this.pendingMargin + height <= this.canvas.pageHeight;
     this.y = fitsWithMargin ? top + this.pendingMargin : top;
+    this.pendingMargin = 0;
+  }
+
+  private addPageBreak({ keepsBlankPage }: PageBreak): void {
+    const { canvas } = this;
+    if (keepsBlankPage && canvas.isPaginated) {
+      const pageBottom = this.pageBreakY + canvas.pageHeight;
+      canvas.keepPages(this.pageBreakY, pageBottom);
+      this.y = Math.max(this.y, pageBottom);
+    }
+    this.y = this.pageBreakY = canvas.findPageStart(this.y);
     this.pendingMargin = 0;
   }
 
@@ -124,7 +137,9 @@ class BlockFlow {
   private addTable(table: Table, column: Column): void {
     const firstItemIndex = this.canvas.items.length;
     this.startContent(TYPICAL_LINE_HEIGHT);
-    this.y = layOutTable(table, this.canvas, column, this.y, layOutBlocks);
+    const top = this.y;
+    this.y = layOutTable(table, this.canvas, column, top, layOutBlocks);
+    if (table.keepsBlankPages) this.canvas.keepPages(top, this.y);
     this.addFootnotes(this.layOutFootnotes(this.canvas.items.slice(firstItemIndex)));
   }
 
@@ -210,8 +225,8 @@ class BlockFlow {
 }
 
 /** Adds the items of `blocks` to `canvas`, starting at `top`, and returns their bottom. */
-export function layOutBlocks(blocks: Block[], canvas: Canvas, column: Column, top: number, isBody = false): number {
-  const flow = new BlockFlow(canvas, top, isBody ? column : undefined);
+export function layOutBlocks(blocks: Block[], canvas: Canvas, column: Column, top: number): number {
+  const flow = new BlockFlow(canvas, top);
   for (const block of blocks) flow.addBlock(block, column);
   return flow.finishFlow();
 }

@@ -140,6 +140,8 @@ export interface Table {
   width?: Length;
   alignment?: Alignment;
   maxScale?: number;
+  /** Keeps the pages on which all of the table's cells are empty. */
+  keepsBlankPages?: boolean;
 }
 
 /** Content at an offset from the current position, which takes up no space. */
@@ -149,7 +151,13 @@ export interface Overlay extends Point {
   blocks: Block[];
 }
 
-export type Block = Paragraph | RotatedParagraph | Box | Table | Overlay | Anchor | { kind: 'pageBreak' };
+export interface PageBreak {
+  kind: 'pageBreak';
+  /** Keeps the page that began at the previous break or the section's start, even if nothing is on it. */
+  keepsBlankPage?: boolean;
+}
+
+export type Block = Paragraph | RotatedParagraph | Box | Table | Overlay | Anchor | PageBreak;
 
 export interface PageSetup {
   size: Size;

@@ -1,28 +1,25 @@
 import type { PDFArray, PDFPage } from 'pdf-lib';
-import { SlimleafError, throwIfCancelled } from '@/domain/errors';
 import type { Rect } from '@/domain/geometry';
-import { assertPageCount } from '@/domain/limits';
 import type { ConversionContext } from '@/engine/convert/converter';
 import { addLink, createDestination } from '@/engine/convert/links';
 import { writeOutline } from '@/engine/convert/outline';
+import { reportAndYield, splitProgress } from '@/engine/convert/progress';
 import { FontEmbedder } from '@/engine/fonts/FontEmbedder';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
-import { yieldToEventLoop } from '@/engine/runtime/WorkerPool';
 import { layOutBlocks } from './blockLayout';
 import { Canvas, type Item } from './Canvas';
 import { getContentSize, type Block, type FlowDocument, type Section, type TextSpan } from './model';
+import { paginateSections, type PageLayout } from './paginateSections';
 import { paintPage } from './paintPage';
 import { TextShaper } from './TextShaper';
-
-interface PageLayout {
-  section: Section;
-  items: Item[];
-}
 
 interface Navigation {
   destinations: Map<string, PDFArray>;
   links: { page: PDFPage; rect: Rect; target: string }[];
 }
+
+/** The typical share of the time that layout takes. Painting takes the rest. */
+const LAYOUT_PERCENT = 30;
 
 export function* listSpans(blocks: Block[]): Generator<TextSpan> {
   for (const block of blocks) {
@@ -40,13 +37,6 @@ export function* listSpans(blocks: Block[]): Generator<TextSpan> {
 
 function listAllBlocks({ blocks, createHeader, createFooter }: Section): Block[] {
   return blocks.concat(createHeader?.(1, 1) ?? [], createFooter?.(1, 1) ?? []);
-}
-
-function layOutSection(section: Section, shaper: TextShaper): PageLayout[] {
-  const { width, height } = getContentSize(section);
-  const canvas = new Canvas(shaper, height);
-  layOutBlocks(section.blocks, canvas, { x: 0, width }, 0, true);
-  return canvas.splitIntoPages().map((items) => ({ section, items }));
 }
 
 function layOutMargins(
@@ -98,10 +88,6 @@ function writeNavigation({ document }: PdfFile, { bookmarks = [] }: FlowDocument
   writeOutline(document, resolvedBookmarks);
 }
 
-function hasContent({ items }: PageLayout): boolean {
-  return items.some((item) => item.kind === 'image' || (item.kind === 'text' && item.text.trim() !== ''));
-}
-
 /**
  * Adds the pages of a document to `file`, which holds its images, and returns `file`.
  * Pass `loadedShaper` if the fonts were already loaded to measure its text.
@@ -114,15 +100,12 @@ export async function renderDocument(
 ): Promise<PdfFile> {
   const { sections, title } = flowDocument;
   const shaper = loadedShaper ?? (await TextShaper.loadFonts(context.host, listSpans(sections.flatMap(listAllBlocks))));
-  const pages = sections.flatMap((section) => layOutSection(section, shaper)).filter(hasContent);
-  if (pages.length === 0) throw new SlimleafError('emptyDocument', 'the document has no text or images to convert');
-  assertPageCount(pages.length);
+  const [layoutContext, paintContext] = splitProgress(context, LAYOUT_PERCENT);
+  const pages = await paginateSections(sections, shaper, layoutContext);
 
   const embedder = new FontEmbedder(file.document.context);
   const navigation: Navigation = { destinations: new Map(), links: [] };
   for (const [pageIndex, { section, items: contentItems }] of pages.entries()) {
-    await yieldToEventLoop();
-    throwIfCancelled(context.signal);
     const page = file.document.addPage([section.size.width, section.size.height]);
     const isSectionStart = pages[pageIndex - 1]?.section !== section;
     const items = contentItems
@@ -131,7 +114,7 @@ export async function renderDocument(
     const origin = { x: section.margin.left, y: section.margin.top };
     if (paintPage(page, items, origin, shaper, embedder).hasMissingGlyphs) context.omissions.add('missingGlyphs');
     collectNavigation(page, { section, items }, navigation);
-    context.reportProgress({ completedCount: pageIndex + 1, totalCount: pages.length });
+    await reportAndYield(paintContext, { completedCount: pageIndex + 1, totalCount: pages.length });
   }
   writeNavigation(file, flowDocument, navigation);
   if (title) file.document.setTitle(title);

@@ -1,15 +1,15 @@
 // What the Word and PowerPoint conversions through @silurus/ooxml share.
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { LoadOptions } from '@silurus/ooxml/docx';
-import { throwIfCancelled } from '@/domain/errors';
+import { SlimleafError } from '@/domain/errors';
 import { POINTS_PER_INCH, transformRect, type Matrix, type Rect } from '@/domain/geometry';
 import { MAX_EXPANDED_BYTES } from '@/domain/limits';
 import type { ConversionContext } from '@/engine/convert/converter';
+import { reportAndYield } from '@/engine/convert/progress';
 import { deduplicateObjects } from '@/engine/pdf/deduplicate';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
 import { formatNumbers } from '@/engine/pdf/writer/formatNumbers';
 import { withPdfium } from '@/engine/pdfium/pdfium';
-import { yieldToEventLoop } from '@/engine/runtime/WorkerPool';
 import type { OFFICE_ASSETS } from './assets';
 import { withCanvasGlobals } from './canvas/canvasGlobals';
 import { CanvasText } from './canvas/CanvasText';
@@ -26,7 +26,7 @@ type RenderPage = (canvas: OffscreenCanvas, pageIndex: number, size: { width: nu
 const POINTS_PER_CSS_PIXEL = POINTS_PER_INCH / 96;
 /** Gives 144 DPI to the effects that are computed on pixels, such as shadows. */
 const DEVICE_PIXEL_RATIO = 1.5;
-/** Some Android WebViews never start a Worker, and report no error. */
+/** A WebView can fail to start the parser's nested Worker without reporting an error. */
 const PARSER_TIMEOUT_MS = 60_000;
 
 export function toPoints(cssPixelRect: Rect): Rect {
@@ -62,9 +62,7 @@ export async function renderPages(
     const size = { width: page.getWidth() / POINTS_PER_CSS_PIXEL, dpr: DEVICE_PIXEL_RATIO };
     await renderPage(canvas as unknown as OffscreenCanvas, pageIndex, size);
     environment.output.setPageContent(page, `q ${formatNumbers(matrix)} cm\n${canvas.surface.getOperators()}Q`);
-    context.reportProgress({ completedCount: pageIndex + 1, totalCount: pages.length });
-    await yieldToEventLoop();
-    throwIfCancelled(context.signal);
+    await reportAndYield(context, { completedCount: pageIndex + 1, totalCount: pages.length });
   }
 }
 
@@ -74,6 +72,9 @@ export async function convertThroughCanvas(
   context: ConversionContext,
   drawDocument: (environment: CanvasEnvironment) => Promise<void>,
 ): Promise<PdfFile> {
+  if (typeof Worker === 'undefined') {
+    throw new SlimleafError('engineUnavailable', '@silurus/ooxml parses in a Worker, which this WebView cannot start');
+  }
   const output = new PdfOutput(await createPdf(), context);
   const canvasText = new CanvasText(await loadDocumentFonts(context.host, officePackage));
   await withPdfium(context.host, (pdfium) => {

@@ -103,6 +103,12 @@ describe('convertDocx', () => {
     expect((await convertFiles({ 'report.docx': createDocx(body) })).omissions).toEqual(['layout']);
   });
 
+  it('reports that an embedded font is replaced', async () => {
+    const fontTable = '<w:font w:name="Lobster"><w:embedRegular r:id="font"/></w:font>';
+    const bytes = createDocx(formatParagraph('Menu'), { parts: { fontTable } });
+    expect((await convertFiles({ 'menu.docx': bytes })).omissions).toEqual(['layout']);
+  });
+
   it('converts a letterhead that has no body text', async () => {
     const body = '<w:p/><w:sectPr><w:headerReference w:type="default" r:id="header"/></w:sectPr>';
     const bytes = createDocx(body, { parts: { header: formatParagraph('Acme') } });

@@ -1,6 +1,7 @@
 import { hasErrorCode, throwIfCancelled } from '@/domain/errors';
 import { createDocumentError, type ConversionContext, type Converter } from '@/engine/convert/converter';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
+import { hasLayoutLoss } from './layoutLosses';
 import { OfficePackage } from './OfficePackage';
 import { replaceEquations } from './word/equations';
 import { layOutDocx } from './word/layOutDocx';
@@ -37,7 +38,7 @@ function hasComplexLayout(officePackage: OfficePackage, bodyXml: string): boolea
     COMPLEX_LAYOUT_PATTERNS.some((pattern) => officePackage.hasMatch(pattern, CONTENT_PART_PATH)) ||
     // A frame in a header or footer nearly always holds only the page number.
     bodyXml.includes('<w:framePr') ||
-    // The flow layout drops pages without text, such as a letterhead or an empty form.
+    // The flow layout refuses a body without text or pictures, such as that of a letterhead.
     !TEXT_OR_PICTURE.test(bodyXml) ||
     officePackage.hasMatch(METAFILE_RELATIONSHIP, /^word\/_rels\//) ||
     officePackage.hasMatch(NON_LATIN_NUMBER_FORMAT, /^word\/numbering/)
@@ -77,6 +78,7 @@ export const convertDocx: Converter = async (bytes, context) => {
   // The XML parser accepts a truncated part, which would silently drop the rest of the text.
   if (!/<\/(\w+:)?document>/.test(bodyXml)) throw createDocumentError(`${MAIN_PART_PATH} is missing or truncated`);
   officePackage.reportOmissions(context.omissions);
+  if (hasLayoutLoss(officePackage)) context.omissions.add('layout');
 
   if (hasComplexLayout(officePackage, bodyXml)) {
     const pageCount = estimatePageCount(bodyXml);

@@ -7,6 +7,7 @@ import { createDocumentError, type ConversionContext, type Converter } from '@/e
 import { addLink, createDestination } from '@/engine/convert/links';
 import type { CanvasEnvironment } from './canvas/PdfCanvas';
 import { convertThroughCanvas, createLoadOptions, renderPages, toPoints } from './canvasConversion';
+import { hasLayoutLoss } from './layoutLosses';
 import { OfficePackage } from './OfficePackage';
 import { EMUS_PER_POINT } from './units';
 
@@ -46,6 +47,7 @@ async function drawSlides(
 export const convertPptx: Converter = (bytes, context) => {
   const officePackage = new OfficePackage(bytes);
   officePackage.reportOmissions(context.omissions);
+  if (hasLayoutLoss(officePackage)) context.omissions.add('layout');
   return convertThroughCanvas(officePackage, context, async (environment) => {
     const options = await createLoadOptions(context, 'pptx-parser.wasm');
     const presentation = await PptxPresentation.load(new Uint8Array(bytes).buffer, { ...options, chartEx });

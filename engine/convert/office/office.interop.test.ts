@@ -42,3 +42,26 @@ describe.each(['webkit', 'chromium'] as const)('Office conversion through the ph
     expect(computeMeanDifference(await renderPdfPage(output), expectedPage)).toBe(0);
   });
 });
+
+describe('Office conversion in a WebView where no Worker answers', () => {
+  const engine = new PhoneEngine(
+    'chromium',
+    'window.Worker = class extends EventTarget { postMessage() {} terminate() {} };',
+  );
+  afterAll(() => engine.close());
+
+  function convertFile(name: string, bytes: Uint8Array, outputUri = engine.createOutputUri()) {
+    return engine.run('convert.convertToPdf', { inputs: [{ name, uri: engine.addFile(bytes) }], outputUri });
+  }
+
+  it('converts a complex Word document with the flow layout', async () => {
+    const outputUri = engine.createOutputUri();
+    const result = await convertFile('columns.docx', createDocx(body + TWO_COLUMN_SECTION, { image }), outputUri);
+    expect(result.omissions).toEqual(['layout']);
+    expect(await readPageTexts(engine.readFile(outputUri))).toEqual([TEXT]);
+  });
+
+  it('rejects a presentation with engineUnavailable', async () => {
+    await expect(convertFile('deck.pptx', createPptx(['']))).rejects.toMatchObject({ code: 'engineUnavailable' });
+  });
+});

@@ -4,6 +4,7 @@ import type { ModuleName, OperationServerMethods } from '@/domain/operations';
 import { RpcPeer, markTransferable, type RpcHandlers, type RpcMessage } from '@/domain/rpc';
 import { ModuleScheduler, type ModuleThread } from '@/engine/runtime/ModuleScheduler';
 import { readInChunks } from './chunkedTransfer';
+import { removeWorkerGlobal } from './removeWorkerGlobal';
 import { canStartWorker, createScriptUrl, startPageThread, startWorkerThread, type PageMethods } from './webThread';
 
 declare global {
@@ -48,6 +49,7 @@ async function startModuleThread(moduleName: ModuleName): Promise<ModuleThread> 
     app.call('getLimits', null),
     canStartWorker(),
   ]);
+  if (!hasWorkers) removeWorkerGlobal();
   const workerCount = hasWorkers ? Math.min(limits.workerCount, navigator.hardwareConcurrency) : 0;
   const startThread = hasWorkers ? startWorkerThread : startPageThread;
   return startThread(scriptUrl, { role: 'operations', limits: { ...limits, workerCount } }, pageHandlers);

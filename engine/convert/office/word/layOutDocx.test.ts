@@ -177,3 +177,41 @@ describe('footnotes', () => {
     expect(text.match(/Source/g)).toHaveLength(150);
   });
 });
+
+describe('blank pages', () => {
+  const SECTION_BREAK = '<w:p><w:pPr><w:sectPr/></w:pPr></w:p>';
+  const convertSeparator = async (separator: string, lastProperties = '') =>
+    (await convertBody(formatParagraph('One') + separator + formatParagraph('Two', lastProperties))).pageTexts;
+
+  it.each([
+    ['two page breaks', PAGE_BREAK + PAGE_BREAK],
+    ['two section breaks', SECTION_BREAK + SECTION_BREAK],
+  ])('keeps the page between %s', async (_, separator) => {
+    expect(await convertSeparator(separator)).toEqual(['One', '', 'Two']);
+  });
+
+  it('adds no page between a page break and a paragraph that starts a page', async () => {
+    expect(await convertSeparator(PAGE_BREAK, '<w:pageBreakBefore/>')).toEqual(['One', 'Two']);
+  });
+
+  it('drops a page onto which only empty paragraphs overflow', async () => {
+    expect(await convertSeparator('<w:p/>'.repeat(70) + PAGE_BREAK)).toEqual(['One', 'Two']);
+  });
+
+  it('keeps a page that has only empty table rows', async () => {
+    const table = formatTable(repeatLines(70, () => formatCell('<w:p/>')));
+    expect((await convertBody(formatParagraph('Attendees') + table)).pageTexts).toEqual(['Attendees', '']);
+  });
+});
+
+it('reports increasing progress in small steps through reading, layout and painting', async () => {
+  const fractions = [0];
+  await convertFiles(
+    { 'report.docx': createDocx(formatParagraph('Text').repeat(1000)) },
+    { onProgress: ({ completedCount, totalCount }) => fractions.push(completedCount / totalCount) },
+  );
+  const steps = fractions.slice(1).map((fraction, index) => fraction - fractions[index]);
+  expect(Math.min(...steps)).toBeGreaterThan(0);
+  expect(Math.max(...steps)).toBeLessThan(0.05);
+  expect(fractions.at(-1)).toBe(1);
+});

@@ -5,6 +5,7 @@ import { Canvas } from '@/engine/convert/layout/Canvas';
 import { NO_EDGES, getContentSize, type Block, type PageSetup, type Section } from '@/engine/convert/layout/model';
 import { listSpans, renderDocument } from '@/engine/convert/layout/renderDocument';
 import { TextShaper } from '@/engine/convert/layout/TextShaper';
+import { splitProgress } from '@/engine/convert/progress';
 import { createPdf, type PdfFile } from '@/engine/pdf/PdfFile';
 import { listContentElements } from './contentElements';
 import { formatNumber } from './Numbering';
@@ -23,6 +24,8 @@ interface PageNumbering {
 const DEFAULT_MARGIN_DISTANCE = 36;
 /** A taller header or footer overlaps the text instead of moving it further. */
 const MAX_MARGIN_CONTENT_FRACTION = 0.4;
+/** The typical share of the time that reading the body takes. */
+const READING_PERCENT = 35;
 const SAMPLE_PAGE_FIELDS = { PAGE: '1', NUMPAGES: '1' };
 
 function readMarginPart(
@@ -53,7 +56,7 @@ class SectionBuilder {
     return {
       size,
       margin: { ...margin, top, bottom: Math.max(bottom, hasTitlePage ? this.measureExtent('footer', 'first') : 0) },
-      blocks: [{ kind: 'box', blocks, padding: { ...NO_EDGES, top: titlePageInset } }],
+      blocks: [{ kind: 'box', blocks: [], padding: { ...NO_EDGES, top: titlePageInset } }, ...blocks],
       headerDistance: this.getDistance('header'),
       footerDistance: this.getDistance('footer'),
       createHeader: (...position) => this.readMarginContent('header', ...position),
@@ -92,7 +95,8 @@ class SectionBuilder {
 export async function layOutDocx(bytes: Uint8Array, context: ConversionContext): Promise<PdfFile> {
   const file = await createPdf();
   const wordDocument = await loadWordDocument(new Archive(bytes), file.document.context, context);
-  const wordSections = readSections(wordDocument);
+  const [readingContext, renderingContext] = splitProgress(context, READING_PERCENT);
+  const wordSections = await readSections(wordDocument, readingContext);
   const marginParts = new Set(wordSections.flatMap((section) => [...section.marginParts.values()]));
   const allBlocks = [
     ...wordSections.flatMap(({ blocks }) => blocks),
@@ -103,5 +107,5 @@ export async function layOutDocx(bytes: Uint8Array, context: ConversionContext):
   const sections = wordSections.map((section) =>
     new SectionBuilder(section, wordDocument, shaper, numbering).createSection(),
   );
-  return renderDocument(file, { sections, bookmarks: wordDocument.bookmarks }, context, shaper);
+  return renderDocument(file, { sections, bookmarks: wordDocument.bookmarks }, renderingContext, shaper);
 }

@@ -22,10 +22,13 @@ function isDeleted(paragraph: Element): boolean {
   return getChild(paragraph, 'pPr', 'rPr', 'del') !== undefined && findDescendants(paragraph, 't').length === 0;
 }
 
-export function readBlocks(elements: Element[], story: Story): Block[] {
+/** Returns a function that reads the consecutive block elements of `story`, one per call. */
+export function createBlockReader(story: Story): (element: Element) => Block[] {
   let previous: WordParagraph | undefined;
-  return elements.flatMap((element): Block | Block[] => {
-    if (element.name === 'bookmarkStart') return { kind: 'anchor', name: getPrefixedAttribute(element, 'name') ?? '' };
+  return (element) => {
+    if (element.name === 'bookmarkStart') {
+      return [{ kind: 'anchor', name: getPrefixedAttribute(element, 'name') ?? '' }];
+    }
     if (element.name === 'tbl') {
       previous = undefined;
       return readTable(element, story);
@@ -35,7 +38,11 @@ export function readBlocks(elements: Element[], story: Story): Block[] {
     if (previous) adjustNeighbours(previous, paragraph);
     previous = paragraph;
     return paragraph.blocks;
-  });
+  };
+}
+
+export function readBlocks(elements: Element[], story: Story): Block[] {
+  return elements.flatMap(createBlockReader(story));
 }
 
 export function createStory(wordDocument: WordDocument, part: WordPart): Story {

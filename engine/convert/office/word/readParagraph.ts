@@ -18,7 +18,9 @@ export interface WordParagraph {
   frameKey: string;
 }
 
-const PAGE_BREAK: Block = { kind: 'pageBreak' };
+export const MANUAL_PAGE_BREAK: Block = { kind: 'pageBreak', keepsBlankPage: true };
+/** Has no effect at the top of a page. */
+const PAGE_BREAK_BEFORE: Block = { kind: 'pageBreak' };
 const BODY_TEXT_OUTLINE_LEVEL = 9;
 
 function resolveProperties(
@@ -87,9 +89,10 @@ export function readParagraph(element: Element, outerStory: Story): WordParagrap
   const box = boxes.find(Boolean);
   box?.blocks.unshift(...reader.bookmarkNames.map((name): Anchor => ({ kind: 'anchor', name })));
   const blocks = boxes.flatMap((segmentBox, index) => [
-    ...(index > 0 || isEnabled(properties.pageBreakBefore) ? [PAGE_BREAK] : []),
+    ...(index > 0 ? [MANUAL_PAGE_BREAK] : []),
     ...(segmentBox ? [segmentBox] : []),
   ]);
+  if (isEnabled(properties.pageBreakBefore)) blocks.unshift(PAGE_BREAK_BEFORE);
   const frameKey =
     box?.borders || box?.backgroundColor
       ? JSON.stringify([box.borders, box.backgroundColor, box.margin.left, box.margin.right])

@@ -1,9 +1,12 @@
 import type { Element } from 'domhandler';
+import type { ConversionContext } from '@/engine/convert/converter';
 import type { Block, PageSetup, Side } from '@/engine/convert/layout/model';
+import { BLOCKS_PER_REPORT, reportAndYield } from '@/engine/convert/progress';
 import { getChild, getChildren, getPrefixedAttribute } from '@/engine/convert/xml';
 import { listContentElements } from './contentElements';
 import { parseTwips, readProperties, type Properties } from './properties';
-import { createStory, readBlocks } from './readBlocks';
+import { createBlockReader, createStory } from './readBlocks';
+import { MANUAL_PAGE_BREAK } from './readParagraph';
 import type { WordDocument, WordPart } from './WordDocument';
 
 /** A section that starts on a new page, with the continuous sections after it. */
@@ -62,24 +65,42 @@ function splitBody(body: Element | undefined): { content: Element[]; sectionElem
   return groups;
 }
 
-export function readSections(wordDocument: WordDocument): WordSection[] {
+/** A continuous section joins the previous one, with the difference between their margins as an indent. */
+function appendSection(sections: WordSection[], section: WordSection): void {
+  const previous = sections.at(-1);
+  if (section.properties.type === 'continuous' && previous?.size.width === section.size.width) {
+    const [left, right] = (['left', 'right'] as const).map((side) => section.margin[side] - previous.margin[side]);
+    const margin = { top: 0, bottom: 0, left, right };
+    for (const block of section.blocks) {
+      previous.blocks.push(block.kind === 'pageBreak' ? block : { kind: 'box', blocks: [block], margin });
+    }
+    return;
+  }
+  // A section has at least one page, even if it is blank.
+  if (previous?.blocks.every(({ kind }) => kind !== 'pageBreak')) previous.blocks.push(MANUAL_PAGE_BREAK);
+  sections.push(section);
+}
+
+export async function readSections(wordDocument: WordDocument, context: ConversionContext): Promise<WordSection[]> {
+  const groups = splitBody(getChild(wordDocument.mainPart.root, 'body'));
+  const totalCount = groups.reduce((total, { content }) => total + content.length, 0);
   const story = createStory(wordDocument, wordDocument.mainPart);
   const sections: WordSection[] = [];
   let marginParts: WordSection['marginParts'] = new Map();
-  for (const { content, sectionElement } of splitBody(getChild(wordDocument.mainPart.root, 'body'))) {
+  let completedCount = 0;
+  for (const { content, sectionElement } of groups) {
     const properties = readProperties(sectionElement);
     const pageSetup = readPageSetup(properties);
     const hasLineGrid = properties['docGrid.type']?.startsWith('lines');
     const gridPitch = hasLineGrid ? parseTwips(properties['docGrid.linePitch']) : undefined;
-    const blocks = readBlocks(content, { ...story, gridPitch, pageSetup });
-    const previous = sections.at(-1);
-    marginParts = readMarginParts(sectionElement, marginParts, wordDocument);
-    if (properties.type === 'continuous' && previous?.size.width === pageSetup.size.width) {
-      const [left, right] = (['left', 'right'] as const).map((side) => pageSetup.margin[side] - previous.margin[side]);
-      previous.blocks.push({ kind: 'box', blocks, margin: { top: 0, bottom: 0, left, right } });
-    } else {
-      sections.push({ ...pageSetup, properties, marginParts, blocks });
+    const readElement = createBlockReader({ ...story, gridPitch, pageSetup });
+    const blocks: Block[] = [];
+    for (const element of content) {
+      blocks.push(...readElement(element));
+      if (++completedCount % BLOCKS_PER_REPORT === 0) await reportAndYield(context, { completedCount, totalCount });
     }
+    marginParts = readMarginParts(sectionElement, marginParts, wordDocument);
+    appendSection(sections, { ...pageSetup, properties, marginParts, blocks });
   }
   sections[sections.length - 1].blocks.push({ kind: 'box', blocks: wordDocument.endnotes });
   return sections;

@@ -116,6 +116,7 @@ export function readTable(element: Element, story: Story): Block[] {
     columnWidths: readColumnWidths(element, grid),
     width: getPreferredWidth(properties, 'tblW'),
     alignment,
+    keepsBlankPages: true,
     rows: grid.rows.map((row, rowIndex) => ({
       cells: row.cells.map((cell) => readCell(cell, grid, { ...properties, ...row.tableProperties }, story)),
       minHeight: parseTwips(row.properties.trHeight),

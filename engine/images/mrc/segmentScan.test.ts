@@ -9,6 +9,7 @@ import { renderImages } from '@/engine/images/renderImages';
 import { drawBitmap } from '@/testing/drawBitmap';
 import { installedAssets } from '@/testing/memoryHost';
 import { computeMeanDifference, getPixel } from '@/testing/pdfInspection';
+import { drawPhoto } from '@/testing/photoFixtures';
 import { SCAN_PIXELS, SCAN_POINTS, countReversedPixels, createScan, drawDigits } from '@/testing/scannedPageFixtures';
 import { divideSize } from './blocks';
 import { encodeScanLayers } from './encodeScanLayers';
@@ -123,6 +124,17 @@ describe('the layers of a scan', () => {
 describe('segmentScan', () => {
   it('returns null for a photograph', () => {
     expect(segmentBitmap(drawBitmap({ width: 600, height: 600 }, getPhotoColor), true)).toBeNull();
+  });
+
+  it('returns null for foliage under a clear sky, which has as much flat area as a page', () => {
+    const leaves = resampleBitmap(drawPhoto({ width: 120, height: 120 }, { channelCount: 1, grain: 128 }), {
+      width: 600,
+      height: 600,
+    });
+    const photo = drawBitmap(leaves, (x, y) =>
+      y < 300 ? [215, 230, 250] : [0.7, 0.8, 0.35].map((share) => share * getPixel(leaves, x, y)[0]),
+    );
+    expect(segmentBitmap(photo, true)).toBeNull();
   });
 
   it('returns null for a blank page', async () => {

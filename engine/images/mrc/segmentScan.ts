@@ -29,7 +29,7 @@ export interface ScanLayers {
 
 /** Of the inked blocks. */
 const MAX_PICTURE_SHARE = 0.1;
-const MAX_LOW_RESOLUTION_PICTURE_SHARE = 0.5;
+const MAX_LOW_RESOLUTION_PICTURE_SHARE = 0.3;
 /** Fainter ink, such as light pencil, would pass in and out of the mask along a stroke. */
 const MIN_MEAN_INK_CONTRAST = 0.25;
 

@@ -154,17 +154,8 @@ function removeInk(
   return background;
 }
 
-function estimatePaper(source: Plane, region: InkRegion, isLowResolution: boolean): Uint8Array {
-  const grid = collectPaper(source, region);
-  const paper = grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
-  // A background of a higher resolution can show a coloured banner whole, as a picture.
-  if (!isLowResolution) return paper;
-  addHoleColors(grid, source, region, estimateInk(source, region, paper).data);
-  return grid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
-}
-
-export function separatePlane(source: Plane, region: InkRegion, isLowResolution: boolean): SeparatedPlane {
-  const paper = estimatePaper(source, region, isLowResolution);
+function fitLayers(source: Plane, region: InkRegion, paperGrid: WeightedGrid): SeparatedPlane {
+  const paper = paperGrid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
   const ink = estimateInk(source, region, paper);
   const colors = { ink: ink.data, paper };
   const residuals = computeResiduals(source, region, colors);
@@ -176,4 +167,14 @@ export function separatePlane(source: Plane, region: InkRegion, isLowResolution:
     misfits: { ...ink, data: misfits },
     meanContrast: measureMeanContrast(region, colors),
   };
+}
+
+export function separatePlane(source: Plane, region: InkRegion, isLowResolution: boolean): SeparatedPlane {
+  const paperGrid = collectPaper(source, region);
+  const layers = fitLayers(source, region, paperGrid);
+  // A background of a higher resolution shows the colour of a hole through its residual.
+  if (!isLowResolution) return layers;
+  addHoleColors(paperGrid, source, region, layers.ink.data);
+  // With colours of their own in the holes, foliage and other textures would fit too, and not be found as pictures.
+  return { ...fitLayers(source, region, paperGrid), misfits: layers.misfits };
 }

@@ -89,3 +89,10 @@ test('asks before leaving unsaved results, and deletes them on Discard', async (
   await expect(app.getText('No documents yet')).toBeVisible();
   await expect.poll(() => app.listStoredUris('/temporary/')).toEqual([]);
 });
+
+test('adds files that arrive from outside while Batch is open', async ({ app }) => {
+  await app.pickFiles('Choose PDFs', { 'a.pdf': await createTextPdf() });
+  await app.tapButton('Dev menu');
+  await app.tapButton('Load sample documents');
+  await expect(app.getText(/^4 files/)).toBeVisible();
+});

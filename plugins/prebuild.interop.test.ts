@@ -9,7 +9,7 @@ import { CONVERTIBLE_MIME_TYPES } from '@/domain/convert/formats';
 import { LANGUAGES } from '@/domain/languages';
 import { PROJECT_DIRECTORY } from '@/scripts/paths';
 import { runCommand } from '@/testing/commands';
-import { readTranslations } from './readTranslations';
+import { TRANSLATIONS } from '@/locales/translations';
 
 const COPIED_ENTRIES = [
   'app.config.ts',
@@ -143,7 +143,7 @@ describe('the Android project', () => {
 
 describe('the iOS project', () => {
   it('asks only for the camera and photos', () => {
-    const { camera, photos } = readTranslations('en').native.permissions;
+    const { camera, photos } = TRANSLATIONS.en.native.permissions;
     const prompts = Object.entries(readInfoPlist()).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(prompts)).toEqual({
       NSCameraUsageDescription: camera,
@@ -190,7 +190,7 @@ describe('the iOS project', () => {
   });
 
   describe.each(LANGUAGES)('in %s', (language) => {
-    const { native } = readTranslations(language);
+    const { native } = TRANSLATIONS[language];
 
     it('has the permission prompts', () => {
       expect(Object.values(readStringsFile(language, 'InfoPlist'))).toEqual([

@@ -2,8 +2,9 @@ import path from 'node:path';
 import { AndroidConfig, IOSConfig, withStringsXml, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { ACTION_NAMES, type ActionName } from '@/domain/automation/actions';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@/domain/languages';
-import { readTranslations, type NativeTranslations } from './readTranslations';
+import { TRANSLATIONS, type Translations } from '@/locales/translations';
 
+type NativeTranslations = Pick<Translations, 'native' | 'presets'>;
 type StringTable = Record<string, string>;
 type GetStrings = (translations: NativeTranslations) => StringTable;
 
@@ -33,7 +34,7 @@ const INTENT_STRING_GROUPS: Record<string, GetStrings[]> = {
 };
 
 function mapLanguages<Value>(getValue: (translations: NativeTranslations) => Value): Record<string, Value> {
-  return Object.fromEntries(LANGUAGES.map((language) => [language, getValue(readTranslations(language))]));
+  return Object.fromEntries(LANGUAGES.map((language) => [language, getValue(TRANSLATIONS[language])]));
 }
 
 /** Expo puts a localized value between double quotes without escaping it, and writes a key as it is. */
@@ -53,7 +54,7 @@ function formatIntentText(text: string): string {
 /** The key of each entry is its English text, as it appears in the Swift code. */
 function createIntentTable(groups: GetStrings[], translations: NativeTranslations): StringTable {
   const entries = groups.flatMap((getStrings) =>
-    Object.entries(getStrings(readTranslations(DEFAULT_LANGUAGE))).map(([key, englishText]) => [
+    Object.entries(getStrings(TRANSLATIONS[DEFAULT_LANGUAGE])).map(([key, englishText]) => [
       `"${formatIntentText(englishText)}"`,
       formatIntentText(getStrings(translations)[key]),
     ]),
@@ -79,7 +80,7 @@ const withIntentStrings: ConfigPlugin = (config) =>
 
 const withDefaultAndroidStrings: ConfigPlugin = (config) =>
   withStringsXml(config, (modConfig) => {
-    const items = Object.entries(getShortcutTitles(readTranslations(DEFAULT_LANGUAGE))).map(([name, value]) =>
+    const items = Object.entries(getShortcutTitles(TRANSLATIONS[DEFAULT_LANGUAGE])).map(([name, value]) =>
       AndroidConfig.Resources.buildResourceItem({ name, value }),
     );
     modConfig.modResults = AndroidConfig.Strings.setStringItem(items, modConfig.modResults);
@@ -90,7 +91,7 @@ const withLocales: ConfigPlugin = (config) => ({
   ...config,
   ios: {
     ...config.ios,
-    infoPlist: { ...config.ios?.infoPlist, ...getPermissionPrompts(readTranslations(DEFAULT_LANGUAGE)) },
+    infoPlist: { ...config.ios?.infoPlist, ...getPermissionPrompts(TRANSLATIONS[DEFAULT_LANGUAGE]) },
   },
   locales: mapLanguages((translations) => ({
     ios: escapeValues(getPermissionPrompts(translations)),

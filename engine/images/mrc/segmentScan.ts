@@ -5,7 +5,7 @@ import type { EncodedImage } from '@/engine/images/encodedImage';
 import { MASK_BLOCK_SIZE, divideSize, halvePlane } from './blocks';
 import { classifyPage } from './classifyPage';
 import { findInkMask } from './inkMask';
-import { findInkRegion, measureCoverage } from './inkRegion';
+import { FULL_COVERAGE, findInkRegion, measureCoverage } from './inkRegion';
 import { LARGE_PICTURES, SMALL_PICTURES, movePicturesToBackground } from './pictureBlocks';
 import { separatePlane, type SeparatedPlane } from './separatePlane';
 
@@ -32,6 +32,14 @@ const MAX_PICTURE_SHARE = 0.1;
 const MAX_LOW_RESOLUTION_PICTURE_SHARE = 0.3;
 /** Fainter ink, such as light pencil, would pass in and out of the mask along a stroke. */
 const MIN_MEAN_INK_CONTRAST = 0.25;
+/** Dense text covers about a tenth of a page. Much more, with no smooth paper, is the shadows of a photograph. */
+const MAX_TEXTURED_INK_SHARE = 0.2;
+
+function getInkShare({ data }: Plane): number {
+  let sum = 0;
+  for (let index = 0; index < data.length; index++) sum += data[index];
+  return sum / FULL_COVERAGE / data.length;
+}
 
 function readYccPlanes(image: PlanarImage, planeIndexes: number[], size: Size, region: Rect): Plane[] {
   const readPlane = (planeIndex: number): Plane => image.readPlane(planeIndex, size, region);
@@ -67,6 +75,7 @@ export function segmentScan(image: PlanarImage, options: SegmentationOptions): S
   const [darkInk, halfDarkInk] = pageClass.isNegative ? [luma, halfLuma].map(invertPlane) : [luma, halfLuma];
   const mask = findInkMask(darkInk, halfDarkInk, pageClass.isTextured);
   const coverage = measureCoverage(mask);
+  if (pageClass.isTextured && getInkShare(coverage) > MAX_TEXTURED_INK_SHARE) return null;
   const planes = [separatePlane(halfLuma, findInkRegion(coverage), isLowResolution)];
   if (planes[0].meanContrast < MIN_MEAN_INK_CONTRAST) return null;
   if (image.planeCount > 1 && !options.isGrey) planes.push(...separateChroma(image, coverage, options));

@@ -15,7 +15,7 @@ import { SIGN_SCREENS } from '@/features/sign/screens';
 import { WATERMARK_SCREENS } from '@/features/watermark/screens';
 import type { ScreenTable } from '@/hooks/navigation';
 
-export const SCREENS: Partial<ScreenTable> = {
+export const SCREENS: Omit<ScreenTable, 'Tabs'> = {
   ...ANNOTATE_SCREENS,
   ...BATCH_SCREENS,
   ...COMPRESS_SCREENS,

@@ -1,8 +1,8 @@
-// Writes the self-contained command line to dist/cli.
+// Writes the self-contained command line to dist/cli, with the desktop window that `expo export` has built.
 import { cpSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { ASSET_NAMES, CLI_DIRECTORY, PROJECT_DIRECTORY, getInstalledAssetPath } from './paths';
+import { CLI_DIRECTORY, ENGINE_PAGE_DIRECTORY, PROJECT_DIRECTORY } from './paths';
 
 /** CommonJS dependencies call `require` for Node's built-in modules, and an ES module has none of its own. */
 const REQUIRE_BANNER =
@@ -27,4 +27,11 @@ buildSync({
   minifySyntax: true,
   logLevel: 'warning',
 });
-ASSET_NAMES.forEach((name) => cpSync(getInstalledAssetPath(name), path.join(CLI_DIRECTORY, 'assets', name)));
+
+// The commands and the desktop window read the same compressed fonts and WebAssembly.
+const resourceDirectory = path.join(CLI_DIRECTORY, 'resources');
+cpSync(path.join(PROJECT_DIRECTORY, 'platform/desktop/dist'), resourceDirectory, { recursive: true });
+cpSync(ENGINE_PAGE_DIRECTORY, path.join(resourceDirectory, 'engine'), {
+  recursive: true,
+  filter: (source) => !source.endsWith('.ts'),
+});

@@ -5,6 +5,8 @@ import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { buildSync, type BuildOptions } from 'esbuild';
 import { getPackedFileName } from '@/domain/engineProtocol';
+import type { ModuleName } from '@/domain/operations';
+import { ENGINE_MODULES } from '@/engine/modules';
 import { writeGeneratedFile } from './generatedFiles';
 import {
   ASSET_NAMES,
@@ -34,8 +36,8 @@ function bundleScript(input: Pick<BuildOptions, 'entryPoints' | 'stdin'>): strin
   }).outputFiles[0].text;
 }
 
-function bundleModule(moduleName: string): string {
-  const hasTasks = existsSync(path.join(ENGINE_DIRECTORY, moduleName, 'tasks.ts'));
+function bundleModule(moduleName: ModuleName): string {
+  const hasTasks = ENGINE_MODULES[moduleName].importTasks !== undefined;
   const contents = `
     import { serveModule } from './hosts/web/serveModule';
     import { handlers } from './${moduleName}/handlers';
@@ -65,9 +67,7 @@ function packAsset(name: string, contents: Buffer): void {
 }
 
 export function buildEnginePage(): void {
-  const moduleNames = readdirSync(ENGINE_DIRECTORY).filter((name) =>
-    existsSync(path.join(ENGINE_DIRECTORY, name, 'handlers.ts')),
-  );
+  const moduleNames = Object.keys(ENGINE_MODULES) as ModuleName[];
   const assets = new Map<string, Buffer>([
     ...moduleNames.map((name): [string, Buffer] => [`${name}.js`, Buffer.from(bundleModule(name))]),
     ...ASSET_NAMES.map((name): [string, Buffer] => [name, readFileSync(getInstalledAssetPath(name))]),

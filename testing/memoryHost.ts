@@ -1,10 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { SlimleafError } from '@/domain/errors';
 import { createNodeHost } from '@/engine/hosts/node/nodeHost';
 import { concatBytes } from '@/engine/runtime/bytes';
 import type { AssetLoader, EngineHost } from '@/engine/runtime/host';
 import { getInstalledAssetPath } from '@/scripts/paths';
 
-export const installedAssets: AssetLoader = createNodeHost(getInstalledAssetPath);
+export const installedAssets: AssetLoader = createNodeHost((name) => readFile(getInstalledAssetPath(name)));
 
 /** An engine host whose files live in a map. */
 export class MemoryHost implements EngineHost {

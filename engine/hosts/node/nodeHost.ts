@@ -21,9 +21,9 @@ async function readBytes(filePath: string): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(buffer, byteOffset, byteLength);
 }
 
-export function createNodeHost(getAssetPath: (name: AssetName) => string): EngineHost {
+export function createNodeHost(readAsset: (name: AssetName) => Promise<Buffer>): EngineHost {
   return {
-    loadAsset: (name) => readBytes(getAssetPath(name)),
+    loadAsset: async (name) => new Uint8Array(await readAsset(name)),
     readFile: (filePath) =>
       accessFile(filePath, async () => {
         assertFileSize((await stat(filePath)).size, NODE_LIMITS.maxFileBytes);

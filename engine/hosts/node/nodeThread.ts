@@ -9,7 +9,7 @@ import type { Thread } from '@/engine/runtime/thread';
 export interface NodeThreadData {
   role: 'operations' | 'tasks';
   moduleName: ModuleName;
-  /** The directory of the build, which holds `worker.mjs` and `assets/`. */
+  /** The directory of the build, which holds `worker.mjs` and `resources/`. */
   buildDirectory: string;
 }
 

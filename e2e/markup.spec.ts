@@ -36,7 +36,7 @@ async function tapPage(app: AppDriver, fractionX: number, fractionY: number) {
 async function typeTextBox(app: AppDriver, text: string) {
   await app.tapElement(app.getByRole('radio', 'Text box'));
   await tapPage(app, 0.2, 0.5);
-  await app.getByRole('textbox', 'Text box').waitFor();
+  await expect(app.getByRole('textbox', 'Text box')).toBeFocused();
   await app.page.keyboard.type(text);
 }
 

@@ -21,6 +21,11 @@ const KEY_DISTANCES: Partial<Record<string, number>> = {
   ' ': -0.9,
 };
 
+/** On a desktop's touch screen, the mouse events that follow a tap would blur a text field that the tap opened. */
+function preventEmulatedClick(event: TouchEvent): void {
+  if (event.cancelable && !(event.target as HTMLElement).matches(':focus')) event.preventDefault();
+}
+
 /** Fills its parent, and takes the touches and, on a desktop, the wheel and keys that move the content. */
 export function ZoomViewport({ zoom, gesture, children }: ZoomViewportProps): ReactElement {
   const containerRef = useRef<View & Partial<HTMLElement>>(null);
@@ -38,7 +43,11 @@ export function ZoomViewport({ zoom, gesture, children }: ZoomViewportProps): Re
     const container = containerRef.current;
     const listener = (event: WheelEvent): void => handleWheel(event);
     container?.addEventListener?.('wheel', listener, { passive: false });
-    return () => container?.removeEventListener?.('wheel', listener);
+    container?.addEventListener?.('touchend', preventEmulatedClick);
+    return () => {
+      container?.removeEventListener?.('wheel', listener);
+      container?.removeEventListener?.('touchend', preventEmulatedClick);
+    };
   }, []);
   const keyboardProps = {
     tabIndex: 0 as const,

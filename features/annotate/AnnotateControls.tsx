@@ -19,6 +19,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
 import type { Size } from '@/domain/geometry';
 import { HIGHLIGHT_COLORS, TEXT_COLORS } from '@/domain/stamp/colors';
 import { TEXT_BOX_FONT_SIZES } from '@/domain/stamp/textBox';
+import { useLayout } from '@/hooks/useLayout';
 import { useHasMissingGlyphs } from '@/hooks/useStampPreview';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Annotator } from './useAnnotator';
@@ -28,6 +29,8 @@ interface AnnotateControlsProps {
   pageSize: Size;
   annotator: Annotator;
 }
+
+const MIN_WIDTH_FOR_TOOL_ICONS = 375;
 
 function MissingGlyphWarning({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -77,6 +80,8 @@ export function AnnotateControls(props: AnnotateControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tool, selected, isTyping, hasNoText } = annotator;
+  const { contentWidth, hasLargeText } = useLayout();
+  const hasIcons = contentWidth >= MIN_WIDTH_FOR_TOOL_ICONS && !hasLargeText;
   return (
     <Column gap="sm">
       {hasNoText && !isTyping && <InlineBanner message={t('annotate.noText')} />}
@@ -86,8 +91,13 @@ export function AnnotateControls(props: AnnotateControlsProps): ReactElement {
           <SegmentedPicker
             label={t('annotate.tool')}
             segments={[
-              { value: 'highlight', label: t('tools.names.highlight'), icon: Highlighter, disabled: hasNoText },
-              { value: 'textBox', label: t('tools.names.textBox'), icon: Type },
+              {
+                value: 'highlight',
+                label: t('tools.names.highlight'),
+                icon: hasIcons ? Highlighter : undefined,
+                disabled: hasNoText,
+              },
+              { value: 'textBox', label: t('tools.names.textBox'), icon: hasIcons ? Type : undefined },
             ]}
             value={tool}
             onValueChange={annotator.changeTool}

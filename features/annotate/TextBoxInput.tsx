@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { getRotatedRectStyle } from '@/components/page/rectStyle';
@@ -31,6 +31,9 @@ export function TextBoxInput({ box, pageSize, scale, onBoxUpdate, onBlur }: Text
   const { isDark } = useTheme();
   const textStyle = useTextBoxStyle(box, scale);
   const [initialSelection, setInitialSelection] = useState<TextInputProps['selection']>({ start: box.text.length });
+  const inputRef = useRef<TextInput>(null);
+  // With a mouse, choosing a colour or size takes the focus.
+  useEffect(() => inputRef.current?.focus(), [box.color, box.fontSize]);
   const backgroundColor = applyOpacity(getContrastColor(box.color), BACKDROP_OPACITY);
   return (
     <View style={[styles.frame, { backgroundColor }, getRotatedRectStyle(box.rect, box.rotation, scale)]}>
@@ -40,6 +43,7 @@ export function TextBoxInput({ box, pageSize, scale, onBoxUpdate, onBlur }: Text
         onHeightChange={(height) => onBoxUpdate((current) => growTextBox(current, height, pageSize))}
       />
       <TextInput
+        ref={inputRef}
         aria-label={t('tools.names.textBox')}
         value={box.text}
         placeholder={t('annotate.placeholder')}

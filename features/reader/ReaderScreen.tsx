@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -37,6 +37,8 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
     search.setQuery('', pageIndex);
   };
   useShortcut('escape', closeSearch);
+  // On iOS only a swipe from the edge may leave, because one from anywhere else moves a zoomed page.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <Screen>

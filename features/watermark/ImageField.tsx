@@ -80,7 +80,7 @@ export function ImageField({ image, onImageChange }: ImageFieldProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { flex: 1, minHeight: FIELD_HEIGHT, borderRadius: RADII.field },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: FIELD_HEIGHT, borderRadius: RADII.field },
   chosenImage: {
     paddingLeft: SPACING.md,
     borderWidth: 1,

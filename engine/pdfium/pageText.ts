@@ -12,6 +12,7 @@ import type { PdfiumDocument } from './PdfiumDocument';
 import { groupLines, type TextLine, type TextStyle, type TextWord } from './textLines';
 
 const SCRATCH_BYTES = 256;
+const MAX_UTF16_CHARACTER_BYTES = 4;
 const SPACE = 0x20;
 /** PDFium's substitute for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 0x02;
@@ -181,4 +182,20 @@ export function readPageLines(document: PdfiumDocument, pageIndex: number): Text
       }
     }),
   );
+}
+
+/** Returns a page's characters without their positions, in about a quarter of the time of `readPageLines`. */
+export function readPageCharacters(document: PdfiumDocument, pageIndex: number): string {
+  const { pdfium } = document;
+  return document.withPage(pageIndex, (page) => {
+    const textPage = pdfium.FPDFText_LoadPage(page);
+    try {
+      const characterCount = pdfium.FPDFText_CountChars(textPage);
+      return withMemory(pdfium, (characterCount + 1) * MAX_UTF16_CHARACTER_BYTES, (pointer) =>
+        pdfium.FPDFText_GetText(textPage, 0, characterCount, pointer) > 0 ? pdfium.pdfium.UTF16ToString(pointer) : '',
+      );
+    } finally {
+      pdfium.FPDFText_ClosePage(textPage);
+    }
+  });
 }

@@ -25,6 +25,11 @@ function foldCharacter(character: string): string {
     .replace('ı', 'i');
 }
 
+/** Keeps only the folded letters and digits. If a text matches a query, its key contains the query's key. */
+export function createFilterKey(text: string): string {
+  return text.replace(/[A-Z]|\P{ASCII}/gu, foldCharacter).replace(/[^\p{L}\p{N}]+/gu, '');
+}
+
 export function createSearchableText(lines: TextLine[]): SearchableText {
   const codeUnits: string[] = [];
   const locations: SearchableText['locations'] = [];

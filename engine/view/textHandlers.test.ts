@@ -2,7 +2,7 @@ import { PDFDocument } from 'pdf-lib';
 import type { PdfSource } from '@/domain/pdf';
 import { MemoryHost } from '@/testing/memoryHost';
 import { applyEdits } from '@/testing/pageOperations';
-import { createBlankPdf, createWatermarkEdit } from '@/testing/stampFixtures';
+import { createBlankPdf, createNumberEdit, createWatermarkEdit } from '@/testing/stampFixtures';
 import { createTestEngine } from '@/testing/testEngine';
 
 const host = new MemoryHost();
@@ -36,6 +36,21 @@ describe('text search', () => {
   it('returns one rectangle for each line of a match', async () => {
     const { matches } = await engine.run('view.findMatches', { source, scope, query: 'information' });
     expect(matches.map((rects) => rects.map(({ y, height }) => Math.floor((y + height / 2) / 20)))).toEqual([[1, 2]]);
+  });
+
+  it.each(['ЧЕРНОВИК', '社外秘', '초안'])('finds %s', async (query) => {
+    const edit = createNumberEdit({ format: 'nOfTotal', totalTemplate: 'Черновик 社外秘のコピー 대외비 초안' });
+    const uri = host.addFile(await applyEdits(await createBlankPdf(), [edit]));
+    expect((await engine.run('view.countMatches', { source: { uri }, scopes: [scope], query })).matchCounts).toEqual([
+      1,
+    ]);
+  });
+
+  it('reports a page without text', async () => {
+    const uri = host.addFile(await createBlankPdf());
+    expect((await engine.run('view.countMatches', { source: { uri }, scopes: [scope], query: 'a' })).hasText).toBe(
+      false,
+    );
   });
 
   it('leaves out text that a pending crop hides', async () => {

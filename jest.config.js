@@ -6,6 +6,8 @@ const esModuleDirectories = Object.keys(packages)
   .filter((directory) => require(`./${directory}/package.json`).type === 'module')
   .map((directory) => directory.replace('node_modules/', ''));
 
+const ESBUILD_TRANSFORMER = '<rootDir>/testing/esbuildTransformer.js';
+
 const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
@@ -14,7 +16,7 @@ const commonOptions = {
 const nodeOptions = {
   ...commonOptions,
   testEnvironment: 'node',
-  transform: { '\\.(ts|js|mjs)$': '<rootDir>/testing/esbuildTransformer.js' },
+  transform: { '\\.(ts|js|mjs)$': ESBUILD_TRANSFORMER },
   transformIgnorePatterns: [`<rootDir>/node_modules/(?!(${esModuleDirectories.join('|')})/|.*\\.mjs$)`],
   // A global lookup in Jest's sandbox is slow enough to dominate pixel loops.
   sandboxInjectedGlobals: ['Math'],
@@ -43,6 +45,8 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phoneSetup.tsx'],
     transform: {
+      // The engine never runs on Hermes, so screen tests compile it as the Node tests do.
+      [`^${__dirname}/(engine|node_modules/(${esModuleDirectories.join('|')}))/.*\\.(ts|js|mjs)$`]: ESBUILD_TRANSFORMER,
       '\\.[jt]sx?$': babelTransform,
       '\\.mjs$': babelTransform,
       '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',

@@ -20,7 +20,8 @@ export function createTestServices(overrides: Partial<DeviceServices & { fileSto
     writeFile: (uri, chunks) => fileStore.writeChunk(uri, 0, fromByteArray(concatBytes(chunks))),
   });
   const stores = { fileStore, keyValueStore: createKeyValueStandIn(), secretStore: createSecretStandIn() };
-  const device = { ...stores, ...createFakeServices(), ...overrides } as DeviceServices;
+  const incomingFiles = { subscribe: () => () => undefined };
+  const device = { ...stores, incomingFiles, ...createFakeServices(), ...overrides } as DeviceServices;
   return createAppServices(device, engine) as TestServices;
 }
 

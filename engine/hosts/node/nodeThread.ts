@@ -5,11 +5,12 @@ import type { ModuleName } from '@/domain/operations';
 import { RpcPeer, type RpcMethods } from '@/domain/rpc';
 import { ModuleScheduler } from '@/engine/runtime/ModuleScheduler';
 import type { Thread } from '@/engine/runtime/thread';
+import { getThreadScriptPath, type ThreadRole } from './threadScripts';
 
 export interface NodeThreadData {
-  role: 'operations' | 'tasks';
+  role: ThreadRole;
   moduleName: ModuleName;
-  /** The directory of the build, which holds `worker.mjs` and `resources/`. */
+  /** The directory of the build, which holds the threads' scripts and `resources/`. */
   buildDirectory: string;
 }
 
@@ -19,16 +20,14 @@ const TASK_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
 export async function startNodeThread<Methods extends RpcMethods>(
   workerData: NodeThreadData,
 ): Promise<Thread<Methods>> {
-  const resourceLimits = workerData.role === 'tasks' ? TASK_RESOURCE_LIMITS : {};
+  const { role, moduleName, buildDirectory } = workerData;
+  const scriptPath = path.join(buildDirectory, getThreadScriptPath(moduleName, role));
+  const resourceLimits = role === 'tasks' ? TASK_RESOURCE_LIMITS : {};
   // Standard output carries --json and MCP messages, so whatever a library logs is not forwarded to it.
-  const worker = new Worker(path.join(workerData.buildDirectory, 'worker.mjs'), {
-    workerData,
-    resourceLimits,
-    stdout: true,
-  });
+  const worker = new Worker(scriptPath, { workerData, resourceLimits, stdout: true });
   const peer = new RpcPeer<Methods>((message, transferList) => worker.postMessage(message, transferList));
   const reportTermination = (cause: string): void =>
-    peer.close(new SlimleafError('engineTerminated', `the ${workerData.moduleName} worker terminated: ${cause}`));
+    peer.close(new SlimleafError('engineTerminated', `the ${moduleName} worker terminated: ${cause}`));
   worker.on('message', (message) => peer.receiveMessage(message));
   worker.on('error', (error) => reportTermination(error.message));
   worker.on('exit', (exitCode) => reportTermination(`exit code ${exitCode}`));

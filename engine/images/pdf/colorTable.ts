@@ -3,6 +3,7 @@ import type { Plane } from '@/engine/codecs/planes';
 import { areBytesEqual, concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
 import type { AssetLoader } from '@/engine/runtime/host';
 import type { ImageSource } from './imageSource';
+import { decodeWithPdfium } from './pdfiumDecoder';
 
 /** The RGB colours of a regular grid of samples. The first component varies fastest. */
 export interface ColorTable {
@@ -53,7 +54,6 @@ export async function loadColorTable(source: ImageSource, assets: AssetLoader): 
   const gridLength = GRID_LENGTHS[componentCount];
   const data = createGridSamples(gridLength, componentCount);
   const size = { width: gridLength, height: gridLength ** (componentCount - 1) };
-  const { decodeWithPdfium } = await import('./pdfiumDecoder');
   const bitmap = await decodeWithPdfium({ ...size, entries, data, dependencies }, assets);
   const colors =
     bitmap.channelCount === 3 ? bitmap.data : Uint8Array.from([...bitmap.data].flatMap((grey) => [grey, grey, grey]));

@@ -10,6 +10,7 @@ import { reversePredictor } from '@/engine/codecs/predictorDecoder';
 import { createInterleavedImage, createPlanarImage } from '@/engine/codecs/resample';
 import type { AssetLoader } from '@/engine/runtime/host';
 import type { ImageSource } from './imageSource';
+import { decodeWithPdfium } from './pdfiumDecoder';
 
 /** In every kind, the /Decode array is not applied unless `isConverted` is true. */
 export type DecodedImage =
@@ -61,10 +62,9 @@ function decodeJpegImage(source: ImageSource): DecodedImage {
   return { kind: 'jpeg', frame };
 }
 
-async function decodeFilter(source: ImageSource, extraEntries: string, assets: AssetLoader): Promise<Bitmap> {
+function decodeFilter(source: ImageSource, extraEntries: string, assets: AssetLoader): Promise<Bitmap> {
   const { width, height, bitsPerComponent, filter, data, pdfiumEntry } = source;
   const entries = `/BitsPerComponent ${bitsPerComponent}/Filter/${filter}${extraEntries}`;
-  const { decodeWithPdfium } = await import('./pdfiumDecoder');
   return decodeWithPdfium({ width, height, entries, data, dependencies: pdfiumEntry.dependencies }, assets);
 }
 

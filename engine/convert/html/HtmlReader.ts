@@ -8,6 +8,7 @@ import { BlockList } from './BlockList';
 import { createBox, getImageSize, hasPageBreak } from './boxStyle';
 import type { Cascade } from './Cascade';
 import { computeStyle, type ComputedStyle } from './computedStyle';
+import { hasBackgroundImage } from './declarations';
 import { formatListMarker } from './listMarkers';
 import { arrangeInColumns, readTable, type ContentReader, type StyledElement } from './readTable';
 
@@ -93,6 +94,7 @@ export class HtmlReader implements ContentReader {
     // Some pages hide everything until a script has run.
     if (isHidden && element.name !== 'html' && element.name !== 'body') return null;
     if (style.declarations.get('writing-mode')?.startsWith('vertical')) omissions.add('layout');
+    if (hasBackgroundImage(style.declarations)) omissions.add('layout');
     const href = element.name === 'a' && element.attribs.href?.trim();
     if (href) {
       const anchorName = resolveAnchorName(path, href);

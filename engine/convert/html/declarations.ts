@@ -24,6 +24,8 @@ const EMS_PER_UNIT = new Map([
 ]);
 const LENGTH = /^([+-]?(?:\d+\.?\d*|\.\d+))([a-z%]*)$/;
 const COMPONENT = /[a-z-]+\([^()]*\)|[^\s(),]+/g;
+/** The closing parenthesis is optional, because the cascade truncates a long data URL. */
+const URL_FUNCTION = /url\([^)]*\)?/;
 const BORDER_STYLE = /^(none|hidden|solid|dashed|dotted|double|groove|ridge|inset|outset)$/;
 const BORDER_PROPERTY = /^border(?:-(top|right|bottom|left))?$/;
 const FOUR_SIDED_PROPERTY = /^(margin|padding)()$|^(border)(-width|-style|-color)$/;
@@ -58,6 +60,10 @@ export function parseColor(value: string | undefined, backdrop: Color): Color | 
   return colord({ r, g, b }).toHex();
 }
 
+export function hasBackgroundImage(declarations: Declarations): boolean {
+  return URL_FUNCTION.test(declarations.get('background-image') ?? '');
+}
+
 function isColor(component: string): boolean {
   return colord(component).isValid();
 }
@@ -68,6 +74,13 @@ function expandBorder(sides: string[], components: string[]): [string, string][]
     [`border-${side}-width`, components.find((component) => /^([\d.]|thin|thick)/.test(component)) ?? 'medium'],
     [`border-${side}-color`, components.find(isColor) ?? 'currentcolor'],
   ]);
+}
+
+function expandBackground(value: string, components: string[]): [string, string][] {
+  return [
+    ['background-color', components.find(isColor) ?? 'transparent'],
+    ['background-image', URL_FUNCTION.exec(value)?.[0] ?? 'none'],
+  ];
 }
 
 function expandFont(value: string): [string, string][] {
@@ -95,7 +108,7 @@ export function expandShorthand(property: string, value: string): [string, strin
   const border = BORDER_PROPERTY.exec(property);
   if (border) return expandBorder(border[1] ? [border[1]] : SIDES, components);
   if (property === 'font') return expandFont(value);
-  if (property === 'background') return [['background-color', components.find(isColor) ?? 'transparent']];
+  if (property === 'background') return expandBackground(value, components);
   if (property === 'list-style') return [['list-style-type', components[0]]];
   if (property === 'text-decoration-line') return [['text-decoration', value]];
   return [[property.replace(/^(page-|-epub-|-webkit-)/, ''), value]];

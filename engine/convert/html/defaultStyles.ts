@@ -80,11 +80,12 @@ function getCellHints(cell: Element): Record<string, string | undefined> {
 /** Returns the CSS declarations that an element's presentational attributes stand for. */
 export function getPresentationalHints(element: Element): [string, string][] {
   const { name } = element;
-  const { align, bgcolor, color, text, face, size, width, height, dir, type } = element.attribs;
+  const { align, background, bgcolor, color, text, face, size, width, height, dir, type } = element.attribs;
   const hints = {
     'text-align': name === 'table' || name === 'img' ? undefined : align,
     margin: name === 'table' && align?.toLowerCase() === 'center' ? '0 auto' : undefined,
     'background-color': toCssColor(bgcolor),
+    'background-image': background ? `url(${background})` : undefined,
     color: toCssColor(name === 'body' ? text : color),
     'font-family': face,
     'font-size': name === 'font' && size ? getFontSizeKeyword(size) : undefined,

@@ -135,6 +135,19 @@ describe('resources', () => {
     },
   );
 
+  it.each([
+    '<p style="background: #fff url(a.jpg) no-repeat">word',
+    `<p style="background-image: url(data:image/png;base64,${'A'.repeat(600)})">word`,
+    '<body background="a.jpg">word',
+  ])('reports that a background image is left out (%#)', async (html) => {
+    expect((await convertHtml(html)).omissions).toEqual(['layout']);
+  });
+
+  it('does not report a background image that a later rule removes', async () => {
+    const html = '<style>p { background-image: url(a.jpg) }</style><p style="background: white">word';
+    expect((await convertHtml(html)).omissions).toEqual([]);
+  });
+
   it('neither runs nor shows a script', async () => {
     expect(await convertHtml('<p>before</p><script>document.write("after")</script>')).toMatchObject({
       text: 'before',

@@ -55,6 +55,11 @@ describe('values', () => {
     expect((await convertWorkbook([{ rows: [[1, '<c><f>A1+1</f></c>']] }])).omissions).toEqual(['formulaResults']);
   });
 
+  it('reports that cell comments are left out', async () => {
+    const entries = { 'xl/_rels/sheet0.xml.rels': formatRelationships([['comments', 'comments1.xml']]) };
+    expect((await convertWorkbook([{ rows: [[1]] }], { entries })).omissions).toEqual(['embeddedObjects']);
+  });
+
   it('widens a column whose number does not fit', async () => {
     const before = '<cols><col min="1" max="1" width="2"/></cols>';
     expect((await convertWorkbook([{ rows: [[123456789, 'next']], before }])).text).toBe('123456789 next');

@@ -101,7 +101,10 @@ export async function readWorksheet(
   // Table styles and conditional formats are not applied.
   if (getChild(root, 'tableParts', 'tablePart') ?? getChild(root, 'conditionalFormatting'))
     environment.context.omissions.add('layout');
-  if (getChild(root, 'oleObjects')) environment.context.omissions.add('embeddedObjects');
+  // Excel draws a comment as a shape, and also writes a comments part for threaded comments.
+  if (getChild(root, 'oleObjects') ?? relationships.findTargetByType('comments')) {
+    environment.context.omissions.add('embeddedObjects');
+  }
 
   const view = getChild(root, 'sheetViews', 'sheetView');
   const pane = getChild(view, 'pane');

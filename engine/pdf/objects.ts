@@ -13,6 +13,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 import { hasAsciiAt } from '@/engine/runtime/bytes';
+import { isInterned } from './syntax/interning';
 import { createByteString, getStringBytes } from './syntax/strings';
 
 const UTF8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
@@ -107,10 +108,16 @@ export function getNumbers(dictionary: PDFDict | undefined, key: string): number
 
 /** Calls `visitRef` for each reference directly inside `object`. */
 export function forEachRef(object: PDFObject | undefined, visitRef: (ref: PDFRef) => void): void {
-  if (object instanceof PDFRef) visitRef(object);
-  else if (object instanceof PDFDict) object.values().forEach((value) => forEachRef(value, visitRef));
-  else if (object instanceof PDFArray) object.asArray().forEach((element) => forEachRef(element, visitRef));
-  else if (object instanceof PDFStream) forEachRef(object.dict, visitRef);
+  if (isInterned(object)) return;
+  if (object instanceof PDFRef) {
+    visitRef(object);
+  } else if (object instanceof PDFDict) {
+    for (const value of object.values()) forEachRef(value, visitRef);
+  } else if (object instanceof PDFArray) {
+    for (let index = 0; index < object.size(); index++) forEachRef(object.get(index), visitRef);
+  } else if (object instanceof PDFStream) {
+    forEachRef(object.dict, visitRef);
+  }
 }
 
 /** Replaces, in place, each value directly inside `object` that is not itself a container. Returns the new `object`. */

@@ -1,5 +1,6 @@
 import { PDFArray, PDFDict, PDFName, type PDFContext, type PDFObject } from 'pdf-lib';
 import { getNumber } from '@/engine/pdf/objects';
+import { isInterned } from '@/engine/pdf/syntax/interning';
 import { listDictionaries } from './dictionaries';
 import type { DocumentContent } from './DocumentContent';
 import { ObjectCopier, type ObjectFilter } from './ObjectCopier';
@@ -56,7 +57,11 @@ export function copyContent(
   const { context } = source.catalog;
   const pageRefs = pageIndexes.map((pageIndex) => source.pageRefs[pageIndex]);
   const isKeptPage = createPageFilter(new Set(pageRefs.map((ref) => context.lookup(ref))));
-  const copier = new ObjectCopier(context, target, (object) => isKeptPage(object) && isKept(object));
+  const copier = new ObjectCopier(
+    context,
+    target,
+    (object) => isInterned(object) || (isKeptPage(object) && isKept(object)),
+  );
   const content = {
     pageRefs: pageRefs.flatMap((ref) => copier.copyObject(ref) ?? []),
     pageLabels: pageIndexes.map((pageIndex) => source.pageLabels[pageIndex]),

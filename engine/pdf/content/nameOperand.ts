@@ -1,5 +1,6 @@
-import { PDFName } from 'pdf-lib';
+import type { PDFName } from 'pdf-lib';
 import { createDamageError } from '@/engine/pdf/errors';
+import { internName } from '@/engine/pdf/syntax/interning';
 import { Token } from '@/engine/pdf/syntax/Lexer';
 import type { OperatorReader } from './OperatorReader';
 
@@ -8,6 +9,5 @@ export function getNameOperand(reader: OperatorReader, index: number): PDFName {
   if (index >= reader.operandCount || reader.operandTokens[index] !== Token.Name) {
     throw createDamageError(`expected a name before offset ${reader.operatorStart}`);
   }
-  const text = reader.getOperandText(index).slice(1);
-  return PDFName.of(text.includes('#') ? text.replace(/#[0-9a-f]{2}/gi, (escape) => escape.toUpperCase()) : text);
+  return internName(reader.bytes, reader.operandStarts[index] + 1, reader.operandEnds[index]);
 }

@@ -1,4 +1,4 @@
-import { decodeLatin1 } from '@/engine/runtime/bytes';
+import { decodeLatin1, hasAsciiAt } from '@/engine/runtime/bytes';
 
 export enum Token {
   End,
@@ -93,7 +93,10 @@ export class Lexer {
   /** Consumes the next token if it is `keyword`. */
   matchKeyword(keyword: string): boolean {
     const start = this.position;
-    if (this.readToken() === Token.Keyword && this.getTokenText() === keyword) return true;
+    this.skipWhitespace();
+    const end = this.position + keyword.length;
+    const hasPrefix = hasAsciiAt(this.bytes, keyword, this.position);
+    if (hasPrefix && this.readToken() === Token.Keyword && this.position === end) return true;
     this.position = start;
     return false;
   }

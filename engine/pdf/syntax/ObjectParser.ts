@@ -3,16 +3,17 @@ import {
   PDFBool,
   PDFDict,
   PDFHexString,
-  PDFName,
   PDFNull,
   PDFNumber,
   PDFRef,
   PDFString,
   type PDFContext,
+  type PDFName,
   type PDFObject,
 } from 'pdf-lib';
 import { assertNestingDepth } from '@/domain/limits';
 import { createDamageError } from '@/engine/pdf/errors';
+import { internName, internNumber } from './interning';
 import { Token, type Lexer } from './Lexer';
 
 export type CreateReference = (objectNumber: number, generationNumber: number) => PDFObject;
@@ -48,9 +49,8 @@ export class ObjectParser {
   }
 
   private parseName(): PDFName {
-    const text = this.lexer.getTokenText(1);
-    // PDFName.of decodes only upper-case escapes.
-    return PDFName.of(text.includes('#') ? text.replace(/#[0-9a-f]{2}/gi, (escape) => escape.toUpperCase()) : text);
+    const { bytes, tokenStart, position } = this.lexer;
+    return internName(bytes, tokenStart + 1, position);
   }
 
   private parseNumberOrReference(): PDFObject {
@@ -63,7 +63,7 @@ export class ObjectParser {
       }
       lexer.position = position;
     }
-    return PDFNumber.of(numberValue);
+    return internNumber(numberValue);
   }
 
   /** An unknown word is null and a malformed number its numeric prefix, as in viewers. */

@@ -79,8 +79,8 @@ export class ObjectReader {
   /** A reference to an undefined object is null. Viewers ignore a wrong generation number, so it is corrected. */
   readonly createReference = (objectNumber: number): PDFObject => {
     const entry = this.entries.get(objectNumber);
-    if (entry?.type === 'uncompressed') return PDFRef.of(objectNumber, entry.generationNumber);
-    if (entry?.type === 'compressed') return PDFRef.of(objectNumber);
+    if (entry?.type === 'uncompressed') return (entry.ref ??= PDFRef.of(objectNumber, entry.generationNumber));
+    if (entry?.type === 'compressed') return (entry.ref ??= PDFRef.of(objectNumber));
     this.danglingRefCount++;
     return PDFNull;
   };

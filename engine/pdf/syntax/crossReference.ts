@@ -1,4 +1,4 @@
-import { PDFDict, PDFStream, type PDFContext } from 'pdf-lib';
+import { PDFDict, PDFStream, type PDFContext, type PDFRef } from 'pdf-lib';
 import { createDamageError } from '@/engine/pdf/errors';
 import { getNumber, getNumbers } from '@/engine/pdf/objects';
 import { decodeStream } from '@/engine/pdf/streams';
@@ -7,10 +7,11 @@ import { matchObjectHeader, parseObjectBody } from './indirectObject';
 import { Lexer } from './Lexer';
 import { ObjectParser } from './ObjectParser';
 
+/** `ref` caches the result of `PDFRef.of`, which builds a string on every call. */
 export type CrossReferenceEntry =
   | { type: 'free' }
-  | { type: 'uncompressed'; offset: number; generationNumber: number }
-  | { type: 'compressed'; streamNumber: number };
+  | { type: 'uncompressed'; offset: number; generationNumber: number; ref?: PDFRef }
+  | { type: 'compressed'; streamNumber: number; ref?: PDFRef };
 
 export interface SectionLocation {
   offset: number;

@@ -27,6 +27,11 @@ export async function withPdfium<Result>(
   }
 }
 
+/** Starts loading PDFium without waiting. After a failure, the next `withPdfium` tries again and reports it. */
+export function preloadPdfium(assets: AssetLoader): void {
+  withPdfium(assets, () => undefined).catch(() => undefined);
+}
+
 /** The view is detached when the heap grows: get it again after any PDFium call. */
 export function getHeap(pdfium: Pdfium): Uint8Array<ArrayBuffer> {
   return (pdfium.pdfium as unknown as { HEAPU8: Uint8Array<ArrayBuffer> }).HEAPU8;

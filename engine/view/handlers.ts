@@ -1,4 +1,5 @@
-import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
+import { encodePageJpeg } from '@/engine/pdfium/encodePageJpeg';
+import { preloadPdfium } from '@/engine/pdfium/pdfium';
 import { createDataUri } from '@/engine/runtime/dataUri';
 import type { OperationHandlers } from '@/engine/runtime/operation';
 import { cacheFile, withCachedDocument } from './documentCache';
@@ -13,6 +14,8 @@ export const handlers: OperationHandlers<'view'> = {
 
   'view.inspectPdf': async ({ source }, { host }) => {
     const bytes = await host.readFile(source.uri);
+    // Rendering nearly always follows, so the host fetches PDFium while this thread parses.
+    preloadPdfium(host);
     const info = await inspectPdf(bytes, source.password);
     cacheFile(source, bytes);
     return info;
@@ -20,7 +23,7 @@ export const handlers: OperationHandlers<'view'> = {
 
   'view.renderPage': async ({ source, pageIndex, outputUri, ...options }, { host }) => {
     const bitmap = await withCachedDocument(host, source, (document) => document.renderPage(pageIndex, options));
-    const jpeg = encodeJpeg(bitmap, { quality: PREVIEW_JPEG_QUALITY, content: 'text' });
+    const jpeg = encodePageJpeg(bitmap, PREVIEW_JPEG_QUALITY);
     if (outputUri) await host.writeFile(outputUri, [jpeg]);
     return { imageUri: outputUri ?? createDataUri('image/jpeg', jpeg) };
   },

@@ -1,5 +1,5 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc, extractPlane, type Plane } from '@/engine/codecs/planes';
 import { resamplePlane } from '@/engine/codecs/resample';
 import { quantizePlane } from './quantization';
 import { writeJpeg } from './writeJpeg';
@@ -9,6 +9,8 @@ export interface JpegOptions {
   quality: number;
   /** Text gets finer high frequencies than a photo, which is the default. */
   content?: 'photo' | 'text';
+  /** False writes one AC scan per component: the same pixels, sooner, in a slightly larger file. The default is true. */
+  optimizesScans?: boolean;
 }
 
 /** libjpeg's limit, which most viewers inherit. */
@@ -42,12 +44,14 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
   });
   const hasJfifMarker = planes.length === 1 || (planes.length === 3 && isYcc);
   const adobeTransform = isYcc ? ADOBE_YCCK_TRANSFORM : ADOBE_NO_TRANSFORM;
-  return writeJpeg({ width, height, components, hasJfifMarker, adobeTransform: hasJfifMarker ? null : adobeTransform });
+  const frame = { width, height, components, hasJfifMarker, adobeTransform: hasJfifMarker ? null : adobeTransform };
+  return writeJpeg(frame, options.optimizesScans);
 }
 
 /** Alpha is ignored. */
 export function encodeJpeg(bitmap: Bitmap, options: JpegOptions): Uint8Array {
   if (bitmap.channelCount === 1) return encodeJpegPlanes([bitmap], false, options);
-  const [luma, ...chroma] = convertToYcc(splitPlanes(bitmap.data, bitmap, bitmap.channelCount).slice(0, 3));
+  const rgbPlanes = [0, 1, 2].map((planeIndex) => extractPlane(bitmap.data, bitmap, bitmap.channelCount, planeIndex));
+  const [luma, ...chroma] = convertToYcc(rgbPlanes);
   return encodeJpegPlanes([luma, ...chroma.map(subsamplePlane)], true, options);
 }

@@ -1,5 +1,5 @@
 import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
-import { MARKERS, type JpegFrame } from './frame';
+import { BLOCK_LENGTH, MARKERS, type JpegFrame } from './frame';
 import { selectAcBands, writeAcBand } from './progressiveEncoder';
 import { getScanOrder, type Band, type ScanOrder } from './scan';
 import { ScanWriter, type EncodedScan } from './ScanWriter';
@@ -10,6 +10,7 @@ const ADOBE_PREFIX = [...encodeLatin1('Adobe'), 0, 100, 0, 0, 0, 0];
 /** By component: chroma has a table of its own. */
 const DC_TABLE_IDS = [0, 1, 1, 0];
 const DC_BAND: Band = { start: 0, end: 0, shift: 0, isRefinement: false };
+const FULL_AC_BAND: Band = { start: 1, end: BLOCK_LENGTH - 1, shift: 0, isRefinement: false };
 
 function formatQuantizationTable(steps: Uint16Array, tableId: number): number[] {
   const isWide = steps.some((step) => step > 0xff);
@@ -71,10 +72,10 @@ function createDcSegments(writer: ScanWriter, frame: JpegFrame): Uint8Array[] {
 }
 
 /** Writes a progressive JPEG with an optimal Huffman code for each scan. The coefficients are not changed. */
-export function writeJpeg(frame: JpegFrame): Uint8Array {
+export function writeJpeg(frame: JpegFrame, optimizesScans = true): Uint8Array {
   const writer = new ScanWriter();
   const acSegments = frame.components.flatMap(({ id, blocks }) =>
-    selectAcBands(writer, blocks).bands.flatMap((band) => {
+    (optimizesScans ? selectAcBands(writer, blocks).bands : [FULL_AC_BAND]).flatMap((band) => {
       writeAcBand(writer, blocks, band);
       return createScanSegments(writer.finishScan(1), [[id, 0]], band);
     }),

@@ -1,8 +1,7 @@
 import type { PageImageFormat } from '@/domain/export/formats';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertToGrey, isExactlyGrey } from '@/engine/codecs/channels';
-import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
 import { encodePng } from '@/engine/codecs/png/encodePng';
+import { encodePageJpeg } from '@/engine/pdfium/encodePageJpeg';
 import { concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
 import type { Task } from '@/engine/runtime/task';
 
@@ -31,9 +30,7 @@ export const encodeImageTask: Task<EncodeImageInput, Uint8Array> = {
   name: 'encodeImage',
   run({ bitmap, format, dpi }) {
     if (format === 'png') return encodePng(bitmap, { dpi });
-    // Converting and subsampling colour is most of the encoding time, and a page of black text needs neither.
-    const pixels = isExactlyGrey(bitmap) ? convertToGrey(bitmap) : bitmap;
-    const jpeg = encodeJpeg(pixels, { quality: JPEG_QUALITY, content: 'text' });
+    const jpeg = encodePageJpeg(bitmap, JPEG_QUALITY);
     return dpi ? addJfifHeader(jpeg, dpi) : jpeg;
   },
 };

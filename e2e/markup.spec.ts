@@ -137,3 +137,19 @@ test.describe('Reader', () => {
     await expect(app.getText('Page 30 of 30')).toBeVisible();
   });
 });
+
+test.describe('the Editor under Reader', () => {
+  test('does not queue a thumbnail for every page', async ({ app }) => {
+    await openTool(app, 'Read', await createTextPdf(150));
+    await app.getByRole('img', 'Page 1').locator('img').waitFor();
+    expect(await app.page.getByRole('checkbox', { includeHidden: true }).count()).toBeLessThan(50);
+  });
+
+  test('keeps its scroll position', async ({ app }) => {
+    await app.pickFiles('Open', { 'Report.pdf': await createTextPdf(150) });
+    await app.getByRole('checkbox', 'Page 19').scrollIntoViewIfNeeded();
+    await app.tapButton('Read');
+    await app.tapButton('Back');
+    await expect(app.getByRole('checkbox', 'Page 19')).toBeInViewport();
+  });
+});

@@ -23,6 +23,8 @@ interface ReorderableListProps<Item> {
   /** The width of a drag handle at the right end of each row. */
   handleWidth?: number;
   footer?: ReactElement;
+  /** Unmounts the items, and keeps the scroll position. */
+  isHidden?: boolean;
   /** During a drag, `slotIndex` is the index that a drop would give the item. */
   renderItem: (item: Item, index: number, slotIndex: number) => ReactNode;
   renderLiftedItem: (item: Item, move: Move) => ReactNode;
@@ -77,6 +79,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   const { items, controller, bottomClearance, handleWidth, renderItem, renderDropSlot, onMove } = props;
   const { columnCount, cellSize, sidePadding } = props.grid;
   const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollOffsetRef = useRef(0);
   const containerRef = useTouchScrollLock(controller);
   const [viewport, handleLayout] = useElementSize();
   const drag = useStore(controller.store, (state) => state.drag);
@@ -106,32 +109,38 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={containerRef} collapsable={false} onLayout={handleLayout} style={styles.container}>
-        <FlashList
-          ref={listRef}
-          data={items}
-          keyExtractor={props.getKey}
-          numColumns={columnCount}
-          scrollEnabled={!drag}
-          // Anchoring the first visible item would scroll the list after that item when it moves.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{
-            paddingTop: SPACING.md,
-            paddingHorizontal: sidePadding,
-            paddingBottom: bottomClearance,
-          }}
-          ListFooterComponent={props.footer}
-          onScroll={(event) => controller.recordScrollOffset(event.nativeEvent.contentOffset.y)}
-          renderItem={({ item, index }) => (
-            <View style={{ height: cellSize.height }}>
-              {draggedItem && index === drag?.targetIndex && (
-                <View style={StyleSheet.absoluteFill}>{renderDropSlot(draggedItem, index)}</View>
-              )}
-              <ShiftingCell index={index} drag={drag} layout={layout}>
-                {renderItem(item, index, drag ? getMovedIndex(index, drag) : index)}
-              </ShiftingCell>
-            </View>
-          )}
-        />
+        {!props.isHidden && (
+          <FlashList
+            ref={listRef}
+            data={items}
+            keyExtractor={props.getKey}
+            numColumns={columnCount}
+            scrollEnabled={!drag}
+            // Anchoring the first visible item would scroll the list after that item when it moves.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingTop: SPACING.md,
+              paddingHorizontal: sidePadding,
+              paddingBottom: bottomClearance,
+            }}
+            ListFooterComponent={props.footer}
+            onLoad={() => listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false })}
+            onScroll={(event) => {
+              scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+              controller.recordScrollOffset(scrollOffsetRef.current);
+            }}
+            renderItem={({ item, index }) => (
+              <View style={{ height: cellSize.height }}>
+                {draggedItem && index === drag?.targetIndex && (
+                  <View style={StyleSheet.absoluteFill}>{renderDropSlot(draggedItem, index)}</View>
+                )}
+                <ShiftingCell index={index} drag={drag} layout={layout}>
+                  {renderItem(item, index, drag ? getMovedIndex(index, drag) : index)}
+                </ShiftingCell>
+              </View>
+            )}
+          />
+        )}
         {drag && draggedItem && (
           <LiftedCell pointer={pointer} grabOffset={drag.grabOffset}>
             {props.renderLiftedItem(draggedItem, drag)}

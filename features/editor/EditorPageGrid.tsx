@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { usePageGrid } from '@/components/page/usePageGrid';
 import { DragController } from '@/components/reorder/DragController';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
@@ -64,8 +65,11 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
     recordTap(pageIndex);
   }
 
+  // On the desktop a covered screen has no layout, so FlashList would measure empty cells and mount every item.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <ReorderableList
+      isHidden={isHidden}
       items={items}
       getKey={getPageKey}
       grid={grid}

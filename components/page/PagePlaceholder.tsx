@@ -7,7 +7,11 @@ import { PageCanvas } from './PageCanvas';
 
 type LoadStatus = Pick<AsyncValue<unknown>, 'error' | 'hasFailed' | 'retryLoad'>;
 
-const SKELETON_PAGE_SIZE = { width: 1, height: Math.SQRT2 };
+export const SKELETON_PAGE_SIZE = { width: 1, height: Math.SQRT2 };
+
+export function PageSkeleton(): ReactElement {
+  return <PageCanvas pageSize={SKELETON_PAGE_SIZE}>{(size) => <Skeleton style={size} />}</PageCanvas>;
+}
 
 /** Fills a screen whose pages are loading, or failed to load. */
 export function PagePlaceholder({ load }: { load: LoadStatus }): ReactElement {
@@ -16,6 +20,6 @@ export function PagePlaceholder({ load }: { load: LoadStatus }): ReactElement {
       <ErrorView error={load.error} onRetry={load.retryLoad} />
     </ScreenScrollView>
   ) : (
-    <PageCanvas pageSize={SKELETON_PAGE_SIZE}>{(size) => <Skeleton style={size} />}</PageCanvas>
+    <PageSkeleton />
   );
 }

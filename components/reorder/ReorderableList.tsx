@@ -115,6 +115,8 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
             data={items}
             keyExtractor={props.getKey}
             numColumns={columnCount}
+            // A move renders every mounted cell, so only about one row is mounted beyond each edge.
+            drawDistance={cellSize.height}
             scrollEnabled={!drag}
             // Anchoring the first visible item would scroll the list after that item when it moves.
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,18 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { SKELETON_PAGE_SIZE } from '@/components/page/PagePlaceholder';
 import { usePageGrid } from '@/components/page/usePageGrid';
 import { DragController } from '@/components/reorder/DragController';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
 import type { Move } from '@/components/reorder/slots';
-import { useMoveActions } from '@/components/reorder/useMoveActions';
-import { TouchArea } from '@/components/TouchArea';
 import type { LibraryDocument } from '@/domain/document';
 import { createEditedPages, type EditedPage } from '@/domain/pages/editedPage';
 import { createDragEdit } from '@/domain/pages/pageMoves';
 import { useDocumentSource } from '@/hooks/useDocument';
-import { useEditSessions } from '@/hooks/useEditSession';
+import { useEditAdder } from '@/hooks/useEditSession';
 import { useServices } from '@/hooks/useServices';
 import { EditorPageTile, LiftedPage, PageDropSlot } from './EditorPageTile';
 import { useDoubleTap } from './useDoubleTap';
@@ -29,17 +28,14 @@ interface EditorPageGridProps {
   onMenuRequest: (pageIndex: number) => void;
 }
 
-const SKELETON_PAGE_SIZE = { width: 1, height: Math.SQRT2 };
-
 function getPageKey(page: EditedPage): string {
   return `${page.sourceIndex}`;
 }
 
 export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
   const { document, pages, selection, isSelecting, bottomClearance, onPageOpen, onMenuRequest } = props;
-  const { t } = useTranslation();
   const { hardwareKeyboard } = useServices();
-  const sessions = useEditSessions();
+  const addEdit = useEditAdder(document.id);
   const source = useDocumentSource(document);
   const grid = usePageGrid();
   const [controller] = useState(() => new DragController());
@@ -52,18 +48,19 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
   const selectedIndexes = new Set(selection.pageIndexes);
   const sharedProps = { source, pageCount: items.length };
 
-  function movePage({ fromIndex, targetIndex }: Move): void {
-    if (pages) sessions.addEdit(document.id, createDragEdit(fromIndex, targetIndex, selection.pageIndexes));
-  }
-  const getMoveActions = useMoveActions(items.length, movePage);
-
-  /** Selecting does not wait for a possible second tap: that one toggles the page back. */
-  function handlePress(pageIndex: number): void {
+  const movePage = useLatestCallback(({ fromIndex, targetIndex }: Move) => {
+    if (pages) addEdit(createDragEdit(fromIndex, targetIndex, selection.pageIndexes));
+  });
+  const handlePress = useLatestCallback((pageIndex: number) => {
     if (!pages || controller.isDragging()) return;
     if (hardwareKeyboard?.getModifierKeys().extendsRange) return selection.extendToPage(pageIndex);
+    // Selecting does not wait for a possible second tap: that one toggles the page back.
     selection.togglePage(pageIndex);
     recordTap(pageIndex);
-  }
+  });
+  const handleMenuRequest = useLatestCallback((pageIndex: number) => {
+    if (!controller.isDragging()) onMenuRequest(pageIndex);
+  });
 
   // On the desktop a covered screen has no layout, so FlashList would measure empty cells and mount every item.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
@@ -77,28 +74,18 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
       bottomClearance={bottomClearance}
       onMove={movePage}
       renderItem={(page, pageIndex, slotIndex) => (
-        <TouchArea
-          role="checkbox"
-          aria-label={t('common.pageNumber', { number: pageIndex + 1 })}
-          aria-checked={selectedIndexes.has(pageIndex)}
-          disabled={!pages}
-          {...getMoveActions(pageIndex)}
-          onPress={() => handlePress(pageIndex)}
-          onMenuRequest={() => !controller.isDragging() && onMenuRequest(pageIndex)}
-          // A long press lifts the page, so only a right click opens the menu.
-          onLongPress={undefined}
-          style={styles.target}
-        >
-          <EditorPageTile
-            {...sharedProps}
-            page={page}
-            pageIndex={pageIndex}
-            pageNumber={slotIndex + 1}
-            isLoading={!pages}
-            isSelecting={isSelecting}
-            isSelected={selectedIndexes.has(pageIndex)}
-          />
-        </TouchArea>
+        <EditorPageTile
+          {...sharedProps}
+          page={page}
+          pageIndex={pageIndex}
+          pageNumber={slotIndex + 1}
+          isLoading={!pages}
+          isSelecting={isSelecting}
+          isSelected={selectedIndexes.has(pageIndex)}
+          onPress={handlePress}
+          onMenuRequest={handleMenuRequest}
+          onMove={movePage}
+        />
       )}
       renderLiftedItem={(page, { fromIndex }) => (
         <LiftedPage
@@ -112,7 +99,3 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  target: { alignItems: 'center', pointerEvents: 'box-only' },
-});

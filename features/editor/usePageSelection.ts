@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { EditedPage } from '@/domain/pages/editedPage';
 import { listPageIndexes } from '@/domain/pages/pageRanges';
 
@@ -14,7 +14,7 @@ export interface Selection {
 /** Keeps pages selected as they move. A new `fileName` renumbers the pages, so it clears the selection. */
 export function usePageSelection(pages: EditedPage[], fileName: string): Selection {
   const [state, setState] = useState({ fileName, sourceIndexes: [] as number[] });
-  const displayIndexes = new Map(pages.map((page, pageIndex) => [page.sourceIndex, pageIndex]));
+  const displayIndexes = useMemo(() => new Map(pages.map((page, pageIndex) => [page.sourceIndex, pageIndex])), [pages]);
   const sourceIndexes = state.fileName === fileName ? state.sourceIndexes : [];
   const indexesByAge = sourceIndexes.flatMap((sourceIndex) => displayIndexes.get(sourceIndex) ?? []);
 

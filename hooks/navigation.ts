@@ -24,13 +24,13 @@ export type RouteParams = {
   Compare: { pageIndex: number };
   Editor: DocumentParams & { tool?: PageTool };
   Crop: DocumentParams & { pageIndexes: number[] };
-  Merge: { documentIds?: string[] } | undefined;
+  Merge: undefined;
   Protect: DocumentParams;
   Reader: DocumentParams & { pageIndex?: number };
   Annotate: DocumentParams & { pageIndex?: number; tool?: 'highlight' | 'textBox' };
   Watermark: DocumentParams;
   PageNumbers: DocumentParams;
-  Sign: DocumentParams & { pageIndex?: number };
+  Sign: DocumentParams;
   NewSignature: undefined;
   SignatureLibrary: undefined;
   SignatureDetails: DocumentParams;

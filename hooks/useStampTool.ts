@@ -39,9 +39,10 @@ export function useStampTool(documentId: string, draft: StampDraft | null): Stam
   const [applyDraft] = useAction(async () => {
     if (!draftEdit || !pages) return;
     // A stamp that cannot be drawn must fail here, where it can be corrected, and not when the document is saved.
-    const [stamp] = listPageStamps({ ...pages[0], stamps: [draftEdit] }, 0, pages.length);
-    const size = getDisplaySize(pages[0]);
-    await engine.run('stamp.renderStamp', { stamp, size, pixelsPerPoint: TRIAL_PIXELS_PER_POINT });
+    const lastIndex = pages.length - 1;
+    const [stamp] = listPageStamps({ ...pages[lastIndex], stamps: [draftEdit] }, lastIndex, pages.length);
+    const size = getDisplaySize(pages[lastIndex]);
+    if (stamp) await engine.run('stamp.renderStamp', { stamp, size, pixelsPerPoint: TRIAL_PIXELS_PER_POINT });
     if (!navigation.isFocused()) return;
     sessions.addEdit(documentId, draftEdit);
     setIsApplied(true);

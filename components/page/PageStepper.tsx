@@ -2,10 +2,15 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FloatingBar } from '@/components/FloatingBar';
 import { IconButton } from '@/components/IconButton';
+import { TouchArea } from '@/components/TouchArea';
+import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { usePagePrompt } from './usePagePrompt';
 
 interface PageStepperProps {
   pageIndex: number;
@@ -14,8 +19,19 @@ interface PageStepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Steps through the pages. A tap on the count asks for a page number. */
 export function PageStepper({ pageIndex, pageCount, onPageIndexChange, style }: PageStepperProps): ReactElement {
   const { t } = useTranslation();
+  const promptPageIndex = usePagePrompt();
+  const [choosePage] = useAction(async () => {
+    const chosenIndex = await promptPageIndex({
+      title: t('common.goToPage'),
+      label: t('common.pageField'),
+      submitLabel: t('actions.ok'),
+      maxPageNumber: pageCount,
+    });
+    if (chosenIndex !== undefined) onPageIndexChange(chosenIndex);
+  });
   return (
     <FloatingBar style={style}>
       <IconButton
@@ -24,9 +40,11 @@ export function PageStepper({ pageIndex, pageCount, onPageIndexChange, style }: 
         disabled={pageIndex === 0}
         onPress={() => onPageIndexChange(pageIndex - 1)}
       />
-      <AppText variant="control" aria-live="polite">
-        {t('common.numberOfTotal', { number: pageIndex + 1, total: pageCount })}
-      </AppText>
+      <TouchArea accessibilityHint={t('common.goToPage')} onPress={choosePage} style={styles.count}>
+        <AppText variant="control" aria-live="polite" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t('common.numberOfTotal', { number: pageIndex + 1, total: pageCount })}
+        </AppText>
+      </TouchArea>
       <IconButton
         icon={ChevronRight}
         label={t('common.nextPage')}
@@ -36,3 +54,7 @@ export function PageStepper({ pageIndex, pageCount, onPageIndexChange, style }: 
     </FloatingBar>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

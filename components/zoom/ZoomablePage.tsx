@@ -68,7 +68,7 @@ export function ZoomablePage(props: ZoomablePageProps): ReactElement {
   return (
     <Animated.View style={[styles.layer, { width: rect.width, height: rect.height }, liveStyle]}>
       <View style={[styles.layer, size, { transform: [{ scale: 1 / settledScale }] }]}>
-        <PageFrame size={size} role="img" aria-label={label}>
+        <PageFrame size={size} accessible role="img" aria-label={label}>
           <EditedPageImage
             {...imageProps}
             size={size}

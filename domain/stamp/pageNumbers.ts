@@ -19,6 +19,8 @@ export interface PageNumberStyle {
   background: 'none' | 'box';
   bgColor: string;
   start: number;
+  /** A title page is counted, but shows no number. */
+  skipsFirstPage?: boolean;
 }
 
 export const TEMPLATE_PLACEHOLDERS = { number: '{number}', total: '{total}' };

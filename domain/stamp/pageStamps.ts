@@ -13,7 +13,8 @@ export function listPageStamps(page: EditedPage, pageIndex: number, pageCount: n
     .filter((edit) => edit.type === 'watermark')
     .map((edit): PageStamp => ({ type: 'watermark', watermark: edit.payload }));
   const style = findNumberStyle(page.stamps);
-  return style ? [...stamps, { type: 'number', style, text: formatPageNumber(style, pageIndex, pageCount) }] : stamps;
+  if (!style || (style.skipsFirstPage && pageIndex === 0)) return stamps;
+  return [...stamps, { type: 'number', style, text: formatPageNumber(style, pageIndex, pageCount) }];
 }
 
 export function findNumberStyle(edits: Edit[]): PageNumberStyle | undefined {

@@ -7,7 +7,7 @@ import {
   type TextBox,
 } from '@/domain/stamp/annotations';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useEditSessions } from '@/hooks/useEditSession';
+import { useEditAdder } from '@/hooks/useEditSession';
 
 export interface AnnotatedPage {
   documentId: string;
@@ -46,18 +46,18 @@ export function useAnnotationSelection({
   savedAnnotations,
 }: AnnotatedPage): AnnotationSelection {
   const navigation = useAppNavigation();
-  const sessions = useEditSessions();
+  const addEdit = useEditAdder(documentId);
   const [selectedId, setSelectedId] = useState<string>();
   const [draft, setDraft] = useState<TextBox | null>(null);
   const annotations = listDisplayedAnnotations(page, savedAnnotations);
   const stored = annotations.find(({ id }) => id === selectedId);
 
-  const addEdit = (annotation: Annotation, isDeleted = false): void =>
-    sessions.addEdit(documentId, createAnnotateEdit(page, pageIndex, { annotation, isDeleted }));
+  const recordChange = (annotation: Annotation, isDeleted = false): void =>
+    addEdit(createAnnotateEdit(page, pageIndex, { annotation, isDeleted }));
   const saveDraft = (): void => {
     if (!draft || hasSameContent(draft, stored)) return;
-    if (draft.text.trim() !== '') addEdit(draft);
-    else if (stored) addEdit(stored, true);
+    if (draft.text.trim() !== '') recordChange(draft);
+    else if (stored) recordChange(stored, true);
   };
   // Typed text joins the session, about which the Editor asks before anything is discarded.
   const handleLeave = useEffectEvent(saveDraft);
@@ -69,9 +69,9 @@ export function useAnnotationSelection({
     isTyping: draft !== null,
     selectAnnotation: (annotation) => setSelectedId(annotation?.id),
     putAnnotation: (annotation) =>
-      draft && annotation.kind === 'textBox' ? setDraft(annotation) : addEdit(annotation),
+      draft && annotation.kind === 'textBox' ? setDraft(annotation) : recordChange(annotation),
     deleteSelected: () => {
-      if (stored) addEdit(stored, true);
+      if (stored) recordChange(stored, true);
       setDraft(null);
     },
     startTyping: (box) => {

@@ -66,8 +66,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stage: {
     flex: 1,
     overflow: 'hidden',
-    marginVertical: SPACING.md,
-    padding: SPACING.md,
+    marginVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: DARK_THEME.colors.outlineStrong,
   },

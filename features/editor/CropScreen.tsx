@@ -1,17 +1,16 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
-import { ControlPanel } from '@/components/ControlPanel';
-import { InlineBanner } from '@/components/InlineBanner';
+import { AppText } from '@/components/AppText';
+import { PagePlaceholder } from '@/components/page/PagePlaceholder';
 import { PageStepper } from '@/components/page/PageStepper';
 import { Screen } from '@/components/Screen';
 import { HeaderAction, ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
-import { Skeleton } from '@/components/Skeleton';
-import { Row } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
+import { ToolWorkspace } from '@/components/ToolWorkspace';
 import { SPACING } from '@/constants/theme';
 import type { Rect } from '@/domain/geometry';
 import { getCropFractions } from '@/domain/pages/editedPage';
@@ -31,7 +30,8 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactEle
   const { t } = useTranslation();
   const sessions = useEditSessions();
   const source = useDocumentSource(useDocument(documentId));
-  const pages = useEditedPages(documentId).value;
+  const pagesLoad = useEditedPages(documentId);
+  const pages = pagesLoad.value;
   const [scope, setScope] = useState<'selected' | 'all'>('selected');
   const [chosenFractions, setChosenFractions] = useState<Rect>();
   const [previewedIndex, setPreviewedIndex] = useState(selectedIndexes[0]);
@@ -61,53 +61,61 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactEle
         onClose={navigation.goBack}
         trailing={<HeaderAction label={t('actions.apply')} disabled={!changesPages} onPress={applyCrop} />}
       />
-      {pages ? (
-        <CropCanvas
-          source={source}
-          page={pages[pageIndexes[position]]}
-          pageIndex={pageIndexes[position]}
-          pageCount={pages.length}
-          fractions={fractions}
-          onFractionsChange={setChosenFractions}
-        />
-      ) : (
-        <Skeleton style={styles.skeleton} />
-      )}
-      <Row gap="md" style={styles.controls}>
-        {pageIndexes.length > 1 && (
-          <PageStepper
-            pageIndex={position}
-            pageCount={pageIndexes.length}
-            onPageIndexChange={(newPosition) => setPreviewedIndex(pageIndexes[newPosition])}
-          />
-        )}
-        <AppButton
-          label={t('actions.reset')}
-          icon={RotateCcw}
-          variant="plain"
-          disabled={isWholePage}
-          onPress={() => setChosenFractions(WHOLE_PAGE)}
-        />
-      </Row>
-      <ControlPanel>
-        {pages?.length !== selectedIndexes.length && (
-          <SegmentedPicker
-            label={t('crop.scope')}
-            segments={[
-              { value: 'selected', label: t('crop.selectedPages', { count: selectedIndexes.length }) },
-              { value: 'all', label: t('crop.allPages') },
-            ]}
-            value={scope}
-            onValueChange={setScope}
-          />
-        )}
-        <InlineBanner icon={EyeOff} message={t('crop.notice')} />
-      </ControlPanel>
+      <ToolWorkspace
+        controls={
+          <>
+            {pages?.length !== selectedIndexes.length && (
+              <SegmentedPicker
+                label={t('crop.scope')}
+                segments={[
+                  { value: 'selected', label: t('crop.selectedPages', { count: selectedIndexes.length }) },
+                  { value: 'all', label: t('crop.allPages') },
+                ]}
+                value={scope}
+                onValueChange={setScope}
+              />
+            )}
+            <AppText variant="footnote" color="contentSecondary">
+              {t('crop.notice')}
+            </AppText>
+          </>
+        }
+      >
+        <Column isFlexible>
+          {pages ? (
+            <CropCanvas
+              source={source}
+              page={pages[pageIndexes[position]]}
+              pageIndex={pageIndexes[position]}
+              pageCount={pages.length}
+              fractions={fractions}
+              onFractionsChange={setChosenFractions}
+            />
+          ) : (
+            <PagePlaceholder load={pagesLoad} />
+          )}
+          <Row gap="md" style={styles.pageControls}>
+            {pageIndexes.length > 1 && (
+              <PageStepper
+                pageIndex={position}
+                pageCount={pageIndexes.length}
+                onPageIndexChange={(newPosition) => setPreviewedIndex(pageIndexes[newPosition])}
+              />
+            )}
+            <AppButton
+              label={t('actions.reset')}
+              icon={RotateCcw}
+              variant="plain"
+              disabled={isWholePage}
+              onPress={() => setChosenFractions(WHOLE_PAGE)}
+            />
+          </Row>
+        </Column>
+      </ToolWorkspace>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, margin: SPACING.md },
-  controls: { minHeight: 46, justifyContent: 'center', marginBottom: SPACING.md },
+  pageControls: { minHeight: 46, flexWrap: 'wrap', justifyContent: 'center', marginBottom: SPACING.sm },
 });

@@ -14,7 +14,11 @@ export function DockedToolbar({ actions, trailing }: { actions: EditorAction[]; 
   const { contentWidth, gutter } = useLayout();
   return (
     <Card role="toolbar" style={[styles.bar, { marginHorizontal: gutter }]}>
-      <ActionRow actions={actions} labelPosition={contentWidth >= MIN_ONE_LINE_WIDTH ? 'beside' : 'below'} />
+      <ActionRow
+        actions={actions}
+        labelPosition={contentWidth >= MIN_ONE_LINE_WIDTH ? 'beside' : 'below'}
+        background="surfaceRaised"
+      />
       {trailing}
     </Card>
   );

@@ -16,9 +16,10 @@ import { showActionMenu, type EditorAction } from './editorAction';
 import { EditorHeader } from './EditorHeader';
 import { EditorPageGrid } from './EditorPageGrid';
 import { FLOATING_TOOLBARS_HEIGHT, FloatingToolbars } from './FloatingToolbars';
+import { LeaveGuard } from './LeaveGuard';
 import { SelectionControls } from './SelectionControls';
 import { ShortcutBar } from './ShortcutBar';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useBackButton } from './useBackButton';
 import { usePageActions } from './usePageActions';
 import { usePageCommands } from './usePageCommands';
 import { usePageSelection } from './usePageSelection';
@@ -74,6 +75,7 @@ export function EditorPane({ documentId, activeRoute, initialTool }: EditorPaneP
   useShortcut('compress', compressAction.onPress);
   useShortcut('selectAll', selectAll);
   useShortcut('escape', endSelection);
+  useBackButton(selection.pageIndexes.length > 0, endSelection);
   useShortcut('delete', () => !pageActions.delete.disabled && pageActions.delete.onPress());
 
   const selectionControls = isSelecting && (
@@ -143,6 +145,10 @@ export function EditorPane({ documentId, activeRoute, initialTool }: EditorPaneP
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   const { documentId, tool } = route.params;
-  useLeaveGuard(documentId);
-  return <EditorPane key={documentId} documentId={documentId} initialTool={tool} />;
+  return (
+    <>
+      <LeaveGuard documentId={documentId} />
+      <EditorPane key={documentId} documentId={documentId} initialTool={tool} />
+    </>
+  );
 }

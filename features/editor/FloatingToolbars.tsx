@@ -47,7 +47,7 @@ export function FloatingToolbars({
           )}
         </View>
         <FloatingBar role="toolbar" style={styles.actionBar}>
-          <ActionRow actions={actions} labelPosition="below" />
+          <ActionRow key={actions[0].label} actions={actions} labelPosition="below" background="surfaceFloating" />
         </FloatingBar>
       </View>
     </>

@@ -8,6 +8,8 @@ import { Row } from '@/components/Stack';
 import { TouchArea } from '@/components/TouchArea';
 import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
 interface SelectionControlsProps {
   selectedCount: number;
@@ -16,6 +18,9 @@ interface SelectionControlsProps {
   onClose: () => void;
 }
 
+/** A narrower screen has room only for the number. */
+const MIN_COUNT_TEXT_WIDTH = 375;
+
 export function SelectionControls({
   selectedCount,
   pageCount,
@@ -23,11 +28,14 @@ export function SelectionControls({
   onClose,
 }: SelectionControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { contentWidth, hasLargeText } = useLayout();
+  const countText = t('editor.selectedCount', { count: selectedCount });
   const textProps = { variant: 'rowTitle', numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
   return (
     <Row style={styles.row}>
-      <AppText aria-live="polite" {...textProps}>
-        {t('editor.selectedCount', { count: selectedCount })}
+      <AppText aria-live="polite" aria-label={countText} {...textProps}>
+        {contentWidth >= MIN_COUNT_TEXT_WIDTH && !hasLargeText ? countText : formatNumber(selectedCount)}
       </AppText>
       <TouchArea
         aria-label={t('editor.selectAllLabel')}

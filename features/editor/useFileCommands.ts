@@ -7,6 +7,7 @@ import { MAX_DOCUMENT_NAME_LENGTH, type LibraryDocument } from '@/domain/documen
 import { useAppNavigation } from '@/hooks/navigation';
 import { useDocumentSharing } from '@/hooks/useDocumentSharing';
 import { useRewriteConsent } from '@/hooks/useRewriteConsent';
+import { useSavedNotice } from '@/hooks/useSavedNotice';
 import { useServices } from '@/hooks/useServices';
 import { duplicateDocument, saveEdits } from '@/services/editSession/editedOutputs';
 
@@ -24,6 +25,7 @@ export function useFileCommands(document: LibraryDocument, hasEdits: boolean): F
   const services = useServices();
   const navigation = useAppNavigation();
   const sharing = useDocumentSharing();
+  const showSavedNotice = useSavedNotice();
   const requestConsent = useRewriteConsent();
 
   async function writeEdits(copyName?: string): Promise<LibraryDocument | undefined> {
@@ -44,7 +46,7 @@ export function useFileCommands(document: LibraryDocument, hasEdits: boolean): F
   return {
     async saveDocument() {
       const savedDocument = hasEdits ? await writeEdits() : undefined;
-      if (savedDocument) showSnackbar({ message: t('editor.saved') });
+      if (savedDocument) showSavedNotice(t('editor.saved'), savedDocument);
       return savedDocument;
     },
 
@@ -60,7 +62,7 @@ export function useFileCommands(document: LibraryDocument, hasEdits: boolean): F
       const copy = name && (await (hasEdits ? writeEdits(name) : duplicateDocument(services, document.id, name)));
       if (!copy) return;
       navigation.popTo('Editor', { documentId: copy.id });
-      showSnackbar({ message: t('editor.savedAs', { name: copy.name }) });
+      showSavedNotice(t('editor.savedAs', { name: copy.name }), copy);
     },
 
     async shareDocument() {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/components/overlay/overlayStore';
 import { runWithProgress } from '@/components/overlay/ProgressSheet';
-import { promptText } from '@/components/overlay/TextPromptSheet';
+import { usePagePrompt } from '@/components/page/usePagePrompt';
 import type { LibraryDocument } from '@/domain/document';
-import { parsePageNumber, formatPageRange, type PageRange } from '@/domain/pages/pageRanges';
+import { formatPageRange, type PageRange } from '@/domain/pages/pageRanges';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useDocumentAccess } from '@/hooks/useDocumentAccess';
-import { useEditSessions } from '@/hooks/useEditSession';
+import { useEditAdder } from '@/hooks/useEditSession';
 import { useRewriteConsent } from '@/hooks/useRewriteConsent';
 import { useServices } from '@/hooks/useServices';
 import { extractPages, splitDocument } from '@/services/editSession/editedOutputs';
@@ -21,9 +21,10 @@ export type PageCommands = Record<CommandName, (pageIndexes: number[]) => void>;
 export function usePageCommands(document: LibraryDocument, pageCount: number): PageCommands {
   const { t } = useTranslation();
   const services = useServices();
-  const sessions = useEditSessions();
+  const addEdit = useEditAdder(document.id);
   const navigation = useAppNavigation();
   const requestConsent = useRewriteConsent();
+  const promptPageIndex = usePagePrompt();
   const { unlockDocument } = useDocumentAccess();
   const { id: documentId, name } = document;
 
@@ -56,27 +57,19 @@ export function usePageCommands(document: LibraryDocument, pageCount: number): P
     showSnackbar({ message: t('split.done', { count: parts.length }), action });
   });
 
-  const [startMove] = useAction((pageIndexes: number[]) => {
-    const max = pageCount - pageIndexes.length + 1;
-    const rangeMessage = t('editor.numberRange', { max });
-    return promptText({
+  const [startMove] = useAction(async (pageIndexes: number[]) => {
+    const targetIndex = await promptPageIndex({
       title: t('editor.moveTitle', { count: pageIndexes.length }),
       label: t('editor.movePosition'),
       submitLabel: t('editor.moveSubmit'),
-      inputMode: 'numeric',
-      getHint: () => rangeMessage,
-      getError: (text) => (text !== '' && parsePageNumber(text, max) === null ? rangeMessage : undefined),
-      submitText: async (text) => {
-        const targetIndex = (parsePageNumber(text, max) ?? 1) - 1;
-        sessions.addEdit(documentId, { type: 'reorder', pageIndexes, payload: { targetIndex } });
-      },
+      maxPageNumber: pageCount - pageIndexes.length + 1,
     });
+    if (targetIndex !== undefined) addEdit({ type: 'reorder', pageIndexes, payload: { targetIndex } });
   });
 
   return {
-    rotatePages: (pageIndexes) =>
-      sessions.addEdit(documentId, { type: 'rotate', pageIndexes, payload: { degrees: 90 } }),
-    deletePages: (pageIndexes) => sessions.addEdit(documentId, { type: 'delete', pageIndexes, payload: null }),
+    rotatePages: (pageIndexes) => addEdit({ type: 'rotate', pageIndexes, payload: { degrees: 90 } }),
+    deletePages: (pageIndexes) => addEdit({ type: 'delete', pageIndexes, payload: null }),
     cropPages: (pageIndexes) => navigation.navigate('Crop', { documentId, pageIndexes }),
     movePages: startMove,
     extractPages: startExtraction,

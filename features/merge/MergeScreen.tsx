@@ -43,17 +43,18 @@ function BlockingBanner({ entry }: { entry: MergeEntry }): ReactElement {
   );
 }
 
-export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactElement {
+export function MergeScreen({ navigation }: ScreenProps<'Merge'>): ReactElement {
   const { t } = useTranslation();
   const { contentWidth, gutter } = useLayout();
   const { fontScale } = useWindowDimensions();
   const { pickAndImportPdfs } = useImport();
   const hasLibraryDocuments = useLibraryContents().documents.length > 0;
   const mergeDocuments = useMerge();
-  const { entries, ...list } = useMergeList(route.params?.documentIds ?? []);
+  const { entries, ...list } = useMergeList();
   const [controller] = useState(() => new DragController());
   const getMoveActions = useMoveActions(entries.length, list.moveEntry);
 
+  const [startUnlocking] = useAction(list.unlockEntry);
   const [addDocuments] = useAction(async () => {
     const choice = hasLibraryDocuments ? await chooseMergeSources() : 'browse';
     if (choice)
@@ -99,7 +100,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>): ReactE
             position={slotIndex + 1}
             cellSize={cellSize}
             moveActions={getMoveActions(index)}
-            onUnlock={isLocked(entry) ? () => void list.unlockEntry(entry) : undefined}
+            onUnlock={isLocked(entry) ? () => startUnlocking(entry) : undefined}
             onRemove={() => !controller.isDragging() && list.removeEntry(entry)}
           />
         )}

@@ -28,9 +28,10 @@ export function isLocked(entry: MergeEntry): boolean {
   return entry.error?.code === 'passwordRequired';
 }
 
-export function useMergeList(initialDocumentIds: string[]): MergeList {
+export function useMergeList(): MergeList {
   const { library } = useServices();
   const { unlockDocument } = useDocumentAccess();
+  const [entries, setEntries] = useState<MergeEntry[]>([]);
 
   function readStatus(documentId: string): Omit<MergeEntry, 'id'> {
     const document = library.getDocument(documentId);
@@ -40,8 +41,6 @@ export function useMergeList(initialDocumentIds: string[]): MergeList {
       : undefined;
     return { document, error };
   }
-  const createEntry = (documentId: string): MergeEntry => ({ id: createId(), ...readStatus(documentId) });
-  const [entries, setEntries] = useState(() => initialDocumentIds.map(createEntry));
 
   function updateEntries(documentId: string, changes: Partial<MergeEntry>): void {
     setEntries((current) =>
@@ -62,7 +61,7 @@ export function useMergeList(initialDocumentIds: string[]): MergeList {
     entries,
     unlockEntry,
     async addDocuments(documents) {
-      const newEntries = documents.map((document) => createEntry(document.id));
+      const newEntries = documents.map((document) => ({ id: createId(), ...readStatus(document.id) }));
       setEntries((current) => [...current, ...newEntries]);
       for (const entry of newEntries) await unlockEntry(entry);
     },

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
 import { FormField } from '@/components/FormField';
 import { SegmentedPicker } from '@/components/SegmentedPicker';
 import { Column, Row } from '@/components/Stack';
 import { StampToolScreen } from '@/components/StampToolScreen';
+import { ToggleSwitch } from '@/components/ToggleSwitch';
+import { SPACING } from '@/constants/theme';
 import {
   DEFAULT_NUMBER_STYLE,
   NUMBER_FORMATS,
@@ -66,10 +69,21 @@ export function PageNumbersScreen({ route }: ScreenProps<'PageNumbers'>): ReactE
         </Column>
       </Row>
       <AppearanceControls numberStyle={style} onStyleChange={updateStyle} />
+      <Row gap="md" style={styles.switchRow}>
+        <AppText aria-hidden variant="control">
+          {t('pageNumbers.skipFirstPage')}
+        </AppText>
+        <ToggleSwitch
+          label={t('pageNumbers.skipFirstPage')}
+          value={style.skipsFirstPage ?? false}
+          onValueChange={(skipsFirstPage) => updateStyle({ skipsFirstPage })}
+        />
+      </Row>
     </StampToolScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  switchRow: { justifyContent: 'space-between', marginTop: -SPACING.sm },
   placement: { alignItems: 'flex-start' },
 });

@@ -10,6 +10,11 @@ import type { LibraryDocument } from '@/domain/document';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useEditHistory } from '@/hooks/useEditSession';
 
+export interface PasswordFormProps {
+  document: LibraryDocument;
+  onDone: () => void;
+}
+
 interface ProtectLayoutProps {
   document: LibraryDocument;
   subtitle: string;

@@ -3,27 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/AppButton';
 import { Card } from '@/components/Card';
-import { showSnackbar } from '@/components/overlay/overlayStore';
 import { runWithProgress } from '@/components/overlay/ProgressSheet';
 import { PasswordField } from '@/components/PasswordField';
-import type { LibraryDocument } from '@/domain/document';
 import { hasErrorCode } from '@/domain/errors';
 import { useAction } from '@/hooks/useAction';
 import { useRewriteConsent } from '@/hooks/useRewriteConsent';
+import { useSavedNotice } from '@/hooks/useSavedNotice';
 import { useServices } from '@/hooks/useServices';
 import { removeDocumentPassword } from '@/services/editSession/editedOutputs';
-import { ProtectLayout } from './ProtectLayout';
+import { ProtectLayout, type PasswordFormProps } from './ProtectLayout';
 
-export function RemovePasswordForm({
-  document,
-  onDone,
-}: {
-  document: LibraryDocument;
-  onDone: () => void;
-}): ReactElement {
+export function RemovePasswordForm({ document, onDone }: PasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const requestConsent = useRewriteConsent();
+  const showSavedNotice = useSavedNotice();
   const [password, setPassword] = useState('');
   const [rejectedPassword, setRejectedPassword] = useState<string>();
 
@@ -31,15 +25,15 @@ export function RemovePasswordForm({
     const hasConsented = rejectedPassword !== undefined;
     if (password === '' || !(hasConsented || (await requestConsent(document)))) return;
     try {
-      await runWithProgress(t('protect.remove.running'), ({ signal }) =>
+      const savedDocument = await runWithProgress(t('protect.remove.running'), ({ signal }) =>
         removeDocumentPassword(services, document.id, { password, signal }),
       );
+      showSavedNotice(t('protect.remove.done'), savedDocument);
+      onDone();
     } catch (error) {
-      if (hasErrorCode(error, 'wrongPassword')) return setRejectedPassword(password);
-      throw error;
+      if (!hasErrorCode(error, 'wrongPassword')) throw error;
+      setRejectedPassword(password);
     }
-    showSnackbar({ message: t('protect.remove.done') });
-    onDone();
   });
 
   return (
@@ -62,6 +56,7 @@ export function RemovePasswordForm({
           value={password}
           hint={t('protect.remove.hint')}
           error={password === rejectedPassword ? t('errors.wrongPassword') : undefined}
+          autoFocus
           enterKeyHint="done"
           onChangeText={setPassword}
           onSubmitEditing={() => submitForm()}

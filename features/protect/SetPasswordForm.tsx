@@ -5,21 +5,22 @@ import type { TextInput } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { Card } from '@/components/Card';
 import { InlineBanner } from '@/components/InlineBanner';
-import { showSnackbar } from '@/components/overlay/overlayStore';
 import { runWithProgress } from '@/components/overlay/ProgressSheet';
 import { PasswordField } from '@/components/PasswordField';
-import type { LibraryDocument } from '@/domain/document';
 import { MIN_PASSWORD_LENGTH, isPasswordLongEnough } from '@/domain/pages/password';
+import { hasDetachedTimestamp } from '@/domain/security/signatureApplication';
 import { useAction } from '@/hooks/useAction';
 import { useRewriteConsent } from '@/hooks/useRewriteConsent';
+import { useSavedNotice } from '@/hooks/useSavedNotice';
 import { useServices } from '@/hooks/useServices';
 import { protectDocument } from '@/services/editSession/editedOutputs';
-import { ProtectLayout } from './ProtectLayout';
+import { ProtectLayout, type PasswordFormProps } from './ProtectLayout';
 
-export function SetPasswordForm({ document, onDone }: { document: LibraryDocument; onDone: () => void }): ReactElement {
+export function SetPasswordForm({ document, onDone }: PasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const requestConsent = useRewriteConsent();
+  const showSavedNotice = useSavedNotice();
   const confirmationRef = useRef<TextInput>(null);
   const [password, setPassword] = useState('');
   const [confirmation, setConfirmation] = useState('');
@@ -28,10 +29,10 @@ export function SetPasswordForm({ document, onDone }: { document: LibraryDocumen
   const [submitForm, isSubmitting] = useAction(async () => {
     setWasSubmitted(true);
     if (!isPasswordLongEnough(password) || confirmation !== password || !(await requestConsent(document))) return;
-    await runWithProgress(t('protect.set.running'), ({ signal }) =>
+    const savedDocument = await runWithProgress(t('protect.set.running'), ({ signal }) =>
       protectDocument(services, document.id, { password, signal }),
     );
-    showSnackbar({ message: t('protect.set.done') });
+    showSavedNotice(t('protect.set.done'), savedDocument);
     onDone();
   });
 
@@ -39,6 +40,7 @@ export function SetPasswordForm({ document, onDone }: { document: LibraryDocumen
   const showsLengthError = (wasSubmitted || confirmation !== '') && !isPasswordLongEnough(password);
   const showsMismatch = wasSubmitted ? confirmation !== password : !password.startsWith(confirmation);
   const lengthMessage = t('errors.passwordTooShort', { limit: MIN_PASSWORD_LENGTH });
+  const losesSignature = document.hasDigitalSignature || document.signatureApplications.some(hasDetachedTimestamp);
 
   return (
     <ProtectLayout
@@ -46,12 +48,20 @@ export function SetPasswordForm({ document, onDone }: { document: LibraryDocumen
       subtitle={t('protect.set.subtitle')}
       button={<AppButton label={t('protect.set.submit')} icon={Lock} isBusy={isSubmitting} onPress={submitForm} />}
     >
+      {losesSignature && (
+        <InlineBanner
+          tone="warning"
+          title={t(document.hasDigitalSignature ? 'signatureWarning.title' : 'signatureWarning.timeTitle')}
+          message={t('protect.set.signedHint')}
+        />
+      )}
       <Card>
         <PasswordField
           label={t('password.label')}
           value={password}
           hint={lengthMessage}
           error={showsLengthError ? lengthMessage : undefined}
+          autoFocus={!losesSignature}
           enterKeyHint="next"
           submitBehavior="submit"
           onChangeText={setPassword}

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
@@ -9,15 +10,20 @@ import { IconButton } from '@/components/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { TextSearch } from './useTextSearch';
 
+function getStatusKey({ hasFailed, isComplete, hasText }: TextSearch): ParseKeys {
+  if (hasFailed) return 'common.errorTitle';
+  if (!isComplete) return 'reader.searching';
+  return hasText ? 'reader.noMatches' : 'reader.noText';
+}
+
 export function MatchBar({ search }: { search: TextSearch }): ReactElement {
   const { t } = useTranslation();
-  const { currentMatch, ordinal, totalCount, isComplete, hasText, stepMatch } = search;
+  const { currentMatch, ordinal, totalCount, stepMatch } = search;
   if (!currentMatch) {
-    const outcome = t(hasText ? 'reader.noMatches' : 'reader.noText');
     return (
       <FloatingBar style={styles.message}>
         <AppText variant="control" aria-live="polite" isCentered>
-          {isComplete ? outcome : t('reader.searching')}
+          {t(getStatusKey(search))}
         </AppText>
       </FloatingBar>
     );

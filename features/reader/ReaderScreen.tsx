@@ -1,3 +1,4 @@
+import Highlighter from 'lucide-react-native/icons/highlighter';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
@@ -51,12 +52,20 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
           isSearching ? (
             <IconButton icon={X} label={t('reader.closeSearch')} variant="onGradient" onPress={closeSearch} />
           ) : (
-            <IconButton
-              icon={Search}
-              label={t('actions.search')}
-              variant="onGradient"
-              onPress={() => setIsSearching(true)}
-            />
+            <>
+              <IconButton
+                icon={Highlighter}
+                label={t('editor.tools.Annotate')}
+                variant="onGradient"
+                onPress={() => navigation.navigate('Annotate', { documentId, pageIndex })}
+              />
+              <IconButton
+                icon={Search}
+                label={t('actions.search')}
+                variant="onGradient"
+                onPress={() => setIsSearching(true)}
+              />
+            </>
           )
         }
       >

@@ -14,6 +14,7 @@ interface SearchProgress {
   matchCounts: number[];
   hasText: boolean;
   isComplete: boolean;
+  hasFailed?: boolean;
 }
 
 export interface TextSearch extends SearchProgress {
@@ -50,7 +51,12 @@ function useSearchProgress(source: PdfSource, pages: EditedPage[] | undefined, q
         setProgress({ query, matchCounts, hasText, isComplete: matchCounts.length === pages.length });
       }
     };
-    const timer = setTimeout(() => searchPages().catch(reportError), TYPING_DELAY_MS);
+    const handleFailure = (error: unknown): void => {
+      if (signal.aborted) return;
+      setProgress({ ...NO_PROGRESS, query, hasFailed: true });
+      reportError(error);
+    };
+    const timer = setTimeout(() => searchPages().catch(handleFailure), TYPING_DELAY_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();

@@ -1,5 +1,6 @@
 // Each function writes a document's pending edits into the library. The caller has warned about signatures.
 import type { LibraryDocument } from '@/domain/document';
+import { throwIfCancelled } from '@/domain/errors';
 import type { CountProgress } from '@/domain/operations';
 import type { ApplyEditsRequest } from '@/domain/pages/operations';
 import type { PageRange } from '@/domain/pages/pageRanges';
@@ -75,6 +76,7 @@ export async function splitDocument(
     const { parts } = await engine.run('pages.splitPdf', { ...request, outputDirectoryUri }, callOptions);
     // The first part is added last, so that it is first in a list sorted by date.
     for (const part of [...parts].reverse()) {
+      throwIfCancelled(callOptions.signal);
       const pdf = { uri: part.uri, summary: part, password: request.source.password };
       documents.unshift(await library.addDocument(pdf, getPartName(part.range), 'split'));
     }
@@ -92,26 +94,27 @@ export async function protectDocument(
   services: AppServices,
   documentId: string,
   { password, signal }: { password: string; signal?: AbortSignal },
-): Promise<void> {
+): Promise<LibraryDocument> {
   const { engine, library, temporaryFiles } = services;
   const request = { ...createEditRequest(services, documentId), newPassword: password };
-  await temporaryFiles.withFileUri(async (uri) => {
+  const document = await temporaryFiles.withFileUri(async (uri) => {
     const summary = await engine.run('pages.protectPdf', { ...request, outputUri: uri }, { signal });
-    await library.replaceDocument(documentId, { uri, summary, password }, { keepsPrevious: false });
+    return library.replaceDocument(documentId, { uri, summary, password }, { keepsPrevious: false });
   });
   await temporaryFiles.discardSharedCopies();
+  return document;
 }
 
-export async function removeDocumentPassword(
+export function removeDocumentPassword(
   services: AppServices,
   documentId: string,
   { password, signal }: { password: string; signal?: AbortSignal },
-): Promise<void> {
+): Promise<LibraryDocument> {
   const { engine, library, temporaryFiles } = services;
   const request = createEditRequest(services, documentId);
   const source = { ...request.source, password };
-  await temporaryFiles.withFileUri(async (uri) => {
+  return temporaryFiles.withFileUri(async (uri) => {
     const summary = await engine.run('pages.removePassword', { ...request, source, outputUri: uri }, { signal });
-    await library.replaceDocument(documentId, { uri, summary }, { keepsPrevious: false });
+    return library.replaceDocument(documentId, { uri, summary }, { keepsPrevious: false });
   });
 }

@@ -56,7 +56,7 @@ export function SignScreen({ navigation, route }: ScreenProps<'Sign'>): ReactEle
   const signaturesLoad = useSignatures();
   const target = targetLoad.value;
   const signatures = signaturesLoad.value ?? [];
-  const placement = usePlacement(target, signatures, route.params.pageIndex);
+  const placement = usePlacement(target, signatures);
   const [unlockedCertificate, setUnlockedCertificate] = useState<UnlockedCertificate | null>(null);
   const signWithPrompts = useDocumentSigner();
   const failedLoad = [targetLoad, signaturesLoad].find(({ hasFailed }) => hasFailed);

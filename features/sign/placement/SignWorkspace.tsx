@@ -2,8 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineBanner } from '@/components/InlineBanner';
-import { PageCanvas } from '@/components/page/PageCanvas';
-import { Skeleton } from '@/components/Skeleton';
+import { PageSkeleton } from '@/components/page/PagePlaceholder';
 import { ToolWorkspace, useIsSideBySide } from '@/components/ToolWorkspace';
 import type { SavedSignature } from '@/services/signing/SignatureLibrary';
 import { PlacementCanvas } from './PlacementCanvas';
@@ -19,8 +18,6 @@ interface SignWorkspaceProps {
   /** Controls under the signatures. */
   children: ReactNode;
 }
-
-const SKELETON_PAGE_SIZE = { width: 1, height: Math.SQRT2 };
 
 /** The page and its controls: one above the other, or side by side where there is room. */
 export function SignWorkspace({ target, signatures, placement, children }: SignWorkspaceProps): ReactElement {
@@ -40,11 +37,7 @@ export function SignWorkspace({ target, signatures, placement, children }: SignW
   );
   return (
     <ToolWorkspace controls={controls}>
-      {target ? (
-        <PlacementCanvas target={target} placement={placement} />
-      ) : (
-        <PageCanvas pageSize={SKELETON_PAGE_SIZE}>{(size) => <Skeleton style={size} />}</PageCanvas>
-      )}
+      {target ? <PlacementCanvas target={target} placement={placement} /> : <PageSkeleton />}
     </ToolWorkspace>
   );
 }

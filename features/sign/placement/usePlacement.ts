@@ -31,13 +31,9 @@ interface Selection {
 }
 
 /** The signature keeps its position and size when the user changes the page or chooses another signature. */
-export function usePlacement(
-  target: SigningTarget | undefined,
-  signatures: SavedSignature[],
-  initialPageIndex?: number,
-): Placement {
+export function usePlacement(target: SigningTarget | undefined, signatures: SavedSignature[]): Placement {
   const [selection, setSelection] = useState<Selection>({ signatureId: null, knownIds: [] });
-  const [chosenPageIndex, setPageIndex] = useState(initialPageIndex);
+  const [chosenPageIndex, setPageIndex] = useState<number>();
   const [chosenRect, setRect] = useState<Rect>();
   const selectSignature = (signatureId: string | null): void =>
     setSelection({ signatureId, knownIds: signatures.map(({ id }) => id) });

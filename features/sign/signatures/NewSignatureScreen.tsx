@@ -3,7 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { showAlert } from '@/components/overlay/AlertDialog';
 import { Screen, ScreenScrollView } from '@/components/Screen';
@@ -77,8 +77,7 @@ export function NewSignatureScreen({ navigation }: ScreenProps<'NewSignature'>):
           ]}
           onValueChange={setKind}
         />
-        {/* The pad stays mounted, because it holds the drawing. */}
-        <View style={kind !== 'drawn' && { display: 'none' }}>
+        <View aria-hidden={kind !== 'drawn'} collapsable={false} style={kind !== 'drawn' && styles.hiddenPad}>
           <DrawingPad hasStrokes={strokes.length > 0} onStrokesChange={setStrokes} />
         </View>
         {kind === 'typed' && <TypingForm graphic={typedGraphic} onGraphicChange={setTypedGraphic} />}
@@ -89,3 +88,8 @@ export function NewSignatureScreen({ navigation }: ScreenProps<'NewSignature'>):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The pad's WebView holds the drawing, and iOS destroys a native view that has `display: 'none'`.
+  hiddenPad: { position: 'absolute', width: '100%', height: 0, overflow: 'hidden' },
+});

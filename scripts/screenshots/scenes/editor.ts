@@ -2,7 +2,7 @@ import type { Point } from '@/domain/geometry';
 import type { Scenario, ScenarioContext } from '@/scripts/screenshots/scenario';
 import { getCenter } from '@/testing/AppDriver';
 import { holdFinger } from '@/testing/holdFinger';
-import { createTextPdf, encryptPdf } from '@/testing/pdfFixtures';
+import { addSignatureField, createTextPdf, encryptPdf } from '@/testing/pdfFixtures';
 import { readSample } from '@/testing/samples';
 
 function getTileCenter({ app, t }: ScenarioContext, number: number): Promise<Point> {
@@ -81,6 +81,14 @@ export const SCENARIOS: Record<string, Scenario> = {
     await captureScreen('protect-remove');
   },
 
+  async protectSignedDocument({ app, t, captureScreen }) {
+    await app.pickFiles(t('actions.open'), {
+      'Service Agreement.pdf': await addSignatureField(readSample('agreement')),
+    });
+    await app.tapButton(t('editor.tools.Protect'));
+    await captureScreen('protect-signed');
+  },
+
   async mergeDocuments({ app, t, captureScreen }) {
     await app.pickFiles(t('actions.open'), {
       'Tax return.pdf': await encryptPdf(await createTextPdf(2), 'abcd'),
@@ -100,5 +108,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await app.getByRole('textbox', t('password.label')).waitFor();
     await app.tapButton(t('actions.close'));
     await captureScreen('merge-locked');
+    await app.tapButton(t('merge.remove', { name: 'Tax return' }));
+    await captureScreen('merge');
   },
 };

@@ -53,6 +53,9 @@ export const SCENARIOS: Record<string, Scenario> = {
     await app.tapButton(t('actions.more'));
     await app.tapButton(t('editor.read'));
     await captureScreen('reader');
+    await app.tapButton(t('common.numberOfTotal', { number: 1, total: 12 }));
+    await captureScreen('reader-go-to-page');
+    await app.tapButton(t('actions.close'));
     await app.tapButton(t('actions.search'));
     await app.getByRole('searchbox', t('reader.search')).fill('path');
     await app.getButton(t('reader.nextMatch')).waitFor();

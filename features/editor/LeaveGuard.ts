@@ -1,4 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showAlert } from '@/components/overlay/AlertDialog';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -7,8 +8,11 @@ import { useDocument } from '@/hooks/useDocument';
 import { useEditHistory, useEditSessions } from '@/hooks/useEditSession';
 import { useFileCommands } from './useFileCommands';
 
-/** Asks before the screen closes with unsaved edits, also by Android's back button or iOS's swipe. */
-export function useLeaveGuard(documentId: string): void {
+/**
+ * Asks before the screen closes with unsaved edits, also by Android's back button or iOS's swipe. It is a component
+ * because `usePreventRemove` renders its caller a second time, which must not be the one that holds the pages.
+ */
+export function LeaveGuard({ documentId }: { documentId: string }): null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sessions = useEditSessions();
@@ -30,4 +34,10 @@ export function useLeaveGuard(documentId: string): void {
     navigation.dispatch(action);
   });
   usePreventRemove(hasEdits, ({ data }) => confirmLeaving(data.action));
+  // Edits that are all undone need no question, but can still hold a watermark's temporary image.
+  useEffect(
+    () => (hasEdits ? undefined : navigation.addListener('beforeRemove', () => sessions.discardEdits(documentId))),
+    [navigation, sessions, documentId, hasEdits],
+  );
+  return null;
 }

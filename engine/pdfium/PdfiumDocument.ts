@@ -22,6 +22,7 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 const FPDF_ANNOT_FLAG_HIDDEN = 2;
 const OPAQUE_WHITE = 0xffffffff;
 const TRANSPARENT_WHITE = 0x00ffffff;
+const MAX_CACHED_PAGE_COUNT = 100;
 
 function createLoadError(errorCode: number, password: string | undefined): SlimleafError {
   if (errorCode === FPDF_ERR_PASSWORD) return createPasswordError(password);
@@ -33,38 +34,44 @@ function createLoadError(errorCode: number, password: string | undefined): Sliml
 
 /** A document open in PDFium. It holds a copy of the file in the WebAssembly heap until `close`. */
 export class PdfiumDocument {
-  readonly handle: number;
+  /** The FPDF_DOCUMENT. `trimCaches` can replace it. */
+  handle = 0;
   readonly pageCount: number;
   private readonly filePointer: number;
-  private readonly formInfo: number;
-  private readonly formHandle: number;
+  private readonly fileLength: number;
+  private readonly loadedPageIndexes = new Set<number>();
+  private formInfo = 0;
+  private formHandle = 0;
 
   constructor(
     readonly pdfium: Pdfium,
     bytes: Uint8Array,
-    password?: string,
+    private readonly password?: string,
   ) {
     const body = bytes.subarray(readHeader(bytes).offset);
     this.filePointer = allocateMemory(pdfium, body.length);
+    this.fileLength = body.length;
     getHeap(pdfium).set(body, this.filePointer);
-    this.handle =
-      (password && pdfium.FPDF_LoadMemDocument(this.filePointer, body.length, password)) ||
-      pdfium.FPDF_LoadMemDocument(this.filePointer, body.length, '');
-    if (!this.handle) {
-      const errorCode = pdfium.FPDF_GetLastError();
+    try {
+      this.openHandles();
+    } catch (error) {
       freeMemory(pdfium, this.filePointer);
-      throw createLoadError(errorCode, password);
+      throw error;
     }
     this.pageCount = pdfium.FPDF_GetPageCount(this.handle);
-    this.formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
-    this.formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(this.handle, this.formInfo);
   }
 
   close(): void {
-    this.pdfium.PDFiumExt_ExitFormFillEnvironment(this.formHandle);
-    this.pdfium.PDFiumExt_CloseFormFillInfo(this.formInfo);
-    this.pdfium.FPDF_CloseDocument(this.handle);
+    this.closeHandles();
     freeMemory(this.pdfium, this.filePointer);
+  }
+
+  /** PDFium keeps every object that it has parsed until the document closes, so this reopens it. No page may be open. */
+  trimCaches(): void {
+    if (this.loadedPageIndexes.size < MAX_CACHED_PAGE_COUNT) return;
+    this.closeHandles();
+    this.openHandles();
+    this.loadedPageIndexes.clear();
   }
 
   /** Runs `action` with the FPDF_PAGE handle of a page. */
@@ -77,6 +84,7 @@ export class PdfiumDocument {
     }
     const page = this.pdfium.FPDF_LoadPage(this.handle, pageIndex);
     if (!page) throw createDamageError(`page ${pageIndex + 1} cannot be loaded`);
+    this.loadedPageIndexes.add(pageIndex);
     try {
       return action(page);
     } finally {
@@ -94,6 +102,23 @@ export class PdfiumDocument {
     return this.withPage(pageIndex, (page) =>
       this.withHiddenAnnotations(page, options.hiddenAnnotationIndexes ?? [], () => this.drawPage(page, options)),
     );
+  }
+
+  private openHandles(): void {
+    const { pdfium, filePointer, fileLength, password } = this;
+    this.handle =
+      (password && pdfium.FPDF_LoadMemDocument(filePointer, fileLength, password)) ||
+      pdfium.FPDF_LoadMemDocument(filePointer, fileLength, '');
+    if (!this.handle) throw createLoadError(pdfium.FPDF_GetLastError(), password);
+    this.formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+    this.formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(this.handle, this.formInfo);
+  }
+
+  private closeHandles(): void {
+    if (!this.handle) return;
+    this.pdfium.PDFiumExt_ExitFormFillEnvironment(this.formHandle);
+    this.pdfium.PDFiumExt_CloseFormFillInfo(this.formInfo);
+    this.pdfium.FPDF_CloseDocument(this.handle);
   }
 
   private drawPage(page: number, options: RenderOptions): Bitmap {

@@ -59,6 +59,7 @@ export async function withCachedDocument<Result>(
       const entry = await getEntry(host, source);
       if (entry.contents instanceof Uint8Array)
         entry.contents = new PdfiumDocument(pdfium, entry.contents, entry.password);
+      entry.contents.trimCaches();
       return action(entry.contents);
     });
   } catch (error) {

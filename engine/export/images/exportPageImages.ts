@@ -25,6 +25,7 @@ export function exportPageImages(
   context: OperationContext<CountProgress>,
 ): Promise<void> {
   const jobs = parsePageIndexes(pageList, document.pageCount).map((pageIndex) => async () => {
+    document.trimCaches();
     const pageSize = readPageSize(document, pageIndex);
     const size = getPageImageSize(pageSize, dpi);
     const bytes = await encodeInPool(context.pool, size, () => ({

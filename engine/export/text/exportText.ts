@@ -20,6 +20,7 @@ async function encodeBlocks(blocks: TextBlock[], format: TextFormat): Promise<Ui
 }
 
 function readBodyLines(document: PdfiumDocument, pageIndex: number): TextLine[] {
+  document.trimCaches();
   const words = readPageLines(document, pageIndex).flatMap((line) => line.words);
   return groupLines(words.filter(({ style }) => !style.isWatermark));
 }

@@ -7,7 +7,7 @@ import {
   type Rotation,
   type Size,
 } from '@/domain/geometry';
-import { getHeap, withMemory, type Pdfium } from './pdfium';
+import { getCharacterFunctions, getHeap, withMemory, type CharacterFunctions, type Pdfium } from './pdfium';
 import type { PdfiumDocument } from './PdfiumDocument';
 import { groupLines, type TextLine, type TextStyle, type TextWord } from './textLines';
 
@@ -55,13 +55,17 @@ function getUserToDisplayMatrix(document: PdfiumDocument, page: number, scratch:
 
 class WordReader {
   private readonly stylesByObject = new Map<number, TextStyle>();
+  private readonly characterFunctions: CharacterFunctions;
+  private floats = new Float32Array();
 
   constructor(
     private readonly pdfium: Pdfium,
     private readonly textPage: number,
     private readonly toDisplay: Matrix,
     private readonly scratch: number,
-  ) {}
+  ) {
+    this.characterFunctions = getCharacterFunctions(pdfium);
+  }
 
   readWords(): TextWord[] {
     const words: TextWord[] = [];
@@ -69,10 +73,11 @@ class WordReader {
     let isAfterBoundary = true;
     const characterCount = this.pdfium.FPDFText_CountChars(this.textPage);
     for (let index = 0; index < characterCount; index++) {
-      const code = this.pdfium.FPDFText_GetUnicode(this.textPage, index);
+      const code = this.characterFunctions.FPDFText_GetUnicode(this.textPage, index);
       const text = code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(Math.min(code, 0x10ffff));
-      if (text.trim() === '') isAfterSpace = true;
-      if (text.trim() === '' || text.charCodeAt(0) < SPACE) continue;
+      const isSpace = text.trim() === '';
+      if (isSpace) isAfterSpace = true;
+      if (isSpace || text.charCodeAt(0) < SPACE) continue;
 
       const rect = this.readRect(index);
       const isUnspaced = code > 0x2e7f && UNSPACED_CHARACTER.test(text);
@@ -83,36 +88,39 @@ class WordReader {
         if (word.text.length === 1 && !/[\p{L}\p{N}]/u.test(word.text)) word.style = this.readStyle(index);
         word.text += text;
         word.rect = uniteRects(word.rect, rect);
-        word.characterRects.push(...text.split('').map(() => rect));
+        word.characterRects.push(rect);
       } else {
-        const characterRects = text.split('').map(() => rect);
-        words.push({ text, rect, characterRects, hasSpaceBefore, style: this.readStyle(index) });
+        words.push({ text, rect, characterRects: [rect], hasSpaceBefore, style: this.readStyle(index) });
       }
+      const isSurrogatePair = text.length > 1;
+      if (isSurrogatePair) words[words.length - 1].characterRects.push(rect);
       isAfterSpace = code === LINE_END_HYPHEN;
       isAfterBoundary = isUnspaced;
     }
     return words;
   }
 
-  private readFloats(count: number): Float32Array {
-    return new Float32Array(getHeap(this.pdfium).buffer, this.scratch, count);
+  /** Returns the first four floats at `scratch`. The view becomes empty when the heap grows. */
+  private readFloats(): Float32Array {
+    if (this.floats.length === 0) this.floats = new Float32Array(getHeap(this.pdfium).buffer, this.scratch, 4);
+    return this.floats;
   }
 
   private readRect(index: number): Rect {
-    this.pdfium.FPDFText_GetLooseCharBox(this.textPage, index, this.scratch);
-    const box = this.readFloats(4);
+    this.characterFunctions.FPDFText_GetLooseCharBox(this.textPage, index, this.scratch);
+    const box = this.readFloats();
     return transformRect({ x: box[0], y: box[3], width: box[2] - box[0], height: box[1] - box[3] }, this.toDisplay);
   }
 
   private readStyle(index: number): TextStyle {
     const { pdfium, textPage, scratch } = this;
-    const textObject = pdfium.FPDFText_GetTextObject(textPage, index);
+    const textObject = this.characterFunctions.FPDFText_GetTextObject(textPage, index);
     const cachedStyle = this.stylesByObject.get(textObject);
     if (cachedStyle) return cachedStyle;
 
     const { name, flags } = this.readFont(index);
     pdfium.FPDFText_GetMatrix(textPage, index, scratch);
-    const [a, b, c, d] = this.readFloats(4);
+    const [a, b, c, d] = this.readFloats();
     const nominalSize = pdfium.FPDFText_GetFontSize(textPage, index);
     const end = transformPoint({ x: a * nominalSize, y: b * nominalSize }, this.toDisplay);
     const quarterTurns = Math.round(Math.atan2(end.y - this.toDisplay[5], end.x - this.toDisplay[4]) / (Math.PI / 2));

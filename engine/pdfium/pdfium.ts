@@ -4,6 +4,12 @@ import type { AssetLoader } from '@/engine/runtime/host';
 
 export type Pdfium = WrappedPdfiumModule;
 
+export interface CharacterFunctions {
+  FPDFText_GetUnicode(textPage: number, index: number): number;
+  FPDFText_GetLooseCharBox(textPage: number, index: number, rectPointer: number): number;
+  FPDFText_GetTextObject(textPage: number, index: number): number;
+}
+
 let instance: Promise<Pdfium> | null = null;
 
 async function createInstance(assets: AssetLoader): Promise<Pdfium> {
@@ -35,6 +41,11 @@ export function preloadPdfium(assets: AssetLoader): void {
 /** The view is detached when the heap grows: get it again after any PDFium call. */
 export function getHeap(pdfium: Pdfium): Uint8Array<ArrayBuffer> {
   return (pdfium.pdfium as unknown as { HEAPU8: Uint8Array<ArrayBuffer> }).HEAPU8;
+}
+
+/** Returns the functions that are called for every character, without the wrapper that costs more than they do. */
+export function getCharacterFunctions(pdfium: Pdfium): CharacterFunctions {
+  return pdfium.pdfium.wasmExports as unknown as CharacterFunctions;
 }
 
 export function allocateMemory(pdfium: Pdfium, byteLength: number): number {

@@ -31,7 +31,7 @@ function coverIntervals(segments: Segment[], intervals: Interval[] = []): Interv
   for (const interval of intervals.concat(added).sort((first, second) => first.start - second.start)) {
     const last = merged.at(-1);
     if (last && interval.start < last.end) last.end = Math.max(last.end, interval.end);
-    else merged.push({ ...interval });
+    else merged.push({ start: interval.start, end: interval.end });
   }
   return merged;
 }

@@ -73,7 +73,9 @@ function splitLine(line: TextLine, isMirrored: boolean): Segment[] {
     }
   }
   // Superscripts and the tall boxes of mathematical fonts would make a segment overlap the lines around it.
-  return parts.map(({ words, rect, widestWordRect: { y, height } }) => createSegment(words, { ...rect, y, height }));
+  return parts.map(({ words, rect: { x, width }, widestWordRect: { y, height } }) =>
+    createSegment(words, { x, y, width, height }),
+  );
 }
 
 /** In vertical writing each character is a line of its own, and the order of drawing is the order of reading. */

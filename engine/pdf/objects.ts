@@ -33,7 +33,10 @@ export function isString(object: PDFObject | undefined): object is PDFString | P
 }
 
 export function getEntry(dictionary: PDFDict | undefined, key: string): PDFObject | undefined {
-  return dictionary?.lookup(toKey(key));
+  // PDFDict.lookup does the same, but copies its arguments three times.
+  const entry = dictionary?.get(toKey(key));
+  const object = entry instanceof PDFRef ? dictionary?.context.lookup(entry) : entry;
+  return object === PDFNull ? undefined : object;
 }
 
 export function getRef(dictionary: PDFDict | undefined, key: string): PDFRef | undefined {
@@ -89,7 +92,8 @@ export function getText(dictionary: PDFDict | undefined, key: string): string | 
 /** Returns the resolved elements of an array, a lone value as one element, and nothing for a missing entry. */
 export function getElements(dictionary: PDFDict | undefined, key: string): PDFObject[] {
   const entry = getEntry(dictionary, key);
-  if (entry instanceof PDFArray) return entry.asArray().map((_, index) => entry.lookup(index) ?? PDFNull);
+  if (entry instanceof PDFArray)
+    return entry.asArray().map((element) => dictionary?.context.lookup(element) ?? PDFNull);
   return entry ? [entry] : [];
 }
 

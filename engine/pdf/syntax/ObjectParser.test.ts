@@ -46,6 +46,14 @@ describe('ObjectParser', () => {
     expect(parseText('/A#2fB')).toBe(PDFName.of('A/B'));
   });
 
+  it('distinguishes names that have the same hash', () => {
+    expect(formatObject(parseText('[/Aa /BB /Aa]'))).toBe('[/Aa/BB/Aa]');
+  });
+
+  it('does not take a keyword that starts with R for a reference', () => {
+    expect(formatObject(parseText('[1 0 RG]'))).toBe('[1 0 null]');
+  });
+
   it('skips comments between tokens', () => {
     expect(formatObject(parseText('[1 % two\n 3]'))).toBe('[1 3]');
   });

@@ -6,6 +6,7 @@ const esModuleDirectories = Object.keys(packages)
   .filter((directory) => require(`./${directory}/package.json`).type === 'module')
   .map((directory) => directory.replace('node_modules/', ''));
 
+const ENGINE_FILE_PATTERN = `(?<!/services|/generated)/(engine|node_modules/(${esModuleDirectories.join('|')}))/.*\\.(ts|js|mjs)$`;
 const ESBUILD_TRANSFORMER = '<rootDir>/testing/esbuildTransformer.js';
 
 const commonOptions = {
@@ -46,7 +47,7 @@ function createPhoneProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/testing/phoneSetup.tsx'],
     transform: {
       // The engine never runs on Hermes, so screen tests compile it as the Node tests do.
-      [`^${__dirname}/(engine|node_modules/(${esModuleDirectories.join('|')}))/.*\\.(ts|js|mjs)$`]: ESBUILD_TRANSFORMER,
+      [ENGINE_FILE_PATTERN]: ESBUILD_TRANSFORMER,
       '\\.[jt]sx?$': babelTransform,
       '\\.mjs$': babelTransform,
       '\\.bin$': 'jest-expo/src/preset/assetFileTransformer.js',

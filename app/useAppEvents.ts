@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { runWithProgress } from '@/components/overlay/ProgressSheet';
+import { throwIfCancelled } from '@/domain/errors';
 import { useSystemAutomation } from '@/features/automation/useSystemAutomation';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAction, useErrorReporter } from '@/hooks/useAction';
@@ -10,6 +11,7 @@ import { useGlobalShortcut } from '@/hooks/useShortcut';
 import type { AppServices } from '@/services/AppServices';
 import type { IncomingFilesListener } from '@/services/device/IncomingFiles';
 import { getEditSessions } from '@/services/editSession/EditSessions';
+import { lockDocuments } from '@/services/library/documentCleanup';
 
 function hasPendingEdits(services: AppServices): boolean {
   return Object.values(getEditSessions(services).store.getState()).some(({ edits }) => edits.length > 0);
@@ -20,13 +22,18 @@ export function useAppEvents(): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const services = useServices();
-  const { incomingFiles, library, pagePreviews } = services;
+  const { incomingFiles, temporaryFiles } = services;
   const { openFiles, pickAndOpenFiles } = useImport();
   const reportError = useErrorReporter();
 
   const receiveFiles = useEffectEvent<IncomingFilesListener>((pendingFiles, origin) => {
     const isForBatch = origin?.isDirectory || navigation.getState().routes.at(-1)?.name === 'Batch';
-    runWithProgress(t('import.opening'), () => pendingFiles)
+    runWithProgress(t('import.opening'), async ({ signal }) => {
+      const files = await pendingFiles;
+      if (signal.aborted) await temporaryFiles.discardFiles(files);
+      throwIfCancelled(signal);
+      return files;
+    })
       .then((files) => (isForBatch ? navigation.navigate('Batch', { files }) : openFiles(files)))
       .catch(reportError);
   });
@@ -40,12 +47,5 @@ export function useAppEvents(): void {
   useEffect(() => services.desktopShell?.addCloseGuard(() => hasPendingEdits(services)), [services]);
 
   // Returning to the tabs closes every document, so each is locked again.
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        library.clearPasswords();
-        pagePreviews.clearProtectedEntries();
-      }),
-    [navigation, library, pagePreviews],
-  );
+  useEffect(() => navigation.addListener('focus', () => void lockDocuments(services)), [navigation, services]);
 }

@@ -37,6 +37,10 @@ export class TemporaryFiles {
     await this.fileStore.deleteEntry(uri).catch(() => undefined);
   }
 
+  async discardFiles(files: readonly { uri: string }[]): Promise<void> {
+    await Promise.all(files.map(({ uri }) => this.discardEntry(uri)));
+  }
+
   /** Runs `action` with a new file URI, and deletes the file afterwards unless `action` moved it. */
   async withFileUri<Result>(action: (uri: string) => Promise<Result>, extension?: string): Promise<Result> {
     const uri = this.createFileUri(extension);

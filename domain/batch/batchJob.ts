@@ -51,9 +51,13 @@ export function rejectItem(item: BatchItem, cause: unknown): BatchItem {
 /** A file with another extension is skipped unread: it may be a video of several gigabytes. */
 export function createBatchItem(file: BatchFile): BatchItem {
   const item: BatchItem = { ...file, status: 'queued', outputUri: null, savedBytes: 0, targetMet: null, error: null };
+  if (mayBePdf(file.name)) return item;
   const { extension } = splitFileName(file.name);
-  if (extension === 'pdf' || extension === '') return item;
   return rejectItem(item, new SlimleafError('notPdf', `not a PDF: the extension is .${extension}`));
+}
+
+export function mayBePdf(fileName: string): boolean {
+  return ['pdf', ''].includes(splitFileName(fileName).extension);
 }
 
 export function computeBatchTotals(items: BatchItem[]): BatchTotals {

@@ -49,7 +49,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
       if (converted.length === 0 && files === routeFiles) navigation.goBack();
       else showDocuments([...imported, ...converted]);
     } finally {
-      await Promise.all(sources.map(({ uri }) => temporaryFiles.discardEntry(uri)));
+      await temporaryFiles.discardFiles(sources);
     }
   }
 

@@ -18,7 +18,7 @@ export function useImageList(): ImageList {
 
   useEffect(() => {
     const ownedFiles = ownedFilesRef.current;
-    return () => ownedFiles.forEach(({ uri }) => void temporaryFiles.discardEntry(uri));
+    return () => void temporaryFiles.discardFiles(ownedFiles);
   }, [temporaryFiles]);
 
   return {

@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useDocumentAccess } from '@/hooks/useDocumentAccess';
 import { useDocumentSharing } from '@/hooks/useDocumentSharing';
 import { useServices } from '@/hooks/useServices';
+import { deleteDocumentAndCopies } from '@/services/library/documentCleanup';
 
 type DocumentAction = (document: LibraryDocument) => Promise<unknown>;
 
@@ -28,7 +29,8 @@ interface DocumentActions {
 export function useDocumentActions(): DocumentActions {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { library } = useServices();
+  const services = useServices();
+  const { library } = services;
   const { unlockDocument } = useDocumentAccess();
   const { shareDocument, saveDocumentsToFiles } = useDocumentSharing();
 
@@ -62,7 +64,7 @@ export function useDocumentActions(): DocumentActions {
         confirmLabel: t(reason === 'delete' ? 'actions.delete' : 'actions.remove'),
         isDestructive: true,
       });
-      if (isConfirmed) await library.deleteDocument(id);
+      if (isConfirmed) await deleteDocumentAndCopies(services, id);
     };
 
   const showDocumentMenu: DocumentAction = async (document) => {

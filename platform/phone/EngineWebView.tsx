@@ -25,6 +25,9 @@ export function EngineWebView({ transport }: { transport: WebViewTransport }): R
         key={key}
         ref={webViewRef}
         source={PAGE_SOURCE}
+        // On iOS, a WebView otherwise resets the status bar's style whenever a window, such as the keyboard's, appears.
+        autoManageStatusBarEnabled={false}
+        fraudulentWebsiteWarningEnabled={false}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isEngineRequest}
         onMessage={(event) => listener.onMessage(event.nativeEvent.data)}

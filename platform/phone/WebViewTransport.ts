@@ -20,6 +20,8 @@ interface OpenPage {
 export class WebViewTransport implements EngineTransport {
   readonly limits = PHONE_ENGINE_LIMITS;
   readonly store = createStore<{ page: OpenPage | null }>(() => ({ page: null }));
+  /** On Android, each new Asset hashes its whole file, which must not happen for every chunk. */
+  private readonly assets = new Map<string, Asset>();
 
   constructor(private readonly fileStore: FileStore) {}
 
@@ -33,8 +35,11 @@ export class WebViewTransport implements EngineTransport {
   }
 
   async readAssetChunk(name: string, position: number): Promise<FileChunk> {
+    // The system may have emptied the cache since the last read, so the first chunk locates the file again.
+    const asset = (position > 0 && this.assets.get(name)) || Asset.fromModule(ENGINE_ASSET_MODULES[name]);
+    this.assets.set(name, asset);
     // In a release build nothing is downloaded: this resolves to a file in the app bundle, or to a cached copy of it.
-    const asset = await Asset.fromModule(ENGINE_ASSET_MODULES[name]).downloadAsync();
+    await asset.downloadAsync();
     return this.fileStore.readChunk(asset.localUri ?? asset.uri, position);
   }
 }

@@ -106,6 +106,25 @@ describe('the phone file picker', () => {
   });
 });
 
+describe('picking a directory', () => {
+  function pickDirectoryOf(names: string[]) {
+    const directory = new Directory(Paths.document, createId());
+    names.forEach((name) => createFile(directory, name));
+    Directory.pickDirectoryAsync = async () => directory;
+    return createPhoneFilePicker(fileStore).pickDirectoryFiles();
+  }
+
+  it('returns the visible files in name order', async () => {
+    const files = await pickDirectoryOf(['Part 10.pdf', '.DS_Store', 'Part 2.pdf']);
+    expect(files.map(({ name }) => name)).toEqual(['Part 2.pdf', 'Part 10.pdf']);
+  });
+
+  it('copies a PDF but not a video', async () => {
+    const files = await pickDirectoryOf(['A.pdf', 'B.mov']);
+    expect(files.map(({ uri }) => new File(uri).exists)).toEqual([true, false]);
+  });
+});
+
 describe('the phone share target', () => {
   const shareTarget = createPhoneShareTarget(fileStore);
   const createOutgoingFile = () => ({
@@ -117,6 +136,25 @@ describe('the phone share target', () => {
   it('shares a copy under the name that the user knows', async () => {
     await shareTarget.shareFile(createOutgoingFile());
     expect(new File(jest.mocked(shareAsync).mock.calls[0][0]).name).toBe('Report.pdf');
+  });
+
+  it.each([
+    ['ios', false],
+    ['android', true],
+  ])('on %s, whether the copy outlives the share sheet is %s', async (system, expected) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    await shareTarget.shareFile(createOutgoingFile());
+    expect(new File(jest.mocked(shareAsync).mock.lastCall[0]).exists).toBe(expected);
+  });
+
+  it("avoids a display name that an Android provider's URI does not show", async () => {
+    const directory = new Directory(Paths.document, createId());
+    directory.create();
+    jest.spyOn(directory, 'list').mockReturnValue([new File('content://com.example.drive/document/17')]);
+    jest.mocked(automationModule.getDisplayName).mockResolvedValueOnce('Report.pdf');
+    Directory.pickDirectoryAsync = async () => directory;
+    await shareTarget.saveFiles([createOutgoingFile()]);
+    expect(new File(directory, 'Report (2).pdf').exists).toBe(true);
   });
 
   it('saves beside a file of the same name', async () => {

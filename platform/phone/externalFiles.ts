@@ -10,6 +10,13 @@ import { isInsideDirectory } from '@/services/device/FileStore';
 import type { TemporaryFiles } from '@/services/TemporaryFiles';
 import { attemptWrite } from './attemptWrite';
 import { automationModule } from './automation/nativeModule';
+import { prepareDestination } from './phoneFileStore';
+
+interface ExternalFile {
+  file: File;
+  /** The name that the user knows. */
+  name: string;
+}
 
 /** On iOS, and on Android. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
@@ -30,42 +37,52 @@ export function isSuppliedFileUri(uri: string): boolean {
   return Platform.OS === 'ios' ? isInboxUri(uri) : isForeignContentUri(uri);
 }
 
+/** `File.name` is the end of the URI, which for an Android content provider is often only a document ID. */
 async function readDisplayName(file: File): Promise<string> {
   const providerName = file.uri.startsWith('content://') ? await automationModule?.getDisplayName(file.uri) : null;
   return providerName ?? file.name;
 }
 
-/** The copy's path never contains the display name: a content provider chooses that name, and it may hold `../`. */
-export async function copyExternalFile(file: File, temporaryFiles: TemporaryFiles): Promise<PickedFile> {
-  const name = await readDisplayName(file);
-  const copy = new File(temporaryFiles.createFileUri(splitFileName(name).extension || 'bin'));
-  try {
-    await attemptWrite(file.size, () => {
-      copy.parentDirectory.create({ intermediates: true, idempotent: true });
-      return file.copy(copy);
-    });
-  } catch (error) {
-    await temporaryFiles.discardEntry(copy.uri);
-    throw error;
-  }
-  return { uri: copy.uri, name };
+function addDisplayNames(files: File[]): Promise<ExternalFile[]> {
+  return Promise.all(files.map(async (file) => ({ file, name: await readDisplayName(file) })));
 }
 
-/** Copies the files that another app sent. A failure leaves no copy. */
-export async function copySuppliedFiles(uris: string[], temporaryFiles: TemporaryFiles): Promise<PickedFile[]> {
-  const copies: PickedFile[] = [];
+export function listDirectoryFiles(directory: Directory): Promise<ExternalFile[]> {
+  return addDisplayNames(directory.list().filter((entry) => entry instanceof File));
+}
+
+/** A file whose name `needsContents` rejects gets a URI but no copy. A failure leaves no copy. */
+export async function copyExternalFiles(
+  files: ExternalFile[],
+  temporaryFiles: TemporaryFiles,
+  needsContents: (name: string) => boolean = () => true,
+): Promise<PickedFile[]> {
+  // A copy's path never contains the display name: a content provider chooses that name, and it may hold `../`.
+  const copies = files.map(({ name }) => ({
+    name,
+    uri: temporaryFiles.createFileUri(splitFileName(name).extension || 'bin'),
+  }));
   try {
-    for (const uri of uris) {
-      if (!isSuppliedFileUri(uri)) throw new SlimleafError('fileNotSupplied', `${uri} is not another app's file`);
-      const file = new File(uri);
-      assertFileSize(file.size, MAX_PHONE_FILE_BYTES);
-      copies.push(await copyExternalFile(file, temporaryFiles));
+    for (const [index, { file, name }] of files.entries()) {
+      if (needsContents(name)) await attemptWrite(file.size, () => file.copy(prepareDestination(copies[index].uri)));
     }
     return copies;
   } catch (error) {
-    await Promise.all(copies.map(({ uri }) => temporaryFiles.discardEntry(uri)));
+    await temporaryFiles.discardFiles(copies);
     throw error;
   }
+}
+
+function getSuppliedFile(uri: string): File {
+  if (!isSuppliedFileUri(uri)) throw new SlimleafError('fileNotSupplied', `${uri} is not another app's file`);
+  const file = new File(uri);
+  assertFileSize(file.size, MAX_PHONE_FILE_BYTES);
+  return file;
+}
+
+/** Copies the files that another app sent. */
+export async function copySuppliedFiles(uris: string[], temporaryFiles: TemporaryFiles): Promise<PickedFile[]> {
+  return copyExternalFiles(await addDisplayNames(uris.map(getSuppliedFile)), temporaryFiles);
 }
 
 /** Resolves to null when the user cancels, which the module reports as an error. */

@@ -1,13 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { mayBePdf } from '@/domain/batch/batchJob';
 import { CONVERTIBLE_MIME_TYPES, isHeicFile } from '@/domain/convert/formats';
 import { splitFileName } from '@/domain/fileNames';
 import { PDF_MIME_TYPE } from '@/domain/pdf';
 import type { FilePicker, PickedFile } from '@/services/device/FilePicker';
 import type { FileStore } from '@/services/device/FileStore';
 import { TemporaryFiles } from '@/services/TemporaryFiles';
-import { copyExternalFile, pickDirectory } from './externalFiles';
+import { copyExternalFiles, listDirectoryFiles, pickDirectory } from './externalFiles';
 import { phoneImageDecoder } from './phoneImageDecoder';
 
 const MIME_TYPES = {
@@ -52,13 +53,14 @@ export function createPhoneFilePicker(fileStore: FileStore): FilePicker {
       return photos;
     },
     async pickDirectoryFiles() {
-      const entries = (await pickDirectory())?.list() ?? [];
-      const copies: PickedFile[] = [];
-      for (const entry of entries) {
-        const isVisibleFile = entry instanceof File && !entry.name.startsWith('.');
-        if (isVisibleFile) copies.push(await copyExternalFile(entry, temporaryFiles));
-      }
-      return copies;
+      const directory = await pickDirectory();
+      if (!directory) return [];
+      const collator = new Intl.Collator(undefined, { numeric: true });
+      const files = (await listDirectoryFiles(directory))
+        .filter(({ name }) => !name.startsWith('.'))
+        .sort((first, second) => collator.compare(first.name, second.name));
+      // A directory such as Downloads can hold gigabytes of videos, which Batch only lists as skipped.
+      return copyExternalFiles(files, temporaryFiles, mayBePdf);
     },
   };
 }

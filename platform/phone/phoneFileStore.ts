@@ -12,7 +12,7 @@ function getExistingFile(uri: string): File {
   return file;
 }
 
-function prepareDestination(uri: string): File {
+export function prepareDestination(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

@@ -1,11 +1,12 @@
 import { File, type Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { findUnusedFileName } from '@/domain/fileNames';
 import { joinUri, type FileStore } from '@/services/device/FileStore';
 import type { OutgoingFile, ShareTarget } from '@/services/device/ShareTarget';
 import { TemporaryFiles } from '@/services/TemporaryFiles';
 import { attemptWrite } from './attemptWrite';
-import { pickDirectory } from './externalFiles';
+import { listDirectoryFiles, pickDirectory } from './externalFiles';
 
 export function createPhoneShareTarget(fileStore: FileStore): ShareTarget {
   const temporaryFiles = new TemporaryFiles(fileStore);
@@ -24,15 +25,21 @@ export function createPhoneShareTarget(fileStore: FileStore): ShareTarget {
 
   return {
     async shareFile({ uri, name, mimeType }) {
-      // An Android app may read the file long after the sheet has closed, so the copy outlives this call.
       const copyUri = temporaryFiles.createSharedCopyUri(name);
-      await fileStore.copyFile(uri, copyUri);
-      await shareAsync(copyUri, { mimeType, dialogTitle: name });
+      try {
+        await fileStore.copyFile(uri, copyUri);
+        await shareAsync(copyUri, { mimeType, dialogTitle: name });
+      } catch (error) {
+        await temporaryFiles.discardEntry(copyUri);
+        throw error;
+      }
+      // iOS resolves when the chosen activity has finished. An Android app may read the file long after that.
+      if (Platform.OS === 'ios') await temporaryFiles.discardEntry(copyUri);
     },
     async saveFiles(files) {
       const directory = await pickDirectory();
       if (!directory) return false;
-      const usedNames = directory.list().map((entry) => entry.name);
+      const usedNames = (await listDirectoryFiles(directory)).map(({ name }) => name);
       for (const file of files) {
         const name = findUnusedFileName(file.name, usedNames);
         await copyToDirectory({ ...file, name }, directory);

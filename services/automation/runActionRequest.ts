@@ -35,6 +35,6 @@ export async function runActionRequest(
       return sharedUri;
     });
   } finally {
-    await Promise.all(files.map(({ uri }) => temporaryFiles.discardEntry(uri)));
+    await temporaryFiles.discardFiles(files);
   }
 }

@@ -69,7 +69,7 @@ export class BatchSession {
     await this.stopRun();
     const outputs = this.listOutputs();
     this.queue.setFiles(this.queue.getItems());
-    await Promise.all(outputs.map(({ uri }) => this.services.temporaryFiles.discardEntry(uri)));
+    await this.services.temporaryFiles.discardFiles(outputs);
   }
 
   async discardFiles(): Promise<void> {

@@ -14,6 +14,6 @@ export interface FilePicker {
   /** `convertible` also offers every type that opens as a PDF. */
   pickFiles(types: 'pdf' | 'convertible' | 'any', options: PickOptions): Promise<PickedFile[]>;
   pickPhotos(options: PickOptions): Promise<PickedFile[]>;
-  /** The files directly inside a directory that the user chooses, without hidden ones. */
+  /** The visible files directly inside a directory that the user chooses. Those of other types than PDF may have no copy. */
   pickDirectoryFiles(): Promise<PickedFile[]>;
 }

@@ -66,6 +66,10 @@ export class DocumentLibrary {
     this.passwords.set(documentId, password);
   }
 
+  hasPasswords(): boolean {
+    return this.passwords.size > 0;
+  }
+
   clearPasswords(): void {
     this.passwords.clear();
   }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { RouteName, RouteParams, TabParams } from '@/hooks/navigation';
+import { ignoreStaleActions } from './ignoreStaleActions';
 import { ScreenLayout } from './ScreenLayout';
 import { SCREENS } from './screens';
 import { SidebarLayout } from './NavigationSidebar';
@@ -29,7 +30,9 @@ export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation }}
+      UNSTABLE_router={ignoreStaleActions}
+      // From iOS 26 a swipe anywhere goes back by default, which would take drags from sliders and pages.
+      screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
       layout={({ state, children }) => <SidebarLayout state={state}>{children}</SidebarLayout>}
       screenLayout={({ route, children }) => <ScreenLayout route={route}>{children}</ScreenLayout>}
     >

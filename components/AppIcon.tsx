@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ICON_SIZE, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,7 +12,7 @@ interface AppIconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function AppIcon({
+export const AppIcon = memo(function AppIcon({
   icon: Icon,
   color = 'contentPrimary',
   size = ICON_SIZE,
@@ -24,4 +24,4 @@ export function AppIcon({
       <Icon color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

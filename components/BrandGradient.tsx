@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BRAND_GRADIENT } from '@/constants/theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export function BrandGradient(): ReactElement {
+export const BrandGradient = memo(function BrandGradient(): ReactElement {
   return (
     <LinearGradient
       colors={BRAND_GRADIENT}
@@ -14,4 +14,4 @@ export function BrandGradient(): ReactElement {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

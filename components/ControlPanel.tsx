@@ -19,6 +19,7 @@ export function ControlPanel({ children }: { children: ReactNode }): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     maxHeight: '55%',
+    flexShrink: 1,
     paddingTop: SPACING.xs,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
 import { RADII, SPACING, type Theme } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
+import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Logo } from './art/Logo';
 import { BrandGradient } from './BrandGradient';
@@ -116,7 +118,24 @@ interface HeaderActionProps extends Pick<TouchAreaProps, 'onPress' | 'disabled'>
   isBusy?: boolean;
 }
 
-/** A header's one white button. */
+/** Below this width, a label would leave the title too little room. */
+const MIN_ACTION_LABEL_WIDTH = 360;
+
+function HeaderActionContent({ label, isBusy }: HeaderActionProps): ReactElement {
+  const { colors } = useTheme();
+  const { contentWidth, hasLargeText } = useLayout();
+  if (isBusy) return <ActivityIndicator color={colors.headerActionContent} />;
+  if (contentWidth < MIN_ACTION_LABEL_WIDTH || hasLargeText) {
+    return <AppIcon icon={Check} color="headerActionContent" strokeWidth={2.5} />;
+  }
+  return (
+    <AppText variant="rowTitle" color="headerActionContent" style={styles.actionLabel}>
+      {label}
+    </AppText>
+  );
+}
+
+/** A header's one white button, which confirms the screen's work. */
 export function HeaderAction({ label, isBusy, ...props }: HeaderActionProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -127,18 +146,7 @@ export function HeaderAction({ label, isBusy, ...props }: HeaderActionProps): Re
       style={[styles.action, { backgroundColor: colors.headerActionSurface }]}
       {...props}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors.headerActionContent} />
-      ) : (
-        <AppText
-          variant="rowTitle"
-          color="headerActionContent"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.actionLabel}
-        >
-          {label}
-        </AppText>
-      )}
+      <HeaderActionContent label={label} isBusy={isBusy} />
     </TouchArea>
   );
 }
@@ -150,13 +158,12 @@ const styles = StyleSheet.create({
   tabRow: { minHeight: 52, paddingLeft: 6 },
   extension: { marginTop: SPACING.sm, padding: 2 },
   action: {
-    minWidth: 64,
+    minWidth: 40,
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: 2,
-    paddingHorizontal: 14,
     borderRadius: RADII.field,
   },
-  actionLabel: { fontWeight: '700' },
+  actionLabel: { paddingHorizontal: 14, fontWeight: '700' },
 });

@@ -7,8 +7,8 @@ import { createIframeTransport } from '@/platform/desktop/iframeTransport';
 import { PointerSignaturePad } from '@/platform/desktop/signing/PointerSignaturePad';
 import { PHONE_ENGINE_LIMITS } from '@/platform/phone/enginePageSettings';
 import type { DeviceServices } from '@/services/device/DeviceServices';
-import { createStandInAutomationServices } from './automation/services';
-import { createStandInCameraServices } from './camera/services';
+import { StandInAutomation } from './automation/StandInAutomation';
+import { createStandInCameraSource } from './camera/standInCameraSource';
 import { devSettings, registerModes } from './devSettings';
 import { createFakeServices } from './fakeServices';
 import { BrowserFileStore } from './standIns/BrowserFileStore';
@@ -35,12 +35,12 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     engineTransport: registerModes('engine', ENGINE_MODES, transport),
     hardwareKeyboard: matchMedia('(pointer: fine)').matches ? createDomKeyboard() : undefined,
     SignaturePad: PointerSignaturePad,
+    cameraSource: createStandInCameraSource(fileStore),
+    systemAutomation: new StandInAutomation(fileStore),
     ...createFakeServices(),
-    ...createStandInCameraServices(fileStore),
-    ...createStandInAutomationServices(fileStore),
   };
   new URLSearchParams(location.search).forEach((mode, name) => devSettings.get(name)?.setMode(mode));
-  // The browser tests switch modes and inspect storage through this.
-  Object.assign(window, { slimleafDev: { devSettings, fileStore } });
+  // The browser tests switch modes, inspect storage and send action requests through these.
+  Object.assign(window, { slimleafDev: { devSettings, fileStore }, slimleafAutomation: services.systemAutomation });
   return services;
 }

@@ -35,3 +35,7 @@ export async function createPickedFile(services: AppServices, bytes: Uint8Array,
 export async function addTestDocument(services: AppServices, bytes: Uint8Array, name?: string, password?: string) {
   return importPdf(services, await createPickedFile(services, bytes, name), { password });
 }
+
+export function listDocumentNames({ library }: AppServices) {
+  return library.store.getState().documents.map(({ name }) => name);
+}

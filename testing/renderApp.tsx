@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { configure, render } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootNavigator } from '@/app/RootNavigator';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
@@ -27,4 +27,9 @@ export function renderApp(services: AppServices, ...routes: Route[]) {
       </ServicesContext>
     </GestureHandlerRootView>,
   );
+}
+
+/** Waits until the button shows and is enabled. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
 }

@@ -49,7 +49,13 @@ export function SheetFrame({ sheet, isTop }: { sheet: Sheet; isTop: boolean }): 
     >
       <Animated.View style={[styles.scrim, scrimStyle]} />
       <Pressable aria-hidden tabIndex={-1} onPress={sheet.dismiss} style={StyleSheet.absoluteFill} />
-      <View style={[styles.area, isDialog && styles.dialogArea, { paddingTop: insets.top + SPACING.lg }]}>
+      <View
+        style={[
+          styles.area,
+          isDialog && [styles.dialogArea, { paddingBottom: bottomInset }],
+          { paddingTop: insets.top + SPACING.lg },
+        ]}
+      >
         {hasAppeared && (
           <Animated.View
             role="dialog"
@@ -70,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   closing: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  dialogArea: { justifyContent: 'center', alignItems: 'center', padding: SPACING.xl },
+  dialogArea: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACING.xl },
   surface: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,

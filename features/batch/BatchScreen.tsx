@@ -8,20 +8,19 @@ import { createCompressionForm } from '@/domain/compress/form';
 import { getPresetSettings } from '@/domain/compress/settings';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAction, useErrorReporter } from '@/hooks/useAction';
+import { useFilePicking } from '@/hooks/useFilePicking';
 import { usePreferences } from '@/hooks/usePreferences';
-import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/device/FilePicker';
 import { BatchFooter } from './BatchFooter';
 import { BatchHeader } from './BatchHeader';
 import { BatchList } from './BatchList';
 import { BatchOptionsCard, type BatchSetup } from './BatchOptionsCard';
-import { EmptyBatch, type FileSource } from './EmptyBatch';
+import { EmptyBatch } from './EmptyBatch';
 import { useBatch } from './useBatch';
 import { useBatchLeaveGuard } from './useBatchSaving';
 
 export function BatchScreen({ navigation, route }: ScreenProps<'Batch'>): ReactElement {
   const { t } = useTranslation();
-  const { filePicker } = useServices();
   const { defaultPreset } = usePreferences();
   const reportError = useErrorReporter();
   const batch = useBatch();
@@ -40,27 +39,26 @@ export function BatchScreen({ navigation, route }: ScreenProps<'Batch'>): ReactE
     if (droppedFiles) void addDroppedFiles(droppedFiles);
   }, [droppedFiles]);
 
-  const [pickFiles, isPicking] = useAction(async (source: FileSource) => {
-    const files =
-      source === 'files' ? filePicker.pickFiles('pdf', { allowsMultiple: true }) : filePicker.pickDirectoryFiles();
-    await batch.session.addFiles(await files);
-  });
+  const addFiles = (files: PickedFile[]): Promise<void> => batch.session.addFiles(files);
+  const filePicking = useFilePicking((picker) => picker.pickFiles('pdf', { allowsMultiple: true }), addFiles);
+  const directoryPicking = useFilePicking((picker) => picker.pickDirectoryFiles(), addFiles);
   const [chooseSource] = useAction(async () => {
-    const source = await showMenu<FileSource>(t('batch.addFiles'), [
-      { value: 'files', label: t('batch.chooseFiles'), icon: FilePlus },
-      { value: 'directory', label: t('batch.chooseDirectory'), icon: FolderOpen },
+    const picking = await showMenu(t('batch.addFiles'), [
+      { value: filePicking, label: t('batch.chooseFiles'), icon: FilePlus },
+      { value: directoryPicking, label: t('batch.chooseDirectory'), icon: FolderOpen },
     ]);
-    if (source) pickFiles(source);
+    picking?.onPress();
   });
 
-  if (batch.phase === 'empty')
-    return <EmptyBatch isPicking={isPicking} onPick={pickFiles} onBack={navigation.goBack} />;
+  if (batch.phase === 'empty') {
+    return <EmptyBatch filePicking={filePicking} directoryPicking={directoryPicking} onBack={navigation.goBack} />;
+  }
   return (
     <Screen>
       <BatchHeader
         batch={batch}
         settings={settings}
-        isPicking={isPicking}
+        isPicking={filePicking.isBusy || directoryPicking.isBusy}
         onAdd={chooseSource}
         onBack={navigation.goBack}
       />

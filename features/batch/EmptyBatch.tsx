@@ -1,35 +1,25 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppButton, type AppButtonProps } from '@/components/AppButton';
+import { AppButton } from '@/components/AppButton';
 import { FannedPages } from '@/components/art/FannedPages';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StatusView } from '@/components/StatusView';
+import type { FilePicking } from '@/hooks/useFilePicking';
 import { useServices } from '@/hooks/useServices';
 
-export type FileSource = 'files' | 'directory';
-
 interface EmptyBatchProps {
-  /** True until the picked files have been copied. */
-  isPicking: boolean;
-  onPick: (source: FileSource) => void;
+  filePicking: FilePicking;
+  directoryPicking: FilePicking;
   onBack: () => void;
 }
 
-export function EmptyBatch({ isPicking, onPick, onBack }: EmptyBatchProps): ReactElement {
+export function EmptyBatch({ filePicking, directoryPicking, onBack }: EmptyBatchProps): ReactElement {
   const { t } = useTranslation();
   const { incomingFiles } = useServices();
-  const [lastSource, setLastSource] = useState<FileSource>();
-  const getButtonProps = (source: FileSource): Partial<AppButtonProps> => ({
-    isBusy: isPicking && source === lastSource,
-    onPress() {
-      setLastSource(source);
-      onPick(source);
-    },
-  });
   return (
     <Screen>
       <ScreenHeader title={t('tools.names.batch')} subtitle={t('batch.subtitle')} onBack={onBack} />
@@ -39,13 +29,8 @@ export function EmptyBatch({ isPicking, onPick, onBack }: EmptyBatchProps): Reac
           title={t('batch.emptyTitle')}
           message={t(incomingFiles.acceptsDrops ? 'batch.emptyDropMessage' : 'batch.emptyMessage')}
         >
-          <AppButton label={t('batch.chooseFiles')} icon={FilePlus} {...getButtonProps('files')} />
-          <AppButton
-            label={t('batch.chooseDirectory')}
-            icon={FolderOpen}
-            variant="tonal"
-            {...getButtonProps('directory')}
-          />
+          <AppButton label={t('batch.chooseFiles')} icon={FilePlus} {...filePicking} />
+          <AppButton label={t('batch.chooseDirectory')} icon={FolderOpen} variant="tonal" {...directoryPicking} />
         </StatusView>
       </ScreenScrollView>
     </Screen>

@@ -18,11 +18,11 @@ interface BatchSaving {
 
 export function useBatchSaving({ session, phase }: Batch): BatchSaving {
   const { t } = useTranslation();
-  const confirmPurchase = usePurchaseGate();
+  const requirePurchase = usePurchaseGate();
 
   async function saveOutputs(): Promise<boolean> {
     await session.stopRun();
-    const count = (await confirmPurchase()) ? await session.saveOutputs() : 0;
+    const count = (await requirePurchase()) ? await session.saveOutputs() : 0;
     if (count > 0) showSnackbar({ message: t('batch.savedCount', { count }) });
     return count > 0;
   }

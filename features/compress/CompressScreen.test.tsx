@@ -1,11 +1,26 @@
 import { screen } from '@testing-library/react-native';
-import { addTestDocument, createTestServices } from '@/testing/appServices';
-import { createTextPdf } from '@/testing/pdfFixtures';
-import { renderApp } from '@/testing/renderApp';
+import { addTestDocument, createTestServices, listDocumentNames } from '@/testing/appServices';
+import { createPhotoPdf } from '@/testing/compressFixtures';
+import { pressButton, renderApp } from '@/testing/renderApp';
 
-it('offers to save the result of a one-tap compression', async () => {
+async function startOneTapCompression() {
   const services = createTestServices();
-  const { id } = await addTestDocument(services, await createTextPdf(20));
+  const { id } = await addTestDocument(services, await createPhotoPdf(), 'Report.pdf');
   renderApp(services, { name: 'Compress', params: { documentId: id, mode: 'oneTap' } });
-  expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  return services;
+}
+
+describe('Compress', () => {
+  it('saves the result beside the original', async () => {
+    const services = await startOneTapCompression();
+    await pressButton('Save');
+    await screen.findByText('Saved');
+    expect(listDocumentNames(services)).toEqual(['Report-compressed', 'Report']);
+  });
+
+  it('opens Compare from a page of the preview', async () => {
+    await startOneTapCompression();
+    await pressButton(/^Page 1,/);
+    expect(await screen.findByRole('heading', { name: 'Compare' })).toBeOnTheScreen();
+  });
 });

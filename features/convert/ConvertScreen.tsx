@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/components/overlay/AlertDialog';
@@ -9,6 +9,7 @@ import type { LibraryDocument } from '@/domain/document';
 import { splitFileName } from '@/domain/fileNames';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
+import { useFilePicking } from '@/hooks/useFilePicking';
 import { useImport } from '@/hooks/useImport';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/device/FilePicker';
@@ -22,7 +23,7 @@ const PICK_OPTIONS = { allowsMultiple: true };
 /** Documents and a single image convert at once. Several images are first put in order. */
 export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): ReactElement {
   const { t } = useTranslation();
-  const { filePicker, temporaryFiles } = useServices();
+  const { temporaryFiles } = useServices();
   const { importPdfs } = useImport();
   const runConversions = useConversion();
   const imageList = useImageList();
@@ -53,19 +54,19 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
     }
   }
 
-  const [openFiles] = useAction(async (getFiles: () => Promise<PickedFile[]>) => receiveFiles(await getFiles()));
+  const [openFiles] = useAction(receiveFiles);
   const [createPdf] = useAction(async (name: string) => showDocuments(await runConversions([{ files: images, name }])));
   const pickers = {
-    onPickFiles: () => openFiles(() => filePicker.pickFiles('convertible', PICK_OPTIONS)),
-    onPickPhotos: () => openFiles(() => filePicker.pickPhotos(PICK_OPTIONS)),
+    filePicking: useFilePicking((picker) => picker.pickFiles('convertible', PICK_OPTIONS), receiveFiles),
+    photoPicking: useFilePicking((picker) => picker.pickPhotos(PICK_OPTIONS), receiveFiles),
   };
 
-  const openRouteFiles = useEffectEvent((files: PickedFile[]) => openFiles(async () => files));
+  const openRouteFiles = useEffectEvent(openFiles);
   useEffect(() => {
     if (routeFiles) openRouteFiles(routeFiles);
   }, [routeFiles]);
 
-  usePreventRemove(hasImages, async ({ data: { action } }) => {
+  const [confirmLeaving] = useAction(async (action: NavigationAction) => {
     const text = { title: t('convert.discardTitle'), message: t('convert.discardMessage') };
     // Only the finished PDF's Editor replaces this screen.
     const mayLeave =
@@ -73,6 +74,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
       (await confirmAction({ ...text, confirmLabel: t('actions.discard'), isDestructive: true }));
     if (mayLeave) navigation.dispatch(action);
   });
+  usePreventRemove(hasImages, ({ data }) => confirmLeaving(data.action));
 
   return (
     <Screen>

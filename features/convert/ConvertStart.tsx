@@ -11,16 +11,17 @@ import { Row } from '@/components/Stack';
 import { StatusTag } from '@/components/StatusTag';
 import { StatusView } from '@/components/StatusView';
 import { SPACING } from '@/constants/theme';
+import type { FilePicking } from '@/hooks/useFilePicking';
 
 export interface PickerProps {
-  onPickFiles: () => void;
-  onPickPhotos: () => void;
+  filePicking: FilePicking;
+  photoPicking: FilePicking;
 }
 
 /** The same in every language. */
 const FORMAT_NAMES = ['Word', 'Excel', 'PowerPoint', 'EPUB', 'Markdown', 'HTML', 'RTF', 'CSV'];
 
-export function ConvertStart({ onPickFiles, onPickPhotos }: PickerProps): ReactElement {
+export function ConvertStart({ filePicking, photoPicking }: PickerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenScrollView>
@@ -34,8 +35,8 @@ export function ConvertStart({ onPickFiles, onPickPhotos }: PickerProps): ReactE
             <StatusTag key={name} label={name} />
           ))}
         </Row>
-        <AppButton label={t('convert.chooseFiles')} icon={FolderOpen} onPress={onPickFiles} />
-        <AppButton label={t('convert.choosePhotos')} icon={Images} variant="tonal" onPress={onPickPhotos} />
+        <AppButton label={t('convert.chooseFiles')} icon={FolderOpen} {...filePicking} />
+        <AppButton label={t('convert.choosePhotos')} icon={Images} variant="tonal" {...photoPicking} />
       </StatusView>
     </ScreenScrollView>
   );

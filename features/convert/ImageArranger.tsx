@@ -12,6 +12,7 @@ import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { Row } from '@/components/Stack';
 import { MAX_FORM_WIDTH } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
+import { MAX_DOCUMENT_NAME_LENGTH } from '@/domain/document';
 import { splitFileName } from '@/domain/fileNames';
 import { useLayout } from '@/hooks/useLayout';
 import type { PickerProps } from './ConvertStart';
@@ -28,7 +29,7 @@ const CARD_WIDTH = 200;
 const CARD_CONTROLS_HEIGHT = 66;
 const MIN_COLUMN_COUNT = 2;
 
-export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhotos }: ImageArrangerProps): ReactElement {
+export function ImageArranger({ imageList, onCreatePdf, filePicking, photoPicking }: ImageArrangerProps): ReactElement {
   const { t } = useTranslation();
   const { contentWidth, gutter } = useLayout();
   const [controller] = useState(() => new DragController());
@@ -39,8 +40,8 @@ export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhoto
   const width = (contentWidth - 2 * sidePadding) / columnCount;
   const cellSize = { width, height: width + CARD_CONTROLS_HEIGHT };
   const addButtons = [
-    { label: t('convert.addPhotos'), icon: Images, onPress: onPickPhotos },
-    { label: t('convert.addFiles'), icon: FolderOpen, onPress: onPickFiles },
+    { label: t('convert.addPhotos'), icon: Images, ...photoPicking },
+    { label: t('convert.addFiles'), icon: FolderOpen, ...filePicking },
   ];
 
   return (
@@ -50,6 +51,7 @@ export function ImageArranger({ imageList, onCreatePdf, onPickFiles, onPickPhoto
           label={t('convert.nameLabel')}
           placeholder={defaultName}
           value={name}
+          maxLength={MAX_DOCUMENT_NAME_LENGTH}
           onChangeText={setName}
           returnKeyType="done"
         />

@@ -22,7 +22,7 @@ export function useConversion(): (conversions: Conversion[]) => Promise<LibraryD
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const services = useServices();
-  const ensureUnlocked = usePurchaseGate();
+  const requirePurchase = usePurchaseGate();
 
   async function convertEach(
     conversions: Conversion[],
@@ -58,7 +58,7 @@ export function useConversion(): (conversions: Conversion[]) => Promise<LibraryD
   }
 
   return async (conversions) => {
-    if (conversions.length === 0 || !(await ensureUnlocked())) return [];
+    if (conversions.length === 0 || !(await requirePurchase())) return [];
     const report = await runWithProgress(t('convert.converting'), (job) => convertEach(conversions, job));
     showReport(report);
     return report.results.map(({ document }) => document);

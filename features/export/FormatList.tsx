@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, RowCard } from '@/components/Card';
 import { LabeledSlider } from '@/components/LabeledSlider';
-import { OptionRow } from '@/components/OptionRow';
+import { OPTION_DIVIDER_INSET, OptionRow } from '@/components/OptionRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusTag } from '@/components/StatusTag';
 import { EXPORT_DPI_RANGE, getPageImageSize } from '@/domain/export/formats';
@@ -35,7 +35,7 @@ export function FormatList({ form, source, imageCount, disabled }: FormatListPro
   return (
     <>
       <SectionHeader title={title} note={notes[group]} />
-      <RowCard dividerInset={48} role="radiogroup" aria-label={title}>
+      <RowCard dividerInset={OPTION_DIVIDER_INSET} role="radiogroup" aria-label={title}>
         {GROUP_FORMATS[group].map((format) => (
           <OptionRow
             key={format}

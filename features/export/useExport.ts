@@ -14,7 +14,7 @@ export function useExport(
 ): (destination: Destination) => void {
   const { t } = useTranslation();
   const { engine, shareTarget, temporaryFiles } = useServices();
-  const ensureUnlocked = usePurchaseGate();
+  const requirePurchase = usePurchaseGate();
 
   function writeFiles(request: ExportRequest): Promise<ExportResult> {
     return runWithProgress(t('export.exporting'), ({ signal, updateProgress }) =>
@@ -37,7 +37,7 @@ export function useExport(
   }
 
   const [startExport] = useAction(async (destination: Destination) => {
-    if (!(await ensureUnlocked())) return;
+    if (!(await requirePurchase())) return;
     const outputDirectoryUri = temporaryFiles.createDirectoryUri();
     const packaging = destination === 'shareSheet' ? 'oneFile' : 'files';
     try {

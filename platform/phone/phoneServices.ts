@@ -1,7 +1,8 @@
 import type { DeviceServices } from '@/services/device/DeviceServices';
 import { PAID_DOWNLOAD_ENTITLEMENTS } from '@/services/device/Entitlements';
-import { createPhoneAutomationServices } from './automation/services';
-import { createPhoneCameraServices } from './camera/services';
+import { automationModule } from './automation/nativeModule';
+import { createPhoneAutomation } from './automation/phoneAutomation';
+import { createPhoneCameraSource } from './camera/phoneCameraSource';
 import { createPhoneFilePicker } from './phoneFilePicker';
 import { createPhoneFileStore } from './phoneFileStore';
 import { phoneImageDecoder } from './phoneImageDecoder';
@@ -31,7 +32,7 @@ export function createPhoneServices(): PhoneServices {
     entitlements: PAID_DOWNLOAD_ENTITLEMENTS,
     timestampClient: phoneTimestampClient,
     SignaturePad: CanvasSignaturePad,
-    ...createPhoneCameraServices(fileStore),
-    ...createPhoneAutomationServices(fileStore),
+    cameraSource: createPhoneCameraSource(fileStore),
+    systemAutomation: automationModule ? createPhoneAutomation(automationModule, fileStore) : undefined,
   };
 }

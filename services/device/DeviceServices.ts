@@ -1,6 +1,7 @@
-import type { AutomationDeviceServices } from '@/services/automation/deviceServices';
-import type { ScanningDeviceServices } from '@/services/scanning/deviceServices';
-import type { SigningDeviceServices } from '@/services/signing/deviceServices';
+import type { SystemAutomation } from '@/services/automation/SystemAutomation';
+import type { CameraSource } from '@/services/scanning/CameraSource';
+import type { SignaturePad } from '@/services/signing/SignaturePad';
+import type { TimestampClient } from '@/services/signing/TimestampClient';
 import type { DesktopShell } from './DesktopShell';
 import type { EngineTransport } from './EngineTransport';
 import type { Entitlements } from './Entitlements';
@@ -14,7 +15,7 @@ import type { SecretStore } from './SecretStore';
 import type { ShareTarget } from './ShareTarget';
 
 /** Everything that touches a device. An entry point passes these to the app. */
-export interface DeviceServices extends AutomationDeviceServices, ScanningDeviceServices, SigningDeviceServices {
+export interface DeviceServices {
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
@@ -24,6 +25,11 @@ export interface DeviceServices extends AutomationDeviceServices, ScanningDevice
   imageDecoder: ImageDecoder;
   engineTransport: EngineTransport;
   entitlements: Entitlements;
+  cameraSource: CameraSource;
+  timestampClient: TimestampClient;
+  SignaturePad: SignaturePad;
+  /** Absent on the desktop, where automation goes through the command line. */
+  systemAutomation?: SystemAutomation;
   /** Absent on a touch device. */
   hardwareKeyboard?: HardwareKeyboard;
   desktopShell?: DesktopShell;

@@ -16,6 +16,7 @@ import type { ScreenProps } from '@/hooks/navigation';
 import { useElementSize } from '@/hooks/useElementSize';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePdfInfo } from '@/hooks/usePagePreview';
+import { useSwipeBackDisabled } from '@/hooks/useSwipeBackDisabled';
 import { Comparison } from './Comparison';
 import { PageStrip } from './PageStrip';
 
@@ -28,6 +29,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
   const [viewport, handleLayout] = useElementSize();
   const { pageSavings } = outcome.result;
   const saving = pageSavings[pageIndex];
+  useSwipeBackDisabled();
 
   function renderPage(): ReactElement {
     if (info.hasFailed) return <ErrorView error={info.error} onRetry={info.retryLoad} />;

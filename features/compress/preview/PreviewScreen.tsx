@@ -31,7 +31,7 @@ export function PreviewScreen({ route, navigation }: ScreenProps<'CompressionPre
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
   const services = useServices();
-  const ensureUnlocked = usePurchaseGate();
+  const requirePurchase = usePurchaseGate();
   const outcome = useOutcome();
   const { result } = outcome;
   const leaveFlow = (): void => navigation.pop(FLOW_SCREEN_COUNT);
@@ -45,7 +45,7 @@ export function PreviewScreen({ route, navigation }: ScreenProps<'CompressionPre
   );
 
   const [startSaving, isSaving] = useAction(async () => {
-    if (isAlreadyOptimized(result) || !(await ensureUnlocked())) return;
+    if (isAlreadyOptimized(result) || !(await requirePurchase())) return;
     const document = await saveCompression(services, route.params.documentId, outcome);
     // With pending edits, the Editor stays open so that the user can also save them to the original.
     if (outcome.hasEdits) leaveFlow();

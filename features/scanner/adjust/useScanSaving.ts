@@ -14,10 +14,10 @@ export function useScanSaving(): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const session = useScanSession();
-  const passPurchaseGate = usePurchaseGate();
+  const requirePurchase = usePurchaseGate();
 
   return async () => {
-    if (!(await passPurchaseGate())) return;
+    if (!(await requirePurchase())) return;
     const name = t('scan.documentName', { date: format(new Date(), NAME_DATE_FORMAT) });
     const document = await runWithProgress(t('scan.saving'), ({ signal, updateProgress }) =>
       session.saveDocument(name, {

@@ -8,17 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/AppButton';
 import { ScreenScrollView } from '@/components/Screen';
 import { StatusIcon, StatusView } from '@/components/StatusView';
+import type { FilePicking } from '@/hooks/useFilePicking';
 import { useServices } from '@/hooks/useServices';
 import type { CameraStatus } from './useCameraAccess';
 
 interface CameraStatusViewProps {
   status: Exclude<CameraStatus, 'checking' | 'granted'>;
   onRecover: () => void;
-  onImport: () => void;
+  photoPicking: FilePicking;
 }
 
 /** Stands in for the camera when it cannot run. */
-export function CameraStatusView({ status, onRecover, onImport }: CameraStatusViewProps): ReactElement {
+export function CameraStatusView({ status, onRecover, photoPicking }: CameraStatusViewProps): ReactElement {
   const { t } = useTranslation();
   const { cameraSource } = useServices();
   const retry = { label: t('actions.retry'), icon: RotateCw };
@@ -40,7 +41,7 @@ export function CameraStatusView({ status, onRecover, onImport }: CameraStatusVi
           label={t('scan.importPhotos')}
           icon={Images}
           variant={recovery ? 'neutral' : 'primary'}
-          onPress={onImport}
+          {...photoPicking}
         />
       </StatusView>
     </ScreenScrollView>

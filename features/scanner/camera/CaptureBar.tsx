@@ -9,6 +9,8 @@ import { Row } from '@/components/Stack';
 import { TouchArea } from '@/components/TouchArea';
 import { MAX_BAR_FONT_SCALE, MAX_FORM_WIDTH } from '@/constants/layout';
 import { LIGHT_THEME, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/theme';
+import { PendingIndicator } from '@/features/scanner/ScanThumbnail';
+import type { FilePicking } from '@/hooks/useFilePicking';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -19,11 +21,11 @@ interface CaptureBarProps {
   /** Absent when there is no camera, whose status view offers the import instead. */
   shutter?: ReactElement;
   pageCount: number;
-  onImport: () => void;
+  photoPicking: FilePicking;
   onDone: () => void;
 }
 
-export function CaptureBar({ shutter, pageCount, onImport, onDone }: CaptureBarProps): ReactElement {
+export function CaptureBar({ shutter, pageCount, photoPicking, onDone }: CaptureBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
@@ -31,9 +33,9 @@ export function CaptureBar({ shutter, pageCount, onImport, onDone }: CaptureBarP
     <Row gap="sm" style={[styles.bar, { marginBottom: useLayout().bottomInset }]}>
       <Row isFlexible>
         {shutter && (
-          <TouchArea onPress={onImport} style={styles.button}>
+          <TouchArea aria-busy={photoPicking.isBusy} onPress={photoPicking.onPress} style={styles.button}>
             <View style={styles.photosIcon}>
-              <AppIcon icon={Images} size={20} />
+              {photoPicking.isBusy ? <PendingIndicator /> : <AppIcon icon={Images} size={20} />}
             </View>
             <AppText variant="control" {...LABEL_PROPS}>
               {t('scan.photos')}

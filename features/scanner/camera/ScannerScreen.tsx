@@ -9,7 +9,6 @@ import { DEFAULT_APPEARANCE, SCAN_MODES } from '@/domain/scan/page';
 import { useScannerScreenOptions } from '@/features/scanner/useScannerScreenOptions';
 import { useScanPages } from '@/features/scanner/useScanSession';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useAction } from '@/hooks/useAction';
 import type { CameraStream } from '@/services/scanning/CameraSource';
 import { CameraStatusView } from './CameraStatusView';
 import { CaptureBar } from './CaptureBar';
@@ -53,10 +52,9 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
     if (status === 'failed') recoverCamera();
   }
 
-  const intake = usePhotoIntake({ mode, retakenPage, onRetaken: openAdjustScreen });
-  const [importPhotos, isImporting] = useAction(intake.importPhotos);
+  const { addCapture, photoPicking } = usePhotoIntake({ mode, retakenPage, onRetaken: openAdjustScreen });
   const { isAutomatic, isTorchOn, deviceId } = settings;
-  const capture = useLiveCapture(stream, { tracker, isAutomatic, isPaused: isImporting, onPhoto: intake.addCapture });
+  const capture = useLiveCapture(stream, { tracker, isAutomatic, isPaused: photoPicking.isBusy, onPhoto: addCapture });
   const hasCamera = status === 'granted' || status === 'checking';
   const isCameraOn = status === 'granted' && isFocused && isForeground;
 
@@ -86,7 +84,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
             onError={reportFailure}
           />
         )}
-        {!hasCamera && <CameraStatusView status={status} onRecover={recoverCamera} onImport={importPhotos} />}
+        {!hasCamera && <CameraStatusView status={status} onRecover={recoverCamera} photoPicking={photoPicking} />}
       </Column>
       {(hasCamera || pages.length > 0) && <PageStrip onAdjust={openAdjustScreen} onRetake={setRetakePageId} />}
       {retakenPage && (
@@ -111,7 +109,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
           ) : undefined
         }
         pageCount={pages.length}
-        onImport={importPhotos}
+        photoPicking={photoPicking}
         onDone={openAdjustScreen}
       />
     </Screen>

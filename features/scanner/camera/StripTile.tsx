@@ -71,7 +71,6 @@ export function StripTile({ page, pageIndex, pageCount, drag, onPress, onDrop }:
       <Animated.View style={[styles.slot, positionStyle]}>
         <TouchArea
           aria-label={t('common.pageNumber', { number: pageIndex + 1 })}
-
           onPress={onPress}
           delayLongPress={LONG_PRESS_MS}
           // With a mouse, the end of a drag would otherwise count as a tap.

@@ -5,6 +5,7 @@ import { DEFAULT_APPEARANCE, type ScanMode } from '@/domain/scan/page';
 import type { SessionPage } from '@/domain/scan/sessionPage';
 import { useScanSession } from '@/features/scanner/useScanSession';
 import { useErrorReporter } from '@/hooks/useAction';
+import { useFilePicking, type FilePicking } from '@/hooks/useFilePicking';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/device/FilePicker';
@@ -19,7 +20,7 @@ interface IntakeOptions {
 export interface PhotoIntake {
   /** Stores a photo as a page. Resolves before its analysis, unless it is a retake. */
   addCapture(photoUri: string): Promise<void>;
-  importPhotos(): Promise<void>;
+  photoPicking: FilePicking;
 }
 
 /** Turns photos from the camera and from the picker into pages. */
@@ -27,7 +28,7 @@ export function usePhotoIntake({ mode, retakenPage, onRetaken }: IntakeOptions):
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const reportError = useErrorReporter();
-  const { filePicker, temporaryFiles } = useServices();
+  const { temporaryFiles } = useServices();
   const session = useScanSession();
   const appearance = retakenPage ?? { ...DEFAULT_APPEARANCE, mode };
 
@@ -52,14 +53,18 @@ export function usePhotoIntake({ mode, retakenPage, onRetaken }: IntakeOptions):
     }
   }
 
+  const photoPicking = useFilePicking(
+    (picker) => picker.pickPhotos({ allowsMultiple: !retakenPage }),
+    async (files) => {
+      if (files.length > 0) await runWithProgress(t('scan.importing'), (job) => importFiles(files, job));
+    },
+  );
+
   return {
     async addCapture(photoUri) {
       const completion = completePage(await session.storePhoto(photoUri, appearance)).catch(reportError);
       if (retakenPage) await completion;
     },
-    async importPhotos() {
-      const files = await filePicker.pickPhotos({ allowsMultiple: !retakenPage });
-      if (files.length > 0) await runWithProgress(t('scan.importing'), (job) => importFiles(files, job));
-    },
+    photoPicking,
   };
 }

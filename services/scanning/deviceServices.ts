@@ -1,5 +1,0 @@
-import type { CameraSource } from './CameraSource';
-
-export interface ScanningDeviceServices {
-  cameraSource: CameraSource;
-}

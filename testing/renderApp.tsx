@@ -1,3 +1,4 @@
+import { TextDecoder } from 'node:util';
 import { NavigationContainer } from '@react-navigation/native';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +11,8 @@ import type { AppServices } from '@/services/AppServices';
 
 // The real engine runs on the test's thread, so a query may have to wait for a whole job.
 configure({ asyncUtilTimeout: 30_000 });
+// The engine needs encodings that Expo's TextDecoder lacks.
+Object.assign(globalThis, { TextDecoder });
 
 type Route = { [Name in RouteName]: { name: Name; params?: RouteParams[Name] } }[RouteName];
 

@@ -13,9 +13,6 @@ function renderOpenPage() {
 }
 
 describe('the app with the real phone services', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('shows the empty library without starting the engine', async () => {
     render(<PhoneApp services={createPhoneServices()} />);
     expect(await screen.findByText('No documents yet')).toBeVisible();

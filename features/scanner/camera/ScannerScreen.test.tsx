@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fromByteArray } from 'base64-js';
 import { useEffect } from 'react';
 import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
@@ -27,6 +27,9 @@ function openScanner(access: string) {
 describe('Scanner', () => {
   it('saves a captured page as a document', async () => {
     const { library } = openScanner('granted');
+    fireEvent(await screen.findByTestId('viewfinder'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 520 } },
+    });
     await pressButton('Take photo');
     await pressButton('Done, 1 page');
     await pressButton('Done');

@@ -44,7 +44,7 @@ export function Viewfinder({
   const viewSize = stageSize && fitSize(shape, stageSize);
 
   return (
-    <View onLayout={handleLayout} style={styles.stage}>
+    <View testID="viewfinder" onLayout={handleLayout} style={styles.stage}>
       {stageSize && viewSize && (
         <View style={[styles.view, viewSize.width < stageSize.width - 1 && styles.rounded, viewSize]}>
           <Preview {...previewProps} onReady={onStreamChange} />

@@ -1,7 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { EngineWebView } from './EngineWebView';
 import { PhoneApp } from './PhoneApp';
 import { createPhoneServices } from './phoneServices';
+
+// The first render loads React Native's lazy modules, which takes seconds.
+configure({ asyncUtilTimeout: 30_000 });
 
 function renderOpenPage() {
   const { engineTransport } = createPhoneServices();

@@ -27,6 +27,56 @@ test('a dropped file is in the library after the window is closed and opened aga
   await expect(desktop.app.getDocumentRow('Report').locator('img')).toHaveJSProperty('naturalWidth', 128);
 });
 
+test('a dropped directory opens in Batch', async ({ desktop }) => {
+  for (const name of ['A.pdf', 'B.pdf', '.hidden.pdf']) desktop.writeFile(`reports/${name}`, await createTextPdf());
+  await desktop.dropPaths(desktop.getPath('reports'));
+  await expect(desktop.app.getButton(/^Remove /)).toHaveCount(2);
+});
+
+test('the Open shortcut shows the file dialog', async ({ desktop }) => {
+  const { page } = desktop.app;
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.locator('body').press('ControlOrMeta+o'),
+  ]);
+  await chooser.setFiles(desktop.writeFile('Chosen.pdf', await createTextPdf()));
+  await expect(desktop.app.getByRole('heading', 'Chosen')).toBeVisible();
+});
+
+test('the Delete, Undo, Redo and Save shortcuts edit the open document', async ({ desktop }) => {
+  const { app } = desktop;
+  await dropReport(desktop);
+  await app.getByRole('checkbox', 'Page 2').click();
+  for (const [keys, expectedPageCount] of [
+    ['Delete', 2],
+    ['ControlOrMeta+z', 3],
+    ['ControlOrMeta+Shift+z', 2],
+  ] as const) {
+    await app.page.keyboard.press(keys);
+    await expect(app.page.getByRole('checkbox')).toHaveCount(expectedPageCount);
+  }
+  await app.page.keyboard.press('ControlOrMeta+s');
+  await expect(app.page.getByRole('link')).toContainText('2 pages');
+});
+
+test('the Compress shortcut opens the tool beside the pages', async ({ desktop }) => {
+  await dropReport(desktop);
+  await desktop.app.page.keyboard.press('ControlOrMeta+k');
+  await expect(desktop.app.getButton(/^Compress to about/)).toBeVisible();
+  await expect(desktop.app.page.getByRole('checkbox')).toHaveCount(3);
+});
+
+test("the Scanner's camera menu switches to another camera", async ({ desktop: { app } }) => {
+  const readCameraLabel = () =>
+    app.page
+      .locator('video')
+      .evaluate((video: HTMLVideoElement) => (video.srcObject as MediaStream)?.getVideoTracks()[0].label);
+  await app.tapButton('Scan');
+  await app.tapButton('Choose camera');
+  await app.getByRole('radio', 'fake_device_1').click();
+  await expect.poll(readCameraLabel).toBe('fake_device_1');
+});
+
 test('a second launch hands its file to the open window and exits', async ({ desktop }) => {
   const [exitCode] = await once(desktop.spawnHost(desktop.writeFile('Second.pdf', await createTextPdf())), 'exit');
   expect(exitCode).toBe(0);

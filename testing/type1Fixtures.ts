@@ -24,7 +24,7 @@ function formatCharstring(source: string) {
 }
 
 /** Subroutines 0 to 3 are fixed by the format. Number 4 holds replacement hints. */
-export const TYPE1_SUBROUTINES = [
+const TYPE1_SUBROUTINES = [
   '3 0 CallOtherSubr Pop Pop SetCurrentPoint Return',
   '0 1 CallOtherSubr Return',
   '0 2 CallOtherSubr Return',

@@ -6,7 +6,7 @@ import type { PickedFile } from '@/services/device/FilePicker';
 import type { FileStore } from '@/services/device/FileStore';
 import { TemporaryFiles } from '@/services/TemporaryFiles';
 
-export async function writeBlob(fileStore: FileStore, uri: string, blob: Blob): Promise<void> {
+async function writeBlob(fileStore: FileStore, uri: string, blob: Blob): Promise<void> {
   let position = 0;
   do {
     const chunk = new Uint8Array(await blob.slice(position, position + CHUNK_BYTES).arrayBuffer());

@@ -1,7 +1,7 @@
 import { SlimleafError } from '@/domain/errors';
 
 /** Translates the system errors that a user can act on; returns any other error unchanged. */
-export function translateFileError(error: unknown, filePath: string): unknown {
+function translateFileError(error: unknown, filePath: string): unknown {
   switch ((error as NodeJS.ErrnoException).code) {
     case 'ENOENT':
     case 'ENOTDIR':

@@ -2,7 +2,7 @@ import { cbc } from '@noble/ciphers/aes.js';
 import { randomBytes } from '@noble/ciphers/utils.js';
 import { concatBytes } from '@/engine/runtime/bytes';
 
-export const AES_BLOCK_LENGTH = 16;
+const AES_BLOCK_LENGTH = 16;
 
 /** RC4 is its own inverse. It is needed to open, and keep the protection of, files from before PDF 1.6. */
 export function applyRc4(key: Uint8Array, data: Uint8Array): Uint8Array {

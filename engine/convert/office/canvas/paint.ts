@@ -27,7 +27,7 @@ const SHADING_PATTERN = 2;
 /** PDF patterns always repeat, so a pattern that must not repeat gets a step of this many tiles. */
 const NO_REPEAT_STEP = 8;
 
-export function parseColor(cssColor: string): Color {
+function parseColor(cssColor: string): Color {
   const { r, g, b, a } = colord(cssColor === 'transparent' ? '#0000' : cssColor).toRgb();
   return { components: [r / 255, g / 255, b / 255], alpha: a };
 }

@@ -1,10 +1,11 @@
-import { Camera, CameraView, type CameraOrientation, type PermissionResponse } from 'expo-camera';
+import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import type { FileStore } from '@/services/device/FileStore';
 import type { CameraAccess, CameraPreviewProps, CameraSource } from '@/services/scanning/CameraSource';
 import { createCameraStream } from './cameraStream';
+import { usePreviewStyle } from './usePreviewStyle';
 
 /**
  * One size serves frames and photos, because a change restarts the camera. Android's default is the sensor's largest,
@@ -19,22 +20,20 @@ function toCameraAccess({ granted }: PermissionResponse): CameraAccess {
 export function createPhoneCameraSource(fileStore: FileStore): CameraSource {
   function Preview({ isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
     const camera = useRef<CameraView>(null);
-    const orientation = useRef<CameraOrientation>('portrait');
+    const style = usePreviewStyle();
     return (
       <CameraView
         ref={camera}
-        style={StyleSheet.absoluteFill}
+        style={style}
         facing="back"
         pictureSize={PICTURE_SIZE}
         animateShutter={false}
         // A flash would fire for every frame.
         enableTorch={isTorchOn}
+        // A photo is upright also when the phone is turned on its side, which its screen does not follow.
         responsiveOrientationWhenOrientationLocked
-        onResponsiveOrientationChanged={(event) => {
-          orientation.current = event.orientation;
-        }}
         onCameraReady={() => {
-          if (camera.current) onReady(createCameraStream(camera.current, fileStore, () => orientation.current));
+          if (camera.current) onReady(createCameraStream(camera.current, fileStore));
         }}
         onMountError={({ message }) => onError(new Error(message))}
       />

@@ -1,7 +1,10 @@
 import type { Size } from '@/domain/geometry';
-import { decodeImageFile } from '@/engine/images/files/decodeImageFile';
-import type { AssetLoader } from '@/engine/runtime/host';
-import { convertToRgb, halveBitmap, shrinkBitmap, type RgbBitmap } from './rgbBitmap';
+import type { Bitmap } from '@/engine/codecs/bitmap';
+import { convertToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { resamplePlane } from '@/engine/codecs/resample';
+import { halvePlane } from '@/engine/images/mrc/blocks';
+import { convertToRgb, scaleToLongEdge, type RgbBitmap } from './rgbBitmap';
+import { mergeYccPlanes } from './yccPlanes';
 
 /** Bilinear sampling below this scale skips pixels, so a smaller level is used. */
 const MIN_SAMPLING_SCALE = 0.52;
@@ -11,23 +14,29 @@ export class Photo {
   readonly size: Size;
   private half?: Photo;
 
-  constructor(readonly bitmap: RgbBitmap) {
-    this.size = { width: bitmap.width, height: bitmap.height };
+  /** `planes` are luma, then blue and red chroma at the same size or at half of it. */
+  constructor(readonly planes: Plane[]) {
+    this.size = { width: planes[0].width, height: planes[0].height };
   }
 
-  /** Returns the level from which an output at `scale` times the photo's size is best sampled. */
-  getBitmap(scale: number): RgbBitmap {
-    if (scale >= MIN_SAMPLING_SCALE || Math.min(this.size.width, this.size.height) < 2) return this.bitmap;
-    this.half ??= new Photo(halveBitmap(this.bitmap));
-    return this.half.getBitmap(2 * scale);
+  /** Returns the planes of the level from which an output at `scale` times the photo's size is best sampled. */
+  getPlanes(scale: number): Plane[] {
+    const { width, height } = this.size;
+    if (scale >= MIN_SAMPLING_SCALE || Math.min(width, height) < 2) return this.planes;
+    this.half ??= new Photo(this.planes.map((plane) => (plane.width === width ? halvePlane(plane) : plane)));
+    return this.half.getPlanes(2 * scale);
   }
 
   /** Never enlarges. */
   shrinkTo(longEdgePixels: number): RgbBitmap {
-    return shrinkBitmap(this.getBitmap(longEdgePixels / Math.max(this.size.width, this.size.height)), longEdgePixels);
+    const planes = this.getPlanes(longEdgePixels / Math.max(this.size.width, this.size.height));
+    const [luma] = planes;
+    const size = scaleToLongEdge(luma, Math.min(longEdgePixels, Math.max(luma.width, luma.height)));
+    return mergeYccPlanes(planes.map((plane) => resamplePlane(plane, size)));
   }
 }
 
-export async function decodePhoto(bytes: Uint8Array, assets: AssetLoader): Promise<Photo> {
-  return new Photo(convertToRgb(await decodeImageFile(bytes, assets)));
+export function createPhoto(bitmap: Bitmap): Photo {
+  const { data, channelCount } = convertToRgb(bitmap);
+  return new Photo(convertToYcc(splitPlanes(data, bitmap, channelCount)));
 }

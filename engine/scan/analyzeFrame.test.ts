@@ -3,14 +3,13 @@ import { INITIAL_CAPTURE_STATE, MIN_SHARPNESS, markCaptured, observeFrame } from
 import { resampleBitmap } from '@/engine/codecs/resample';
 import { BLANK_PRINT, createTextPrint, renderScene, type SceneOptions } from '@/testing/scanScenes';
 import { analyzeFrame } from './analyzeFrame';
-import { Photo } from './Photo';
-import { convertToRgb } from './rgbBitmap';
+import { createPhoto } from './Photo';
 
 /** A `resolvedSize` below the frame's own blurs it. */
 function findPage(options: SceneOptions, resolvedSize?: Size) {
   const { bitmap } = renderScene(options);
   const frame = resampleBitmap(resampleBitmap(bitmap, resolvedSize ?? bitmap), bitmap);
-  return analyzeFrame(new Photo(convertToRgb(frame))).page;
+  return analyzeFrame(createPhoto(frame)).page;
 }
 
 function getStatusAfterCapture(capturedScene: SceneOptions, nextScene: SceneOptions) {

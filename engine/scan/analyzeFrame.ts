@@ -1,12 +1,12 @@
 import type { FrameAnalysis } from '@/domain/scan/operations';
 import { scaleQuad, type Quad } from '@/domain/scan/quad';
 import { clampNumber } from '@/domain/numbers';
+import type { Plane } from '@/engine/codecs/planes';
 import { computePhotoEdges, detectPage } from './detect/detectPage';
 import type { EdgeMap } from './detect/edgeMap';
 import { blurPlane } from './filters';
 import { listGridPixels } from './homography';
 import type { Photo } from './Photo';
-import type { RgbBitmap } from './rgbBitmap';
 
 const FINGERPRINT_SIZE = { width: 28, height: 28 };
 const FINGERPRINT_BLUR_RADIUS = 3;
@@ -35,14 +35,14 @@ interface Axis {
 }
 
 /** Fourth powers let the edges of print and of the page outweigh sensor noise. */
-function measureAxisSharpness({ data }: RgbBitmap, along: Axis, across: Axis): number {
+function measureAxisSharpness({ data }: Plane, along: Axis, across: Axis): number {
   let narrowSum = 0;
   let wideSum = 0;
   for (let line = across.start; line < across.end; line += LINE_STRIDE) {
     for (let position = along.start; position < along.end - WIDE_SPAN; position++) {
-      const greenOffset = line * across.stride + position * along.stride + 1;
-      const narrow = data[greenOffset + along.stride] - data[greenOffset];
-      const wide = data[greenOffset + WIDE_SPAN * along.stride] - data[greenOffset];
+      const offset = line * across.stride + position * along.stride;
+      const narrow = data[offset + along.stride] - data[offset];
+      const wide = data[offset + WIDE_SPAN * along.stride] - data[offset];
       narrowSum += narrow * narrow * narrow * narrow;
       wideSum += wide * wide * wide * wide;
     }
@@ -52,16 +52,16 @@ function measureAxisSharpness({ data }: RgbBitmap, along: Axis, across: Axis): n
 }
 
 /** Includes the page's own edges, so that a blank page can be sharp. Motion blurs one axis, so the worse one counts. */
-function measureSharpness(frame: RgbBitmap, corners: Quad): number {
+function measureSharpness(luma: Plane, corners: Quad): number {
   const createAxis = (fractions: number[], length: number, stride: number): Axis => ({
     start: Math.max(0, Math.round(Math.min(...fractions) * length) - 2 * WIDE_SPAN),
     end: Math.min(length, Math.round(Math.max(...fractions) * length) + 2 * WIDE_SPAN),
     stride,
   });
   const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-  const horizontal = createAxis(xs, frame.width, 3);
-  const vertical = createAxis(ys, frame.height, 3 * frame.width);
-  return Math.min(measureAxisSharpness(frame, horizontal, vertical), measureAxisSharpness(frame, vertical, horizontal));
+  const horizontal = createAxis(xs, luma.width, 1);
+  const vertical = createAxis(ys, luma.height, luma.width);
+  return Math.min(measureAxisSharpness(luma, horizontal, vertical), measureAxisSharpness(luma, vertical, horizontal));
 }
 
 export function analyzeFrame(frame: Photo): FrameAnalysis {
@@ -71,7 +71,7 @@ export function analyzeFrame(frame: Photo): FrameAnalysis {
     frameSize: frame.size,
     page: corners && {
       corners,
-      sharpness: measureSharpness(frame.bitmap, corners),
+      sharpness: measureSharpness(frame.planes[0], corners),
       fingerprint: computeFingerprint(edges, corners),
     },
   };

@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 import type { OperationHandlers } from '@/engine/runtime/operation';
 import { analyzeFrame } from './analyzeFrame';
 import { createScanPdf } from './createScanPdf';
-import { decodePhoto } from './Photo';
+import { decodePhoto } from './decodePhoto';
 import { preparePhoto, renderPreview } from './previews';
 
 export const handlers: OperationHandlers<'scan'> = {

@@ -8,7 +8,7 @@ import { resampleBitmap } from '@/engine/codecs/resample';
 import type { EngineHost } from '@/engine/runtime/host';
 import { analyzePage, cleanPage, type PageAnalysis } from './clean/cleanPage';
 import { detectPage } from './detect/detectPage';
-import { decodePhoto } from './Photo';
+import { decodePhoto } from './decodePhoto';
 import { scaleToLongEdge } from './rgbBitmap';
 
 /** Half of a 12-megapixel photo's 4,032 pixels, which the image pyramid holds without resampling. */

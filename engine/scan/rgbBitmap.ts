@@ -8,6 +8,15 @@ export interface RgbBitmap extends Bitmap {
   channelCount: 3;
 }
 
+/** Reads single pixels as RGB, however the image is stored. */
+export interface ColorSampler extends Size {
+  readSample(pixelIndex: number, channel: number): number;
+}
+
+export function createRgbSampler({ width, height, data }: RgbBitmap): ColorSampler {
+  return { width, height, readSample: (pixelIndex, channel) => data[pixelIndex * 3 + channel] };
+}
+
 export function createRgbBitmap({ width, height }: Size): RgbBitmap {
   return { width, height, channelCount: 3, data: new Uint8Array(width * height * 3) };
 }

@@ -4,9 +4,10 @@ import { FULL_FRAME, rotateCornerOrder } from '@/domain/scan/quad';
 import type { EncodedImage } from '@/engine/images/encodedImage';
 import type { Task } from '@/engine/runtime/task';
 import { analyzePage, cleanPage } from './clean/cleanPage';
+import { decodePhoto } from './decodePhoto';
 import { detectPage } from './detect/detectPage';
 import { encodePage, getOutputLongEdge } from './encodePage';
-import { decodePhoto, type Photo } from './Photo';
+import type { Photo } from './Photo';
 
 export interface ScannedPage extends PhotoAnalysis {
   paperSize: Size;

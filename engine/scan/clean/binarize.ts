@@ -1,6 +1,6 @@
 import { TONE_RANGE, type ScanAppearance } from '@/domain/scan/page';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { createBitmap } from '@/engine/codecs/channels';
+import { getRow } from '@/engine/scan/rows';
 import { createField, createRowSampler, type Field } from './field';
 import { PAPER_LEVEL } from './illumination';
 import { sharpenPage } from './sharpen';
@@ -60,19 +60,16 @@ function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightne
   return thresholds;
 }
 
+function thresholdRow(row: Uint8Array, thresholds: Float32Array): void {
+  for (let x = 0; x < row.length; x++) row[x] = row[x] < thresholds[x] ? 0 : 255;
+}
+
 /**
- * Returns a grey bitmap of the values 0 and 255 from an evenly lit grey page.
+ * Reduces an evenly lit grey page, in place, to the values 0 and 255.
  * The threshold follows the ink nearby, so pencil survives without black print becoming bold.
  */
-export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance, sharpenRadius: number): Bitmap {
-  const { width, height, data } = sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT_PER_RADIUS * sharpenRadius);
+export function binarizePage(page: Bitmap, levels: Levels, appearance: ScanAppearance, sharpenRadius: number): void {
   const sampleThresholds = createRowSampler(computeThresholds(page, levels, appearance), page);
-  const output = createBitmap(page, 1);
-  const outputData = output.data;
-  for (let y = 0; y < height; y++) {
-    const thresholds = sampleThresholds(y);
-    for (let x = 0, index = y * width; x < width; x++, index++)
-      outputData[index] = data[index] < thresholds[x] ? 0 : 255;
-  }
-  return output;
+  sharpenPage(page, sharpenRadius, SHARPEN_AMOUNT_PER_RADIUS * sharpenRadius);
+  for (let y = 0; y < page.height; y++) thresholdRow(getRow(page, y), sampleThresholds(y));
 }

@@ -1,7 +1,7 @@
 import type { Rect } from '@/domain/geometry';
 import { DEFAULT_APPEARANCE, type ScanAppearance } from '@/domain/scan/page';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { Photo } from '@/engine/scan/Photo';
+import { createPhoto } from '@/engine/scan/Photo';
 import { getPixel } from '@/testing/pdfInspection';
 import { BLANK_PRINT, createTextPrint, renderScene, type SceneOptions, type Texture } from '@/testing/scanScenes';
 import { analyzePage, cleanPage } from './cleanPage';
@@ -19,7 +19,7 @@ function addMark(rect: Rect, color: number[]): Texture {
 
 function cleanScene(options: SceneOptions, appearance: Partial<ScanAppearance> = {}) {
   const { bitmap, corners } = renderScene({ size: { width: 750, height: 1000 }, ...options });
-  return cleanPage(analyzePage(new Photo(bitmap), corners), { ...DEFAULT_APPEARANCE, ...appearance }, 700);
+  return cleanPage(analyzePage(createPhoto(bitmap), corners), { ...DEFAULT_APPEARANCE, ...appearance }, 700);
 }
 
 function getCenterColor(page: Bitmap, { x, y, width, height }: Rect) {

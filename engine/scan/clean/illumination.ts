@@ -1,8 +1,10 @@
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { computeLuma } from '@/engine/codecs/channels';
+import { divideSize } from '@/engine/images/mrc/blocks';
 import { blurPlane, closeBitmap } from '@/engine/scan/filters';
 import { getPixelLuma, shrinkBitmap, type RgbBitmap } from '@/engine/scan/rgbBitmap';
+import { getClampedRow } from '@/engine/scan/rows';
 import { createField, createRowSampler, fillFieldGaps, type Field } from './field';
 import { getPeakLuma } from './histogram';
 import { findPaperMask } from './paperMask';
@@ -23,6 +25,10 @@ const MIN_WHITE_FILL = 0.5;
 /** A fill narrower than about 13 mm may be a large letter, so only a highlight as light as this turns white. */
 const MIN_WHITE_NARROW_FILL = 0.78;
 const NARROW_FILL_RADIUS = 8;
+/** Illumination is smooth, so each 2 x 2 pixels share one gain. */
+const GAIN_BLOCK_SHIFT = 1;
+const GAIN_BITS = 14;
+const GAIN_ONE = 1 << GAIN_BITS;
 
 export interface Illumination {
   /** The red, green and blue that bare paper would have at each point. */
@@ -76,22 +82,34 @@ export function estimateBilevelWhite({ paperLuma, background }: Illumination): F
   return { ...paperLuma, values };
 }
 
-function divideRow(samples: Uint8Array, start: number, stride: number, gains: Float32Array): void {
-  for (let x = 0, offset = start; x < gains.length; x++, offset += stride) {
-    const value = ((samples[offset] + 1) * gains[x]) | 0;
-    samples[offset] = value > 255 ? 255 : value;
+function divideGreyRow(row: Uint8ClampedArray, [gains]: Float32Array[]): void {
+  for (let x = 0; x < row.length; x++) row[x] = ((row[x] + 1) * gains[x >> GAIN_BLOCK_SHIFT]) | 0;
+}
+
+function divideColorRow(row: Uint8ClampedArray, [redGains, greenGains, blueGains]: Float32Array[]): void {
+  for (let blockX = 0, offset = 0; offset < row.length; blockX++) {
+    const red = (redGains[blockX] * GAIN_ONE) | 0;
+    const green = (greenGains[blockX] * GAIN_ONE) | 0;
+    const blue = (blueGains[blockX] * GAIN_ONE) | 0;
+    for (const end = Math.min(row.length, offset + (3 << GAIN_BLOCK_SHIFT)); offset < end; offset += 3) {
+      row[offset] = Math.imul(row[offset] + 1, red) >> GAIN_BITS;
+      row[offset + 1] = Math.imul(row[offset + 1] + 1, green) >> GAIN_BITS;
+      row[offset + 2] = Math.imul(row[offset + 2] + 1, blue) >> GAIN_BITS;
+    }
   }
 }
 
 /** Scales `page`, in place, so that paper has PAPER_LEVEL everywhere. `levels` has one field per channel. */
 export function divideByIllumination(page: Bitmap, levels: Field[]): void {
-  const { width, height, channelCount, data } = page;
+  const sizeInBlocks = divideSize(page, 1 << GAIN_BLOCK_SHIFT);
   const samplers = levels.map((field) =>
-    createRowSampler({ ...field, values: field.values.map((level) => PAPER_LEVEL / (level + 1)) }, page),
+    createRowSampler({ ...field, values: field.values.map((level) => PAPER_LEVEL / (level + 1)) }, sizeInBlocks),
   );
-  for (let y = 0; y < height; y++) {
-    samplers.forEach((sampleRow, channel) =>
-      divideRow(data, y * width * channelCount + channel, channelCount, sampleRow(y)),
-    );
+  const divideRow = page.channelCount === 1 ? divideGreyRow : divideColorRow;
+  for (let blockY = 0, y = 0; blockY < sizeInBlocks.height; blockY++) {
+    const gains = samplers.map((sampleRow) => sampleRow(blockY));
+    for (; y < page.height && y >> GAIN_BLOCK_SHIFT === blockY; y++) {
+      divideRow(getClampedRow(page, y), gains);
+    }
   }
 }

@@ -3,7 +3,7 @@ import type { Point } from '@/domain/geometry';
 import { scaleQuad, type Quad } from '@/domain/scan/quad';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { createHomography, getNearestPixelIndex, projectPoint } from '@/engine/scan/homography';
-import type { RgbBitmap } from '@/engine/scan/rgbBitmap';
+import type { ColorSampler } from '@/engine/scan/rgbBitmap';
 import { getQuantile } from '@/engine/scan/statistics';
 import { createRowSampler, type Field } from './field';
 
@@ -56,17 +56,17 @@ function measureSideDepths(getPaperDifference: (position: number, depth: number)
 }
 
 /** Returns, for the top, right, bottom and left side, the depth to which the desk shows along it. */
-export function measureMargins(photo: RgbBitmap, corners: Quad, paperColor: Field[]): Field[] {
+export function measureMargins(photo: ColorSampler, corners: Quad, paperColor: Field[]): Field[] {
   const homography = createHomography(scaleQuad(corners, photo));
   const getPaperDifference = (pagePoint: Point): number => {
     const { x, y } = projectPoint(homography, pagePoint.x, pagePoint.y);
     // Past the border of the photo there is no desk to compare with.
     if (x < 0 || y < 0 || x > photo.width || y > photo.height) return 0;
-    const offset = getNearestPixelIndex({ x, y }, photo) * 3;
+    const pixelIndex = getNearestPixelIndex({ x, y }, photo);
     const differences = paperColor.map((field, channel) => {
       const fieldPoint = { x: pagePoint.x * field.width, y: pagePoint.y * field.height };
       const paper = field.values[getNearestPixelIndex(fieldPoint, field)];
-      return Math.abs(photo.data[offset + channel] - paper) / (paper + 1);
+      return Math.abs(photo.readSample(pixelIndex, channel) - paper) / (paper + 1);
     });
     return Math.max(...differences);
   };

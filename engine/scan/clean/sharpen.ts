@@ -1,25 +1,40 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { getClampedRow, getRow } from '@/engine/scan/rows';
 
 /** Four times a pixel's difference from its neighbours; anything smaller is noise. */
 const MIN_DETAIL = 24;
 
-/** Unsharp mask against the softness of the lens and of resampling. Every channel gets the same change. */
-export function sharpenPage(page: Bitmap, radius: number, amount: number): Bitmap {
-  const { width, height, channelCount, data } = page;
-  const output = new Uint8ClampedArray(data);
-  const right = radius * channelCount;
-  const below = width * right;
+/** `row` and `output` start at the same pixel; `above` and `below` are the rows `radius` away. */
+interface SharpenedRow {
+  above: Uint8Array;
+  row: Uint8Array;
+  below: Uint8Array;
+  output: Uint8ClampedArray;
+}
+
+function sharpenRow(rows: SharpenedRow, channelCount: number, radius: number, amount: number): void {
+  const { above, row, below, output } = rows;
+  const right = (radius * channelCount) | 0;
   const green = channelCount >> 1;
-  for (let y = radius; y < height - radius; y++) {
-    const end = (y + 1) * width * channelCount - right;
-    for (let start = y * width * channelCount + right; start < end; start += channelCount) {
-      const center = start + green;
-      const neighbourSum = data[center - right] + data[center + right] + data[center - below] + data[center + below];
-      const detail = 4 * data[center] - neighbourSum;
-      if (detail < MIN_DETAIL && detail > -MIN_DETAIL) continue;
-      const change = (((detail - Math.sign(detail) * MIN_DETAIL) * amount) / 4) | 0;
-      for (let offset = start; offset < start + channelCount; offset++) output[offset] = data[offset] + change;
-    }
+  for (let center = right + green, end = row.length - right; center < end; center += channelCount) {
+    const detail = 4 * row[center] - row[center - right] - row[center + right] - above[center] - below[center];
+    if (detail < MIN_DETAIL && detail > -MIN_DETAIL) continue;
+    const change = (((detail - Math.sign(detail) * MIN_DETAIL) * amount) / 4) | 0;
+    for (let offset = center - green; offset <= center + green; offset++) output[offset] = row[offset] + change;
   }
-  return { ...page, data: new Uint8Array(output.buffer) };
+}
+
+/** Unsharp mask, in place, against the softness of the lens and of resampling. Every channel gets the same change. */
+export function sharpenPage(page: Bitmap, radius: number, amount: number): void {
+  const { width, height, channelCount } = page;
+  // A ring buffer of the rows that are still needed as they were before sharpening.
+  const originalRows = Array.from({ length: radius + 1 }, () => new Uint8Array(width * channelCount));
+  for (let y = 0; y < height - radius; y++) {
+    const row = originalRows[y % originalRows.length];
+    row.set(getRow(page, y));
+    if (y < radius) continue;
+    const above = originalRows[(y - radius) % originalRows.length];
+    const output = getClampedRow(page, y);
+    sharpenRow({ above, row, below: getRow(page, y + radius), output }, channelCount, radius, amount);
+  }
 }

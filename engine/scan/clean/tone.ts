@@ -1,7 +1,7 @@
 import { clampNumber } from '@/domain/numbers';
 import { TONE_RANGE, type ScanAppearance } from '@/domain/scan/page';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { mapSamples } from '@/engine/codecs/planes';
+import { getRow } from '@/engine/scan/rows';
 import { computeLumaHistogram, getHistogramQuantile, getPeakLuma } from './histogram';
 import { PAPER_LEVEL } from './illumination';
 
@@ -55,8 +55,14 @@ function adjustTone(value: number, { contrast, brightness }: ScanAppearance): nu
   return brightened ** slope / (brightened ** slope + (1 - brightened) ** slope);
 }
 
-export function applyTone(page: Bitmap, { black, white }: Levels, appearance: ScanAppearance): Bitmap {
-  const mapValue = (value: number): number =>
-    Math.round(255 * adjustTone(clampNumber((value - black) / (white - black), 0, 1), appearance));
-  return { ...page, data: mapSamples(page.data, mapValue) };
+function mapRow(row: Uint8Array, table: Uint8Array): void {
+  for (let index = 0; index < row.length; index++) row[index] = table[row[index]];
+}
+
+/** Changes `page` in place. */
+export function applyTone(page: Bitmap, { black, white }: Levels, appearance: ScanAppearance): void {
+  const table = Uint8Array.from({ length: 256 }, (_, value) =>
+    Math.round(255 * adjustTone(clampNumber((value - black) / (white - black), 0, 1), appearance)),
+  );
+  for (let y = 0; y < page.height; y++) mapRow(getRow(page, y), table);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getQuadDistance, isConvexQuad, scaleQuad } from '@/domain/scan/quad';
-import { Photo } from '@/engine/scan/Photo';
+import { createPhoto } from '@/engine/scan/Photo';
 import {
   BLANK_PRINT,
   DESKS,
@@ -17,11 +17,20 @@ const openBook: Texture = (x, y) =>
 const illustratedPrint: Texture = (x, y) =>
   x > 0.2 && x < 0.8 && y > 0.3 && y < 0.6 ? [60, 90, 130] : textPrint(x, y);
 
-const detectInScene = (options: SceneOptions) => detectPage(new Photo(renderScene(options).bitmap));
+/** Text in a filled box with a clear margin, and more text above and below it. */
+function createBoxedPrint(boxColor: number[], paperColor: number[]): Texture {
+  return (x, y) => {
+    const boxDistance = Math.max(Math.abs(x - 0.5) - 0.35, Math.abs(y - 0.5) - 0.18);
+    const fill = boxDistance < 0 ? boxColor : paperColor;
+    return Math.abs(boxDistance) < 0.05 ? fill : textPrint(x, y).map((value, channel) => (value * fill[channel]) / 255);
+  };
+}
+
+const detectInScene = (options: SceneOptions) => detectPage(createPhoto(renderScene(options).bitmap));
 
 function measureErrorPixels(options: SceneOptions) {
   const { bitmap, corners } = renderScene(options);
-  const detected = detectPage(new Photo(bitmap));
+  const detected = detectPage(createPhoto(bitmap));
   return detected ? getQuadDistance(scaleQuad(detected, bitmap), scaleQuad(corners, bitmap)) : Infinity;
 }
 
@@ -52,8 +61,12 @@ test.each(Object.entries(DESKS))('finds no page on an empty %s desk', (_name, de
   expect(detectInScene({ desk, print: null })).toBeNull();
 });
 
-test('does not crop to a picture on a page that fills the photo', () => {
-  expect(detectInScene({ print: illustratedPrint, height: 1.1, rotation: 0, tilt: 0 })).toBeNull();
+test.each<[string, Texture]>([
+  ['a picture', illustratedPrint],
+  ['a tinted text box', createBoxedPrint([225, 235, 255], [255, 255, 255])],
+  ['a white text box on cream paper', createBoxedPrint([255, 255, 255], [245, 240, 220])],
+])('does not crop to %s on a page that fills the photo', (_name, print) => {
+  expect(detectInScene({ print, height: 1.1, rotation: 0, tilt: 0 })).toBeNull();
 });
 
 test('returns a convex quadrilateral or null for a photo of any shape', () => {

@@ -1,6 +1,8 @@
 import { clampNumber } from '@/domain/numbers';
 import { isConvexQuad, mapQuad, normalizeQuad, scaleQuad, type Quad } from '@/domain/scan/quad';
 import type { Photo } from '@/engine/scan/Photo';
+import { createRgbSampler } from '@/engine/scan/rgbBitmap';
+import { createYccSampler } from '@/engine/scan/yccPlanes';
 import { computeEdgeMap, type EdgeMap } from './edgeMap';
 import { refineCorners, type RefinementSearch } from './refineCorners';
 import { selectPage } from './selectPage';
@@ -27,8 +29,12 @@ function createFineSearch(photo: Photo, edges: EdgeMap): RefinementSearch {
 export function detectPage(photo: Photo, edges = computePhotoEdges(photo)): Quad | null {
   const outline = selectPage(edges);
   if (!outline) return null;
-  const coarse = normalizeQuad(refineCorners(edges.closed, outline, CURL_SEARCH), edges);
-  const fine = refineCorners(photo.bitmap, scaleQuad(coarse, photo.size), createFineSearch(photo, edges));
+  const coarse = normalizeQuad(refineCorners(createRgbSampler(edges.closed), outline, CURL_SEARCH), edges);
+  const fine = refineCorners(
+    createYccSampler(photo.planes),
+    scaleQuad(coarse, photo.size),
+    createFineSearch(photo, edges),
+  );
   const corners = mapQuad(normalizeQuad(fine, photo.size), ({ x, y }) => ({
     x: clampNumber(x, 0, 1),
     y: clampNumber(y, 0, 1),

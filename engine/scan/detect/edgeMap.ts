@@ -1,4 +1,5 @@
 import type { Point, Size } from '@/domain/geometry';
+import { computeLuma } from '@/engine/codecs/channels';
 import { blurPlane, closeBitmap } from '@/engine/scan/filters';
 import { getPixelLuma, type RgbBitmap } from '@/engine/scan/rgbBitmap';
 import { saturateValue } from '@/engine/scan/statistics';
@@ -44,11 +45,12 @@ function splitChannels(image: RgbBitmap, closed: RgbBitmap): Pick<EdgeMap, 'chan
   for (let index = 0; index < ink.length; index++) {
     const red = data[index * 3];
     const green = data[index * 3 + 1];
-    const luma = getPixelLuma(closed, index);
+    const blue = data[index * 3 + 2];
+    const luma = computeLuma(red, green, blue);
     const scale = 1 / (luma + LUMA_OFFSET);
     lightness[index] = LIGHTNESS_BY_LUMA[luma];
     redness[index] = CHROMA_GAIN * (red - green) * scale;
-    yellowness[index] = CHROMA_GAIN * ((red + green) / 2 - data[index * 3 + 2]) * scale;
+    yellowness[index] = CHROMA_GAIN * ((red + green) / 2 - blue) * scale;
     ink[index] = (luma - getPixelLuma(image, index)) * scale;
   }
   // Chroma is noisier than lightness, so it is blurred twice.

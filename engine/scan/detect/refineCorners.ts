@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geometry';
 import { getDistance, interpolatePoint, isConvexQuad, mapQuad, type Quad } from '@/domain/scan/quad';
-import type { RgbBitmap } from '@/engine/scan/rgbBitmap';
+import type { ColorSampler } from '@/engine/scan/rgbBitmap';
 import { getQuantile, saturateValue } from '@/engine/scan/statistics';
 import { getPixelIndex } from './edgeMap';
 import { createLine, getLinePoint, intersectLines, type Line } from './lines';
@@ -23,7 +23,7 @@ export interface RefinementSearch {
 }
 
 /** Returns the RGB difference across the line at each offset, from -stepCount to stepCount; zero at the border. */
-function measureSteps(image: RgbBitmap, line: Line, position: number, search: RefinementSearch): Float32Array {
+function measureSteps(image: ColorSampler, line: Line, position: number, search: RefinementSearch): Float32Array {
   const { stepCount, stepPixels } = search;
   const steps = new Float32Array((2 * stepCount + 1) * 3);
   for (let sampleIndex = 0; sampleIndex < SAMPLES_PER_VALUE; sampleIndex++) {
@@ -34,7 +34,7 @@ function measureSteps(image: RgbBitmap, line: Line, position: number, search: Re
       const outside = getPixelIndex(image, point, line.normal, (offset + halfWidth) * stepPixels);
       if (inside < 0 || outside < 0) continue;
       for (let channel = 0; channel < 3; channel++) {
-        const difference = image.data[inside * 3 + channel] - image.data[outside * 3 + channel];
+        const difference = image.readSample(inside, channel) - image.readSample(outside, channel);
         steps[(offset + stepCount) * 3 + channel] += difference / SAMPLES_PER_VALUE;
       }
     }
@@ -79,7 +79,7 @@ function sumResponses(responses: number[][], startIndex: number, endIndex: numbe
 }
 
 /** Returns the straight edge with the highest response near the segment from `start` to `end`. */
-function fitEdge(image: RgbBitmap, start: Point, end: Point, search: RefinementSearch): Line {
+function fitEdge(image: ColorSampler, start: Point, end: Point, search: RefinementSearch): Line {
   const { stepCount, stepPixels, minGain } = search;
   const line = createLine(start, end);
   const spacing = getDistance(start, end) / PROFILE_COUNT;
@@ -105,7 +105,7 @@ function fitEdge(image: RgbBitmap, start: Point, end: Point, search: RefinementS
 }
 
 /** Moves each corner to where the two edges beside it meet. `quad` is in pixels of `image`. */
-export function refineCorners(image: RgbBitmap, quad: Quad, search: RefinementSearch): Quad {
+export function refineCorners(image: ColorSampler, quad: Quad, search: RefinementSearch): Quad {
   const refined = mapQuad(quad, (corner, index) => {
     const before = interpolatePoint(corner, quad[(index + 3) % 4], search.sideFraction);
     const after = interpolatePoint(corner, quad[(index + 1) % 4], search.sideFraction);

@@ -34,6 +34,14 @@ describe('extracting pages', () => {
     expect(await readPageTexts(output)).toEqual(['Page 1', 'Page 3']);
   });
 
+  it('keeps the numbers that equal the value of a removed entry', async () => {
+    const document = await PDFDocument.load(await createTextPdf(2));
+    const mediaBox = document.getPage(0).getMediaBox();
+    document.catalog.set(PDFName.of('AcroForm'), document.context.obj({ Fields: [], XFA: mediaBox.width }));
+    const output = await PDFDocument.load(await extractPages(await saveFixture(document), [0]));
+    expect(output.getPage(0).getMediaBox()).toEqual(mediaBox);
+  });
+
   it('rejects a page past the end', async () => {
     await expect(extractPages(await createTextPdf(3), [3])).rejects.toMatchObject({ code: 'pageOutOfRange' });
   });

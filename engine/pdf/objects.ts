@@ -28,6 +28,15 @@ function toKey(key: string): PDFName {
   return PDFName.of(key);
 }
 
+const nameTexts = new Map<PDFName, string>();
+
+/** Returns the name without its slash. Caches the result of `PDFName.decodeText`, which parses it on every call. */
+export function getNameText(name: PDFName): string {
+  const text = nameTexts.get(name) ?? name.decodeText();
+  nameTexts.set(name, text);
+  return text;
+}
+
 export function isString(object: PDFObject | undefined): object is PDFString | PDFHexString {
   return object instanceof PDFString || object instanceof PDFHexString;
 }
@@ -72,7 +81,7 @@ export function getBoolean(dictionary: PDFDict | undefined, key: string): boolea
 /** Returns the name without its slash. */
 export function getName(dictionary: PDFDict | undefined, key: string): string | undefined {
   const entry = getEntry(dictionary, key);
-  return entry instanceof PDFName ? entry.decodeText() : undefined;
+  return entry instanceof PDFName ? getNameText(entry) : undefined;
 }
 
 export function getBytes(dictionary: PDFDict | undefined, key: string): Uint8Array | undefined {

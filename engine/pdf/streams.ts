@@ -1,7 +1,7 @@
 import { PDFDict, PDFName, PDFRawStream, decodePDFRawStream, type PDFContext, type PDFStream } from 'pdf-lib';
 import { decodeFlate, encodeFlate } from '@/engine/codecs/flate';
 import { reversePredictor } from '@/engine/codecs/predictorDecoder';
-import { getElements, getNumber } from './objects';
+import { getElements, getNameText, getNumber } from './objects';
 
 export interface StreamFilter {
   name: string;
@@ -23,7 +23,7 @@ export function getFilters(stream: PDFStream): StreamFilter[] {
   const parameterList = getElements(stream.dict, 'DecodeParms');
   return getElements(stream.dict, 'Filter')
     .map((filter, index) => {
-      const name = filter instanceof PDFName ? filter.decodeText() : filter.toString();
+      const name = filter instanceof PDFName ? getNameText(filter) : filter.toString();
       const parameters = parameterList[index];
       return {
         name: FILTER_ABBREVIATIONS.get(name) ?? name,

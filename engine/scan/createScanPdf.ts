@@ -10,7 +10,7 @@ import { savePdf } from '@/engine/pdf/storage';
 import type { OperationContext } from '@/engine/runtime/operation';
 import { scanPageTask, type ScannedPage } from './scanPageTask';
 
-/** The peak for a 12-megapixel photo: its coefficients, planes and pixels, and three copies of the page. */
+/** A 12-megapixel photo and its page take about half; the previous page's buffers await garbage collection. */
 const PAGE_MEMORY_BYTES = 200 * BYTES_PER_MEGABYTE;
 
 type Context = OperationContext<CountProgress>;

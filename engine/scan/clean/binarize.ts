@@ -4,6 +4,7 @@ import { getRow } from '@/engine/scan/rows';
 import { createField, createRowSampler, type Field } from './field';
 import { PAPER_LEVEL } from './illumination';
 import { sharpenPage } from './sharpen';
+import { removeSpeckles } from './speckles';
 import type { Levels } from './tone';
 
 /** Makes a block about 0.7 mm wide on A4. */
@@ -49,6 +50,7 @@ function computeThresholds(page: Bitmap, { white }: Levels, { contrast, brightne
   const maxInk = white - (PAPER_LEVEL - white) * MIN_INK_DEPTH * INK_DEPTH_RANGE ** (-contrast / TONE_RANGE.max);
   const maxThreshold = (maxInk + white) / 2;
   const minimums = findBlockMinimums(page);
+  removeSpeckles(minimums, maxInk);
   const thresholds = createField(minimums);
   for (let y = 0, index = 0; y < minimums.height; y++) {
     for (let x = 0; x < minimums.width; x++, index++) {

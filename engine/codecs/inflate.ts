@@ -8,13 +8,19 @@ import {
   fillCodeTable,
   findCode,
 } from './inflateTables';
+import { retainClass } from './kernels';
 
-interface InflateState {
-  input: DataView;
-  bitOffset: number;
-  output: Uint8Array<ArrayBuffer>;
-  length: number;
+class InflateState {
+  bitOffset = 0;
+  length = 0;
+
+  constructor(
+    readonly input: DataView,
+    public output: Uint8Array<ArrayBuffer>,
+  ) {}
 }
+
+retainClass(new InflateState(new DataView(new ArrayBuffer(0)), new Uint8Array()));
 
 const BLOCK_TYPES = { stored: 0, fixed: 1, dynamic: 2 };
 const END_OF_BLOCK = 256;
@@ -150,7 +156,7 @@ export function inflateBytes(bytes: Uint8Array, expectedLength: number, maxLengt
   const paddedBytes = new Uint8Array(bytes.length + WORD_BYTES);
   paddedBytes.set(bytes);
   const output = new Uint8Array(Math.min(expectedLength, maxLength) + OUTPUT_MARGIN_BYTES);
-  const state = { input: new DataView(paddedBytes.buffer), bitOffset: 0, output, length: 0 };
+  const state = new InflateState(new DataView(paddedBytes.buffer), output);
   for (let isLastBlock = false; !isLastBlock && state.length < maxLength;) {
     isLastBlock = readBits(state, 1) === 1;
     readBlock(state, maxLength);

@@ -21,12 +21,24 @@ export function getBounds({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };
 }
 
+export function lookUpSamples(samples: Uint8Array | Uint16Array, table: Uint8Array, output: Uint8Array): Uint8Array {
+  for (let index = 0; index < samples.length; index++) output[index] = table[samples[index]];
+  return output;
+}
+
+function gatherSamples(samples: Uint8Array, start: number, stride: number, output: Uint8Array): void {
+  for (let index = 0, offset = start; index < output.length; index++, offset += stride) output[index] = samples[offset];
+}
+
+function scatterSamples(samples: Uint8Array, start: number, stride: number, output: Uint8Array): void {
+  for (let index = 0, offset = start; index < samples.length; index++, offset += stride)
+    output[offset] = samples[index];
+}
+
 /** Calls `mapValue` once for each of the 256 values, not for each sample. */
 export function mapSamples(samples: Uint8Array, mapValue: (value: number) => number): Uint8Array {
   const table = Uint8Array.from({ length: 256 }, (_, value) => mapValue(value));
-  const mapped = new Uint8Array(samples.length);
-  for (let index = 0; index < samples.length; index++) mapped[index] = table[samples[index]];
-  return mapped;
+  return lookUpSamples(samples, table, new Uint8Array(samples.length));
 }
 
 /** `samples` holds `planeCount` interleaved bytes for each pixel. */
@@ -38,10 +50,7 @@ export function extractPlane(
 ): Plane {
   if (planeCount === 1) return { width, height, channelCount: 1, data: samples };
   const plane = createBitmap({ width, height }, 1);
-  const { data } = plane;
-  for (let index = 0, offset = planeIndex; index < data.length; index++, offset += planeCount) {
-    data[index] = samples[offset];
-  }
+  gatherSamples(samples, planeIndex, planeCount, plane.data);
   return plane;
 }
 
@@ -49,22 +58,20 @@ export function splitPlanes(samples: Uint8Array, size: Size, planeCount: number)
   return Array.from({ length: planeCount }, (_, planeIndex) => extractPlane(samples, size, planeCount, planeIndex));
 }
 
-function insertPlane({ data: samples, channelCount }: Bitmap, { data }: Plane, planeIndex: number): void {
-  for (let index = 0, offset = planeIndex; index < data.length; index++, offset += channelCount) {
-    samples[offset] = data[index];
-  }
-}
-
 export function interleavePlanes(planes: Plane[]): Bitmap {
   if (planes.length === 1) return planes[0];
   const bitmap = createBitmap(planes[0], planes.length as Bitmap['channelCount']);
-  planes.forEach((plane, planeIndex) => insertPlane(bitmap, plane, planeIndex));
+  planes.forEach(({ data }, planeIndex) => scatterSamples(data, planeIndex, planes.length, bitmap.data));
   return bitmap;
 }
 
 function writeYcc(
-  [red, green, blue]: Uint8Array[],
-  [luma, blueChroma, redChroma]: Uint8ClampedArray[],
+  red: Uint8Array,
+  green: Uint8Array,
+  blue: Uint8Array,
+  luma: Uint8ClampedArray,
+  blueChroma: Uint8ClampedArray,
+  redChroma: Uint8ClampedArray,
   inversion: number,
 ): void {
   for (let index = 0; index < luma.length; index++) {
@@ -78,8 +85,12 @@ function writeYcc(
 }
 
 function writeRgb(
-  [luma, blueChroma, redChroma]: Uint8Array[],
-  [red, green, blue]: Uint8ClampedArray[],
+  luma: Uint8Array,
+  blueChroma: Uint8Array,
+  redChroma: Uint8Array,
+  red: Uint8ClampedArray,
+  green: Uint8ClampedArray,
+  blue: Uint8ClampedArray,
   inversion: number,
 ): void {
   const sign = inversion ? -1 : 1;
@@ -96,9 +107,8 @@ function writeRgb(
 /** With four planes, YCCK inverts the first three components and keeps the fourth. */
 function convertPlanes(planes: Plane[], writeSamples: typeof writeYcc): Plane[] {
   const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
-  const inputs = planes.map(({ data }) => data);
-  const outputs = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
-  writeSamples(inputs, outputs, planes.length === 4 ? 0xff : 0);
+  const [first, second, third] = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
+  writeSamples(planes[0].data, planes[1].data, planes[2].data, first, second, third, planes.length === 4 ? 0xff : 0);
   return [...converted, ...planes.slice(3)];
 }
 

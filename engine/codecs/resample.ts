@@ -2,6 +2,7 @@ import type { Rect, Size } from '@/domain/geometry';
 import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from './bitmap';
 import { createBitmap } from './channels';
+import { processIndexes } from './kernels';
 import { extractPlane, getBounds, interleavePlanes, splitPlanes, type PlanarImage, type Plane } from './planes';
 
 /** For each output sample: `tapCount` fixed-point weights for the source samples from `starts[index]`. */
@@ -28,45 +29,47 @@ function evaluateKernel(distance: number, slope: number): number {
   return x < KERNEL_RADIUS ? slope * (((x - 5) * x + 8) * x - 4) : 0;
 }
 
-/** `firstDistance` is from the centre of the kernel to the first tap, and `step` is between taps. */
-function writeWeights(
+/** Writes the taps of output sample `index`. `values` has room for one value for each tap. */
+function writeTaps(
+  index: number,
+  starts: Int32Array,
   weights: Int16Array,
-  start: number,
-  end: number,
-  firstDistance: number,
-  step: number,
-  slope: number,
+  values: Float64Array,
+  regionStart: number,
+  ratio: number,
+  maxStart: number,
 ): void {
+  const center = regionStart + (index + 0.5) * ratio - 0.5;
+  const slope = ratio < 1 ? UPSAMPLING_SLOPE : DOWNSAMPLING_SLOPE;
+  starts[index] = clampNumber(Math.floor(center - values.length * 0.5) + 1, 0, maxStart);
   let total = 0;
-  for (let tap = start; tap < end; tap++) total += evaluateKernel(firstDistance + (tap - start) * step, slope);
+  for (let tap = 0; tap < values.length; tap++) {
+    values[tap] = evaluateKernel((starts[index] + tap - center) / Math.max(1, ratio), slope);
+    total += values[tap];
+  }
   // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
-  for (let tap = start, sum = 0, assignedSum = 0; tap < end; tap++) {
-    sum += evaluateKernel(firstDistance + (tap - start) * step, slope);
-    weights[tap] = Math.round((sum / total) * (1 << WEIGHT_BITS)) - assignedSum;
-    assignedSum += weights[tap];
+  for (let tap = 0, offset = index * values.length, sum = 0, assignedSum = 0; tap < values.length; tap++, offset++) {
+    sum += values[tap];
+    weights[offset] = Math.round((sum / total) * (1 << WEIGHT_BITS)) - assignedSum;
+    assignedSum += weights[offset];
   }
 }
 
 function createFilter(sourceLength: number, regionStart: number, regionLength: number, length: number): Filter {
   const ratio = regionLength / length;
-  const stretch = Math.max(1, ratio);
-  const slope = ratio < 1 ? UPSAMPLING_SLOPE : DOWNSAMPLING_SLOPE;
-  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * stretch)) | 0;
-  const filter = { tapCount, starts: new Int32Array(length), weights: new Int16Array(length * tapCount) };
-  for (let index = 0; index < length; index++) {
-    const center = regionStart + (index + 0.5) * ratio - 0.5;
-    const start = clampNumber(Math.floor(center - tapCount / 2) + 1, 0, sourceLength - tapCount);
-    filter.starts[index] = start;
-    writeWeights(
-      filter.weights,
-      index * tapCount,
-      (index + 1) * tapCount,
-      (start - center) / stretch,
-      1 / stretch,
-      slope,
-    );
-  }
-  return filter;
+  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * Math.max(1, ratio))) | 0;
+  const [starts, weights] = [new Int32Array(length), new Int16Array(length * tapCount)];
+  processIndexes(
+    length,
+    writeTaps,
+    starts,
+    weights,
+    new Float64Array(tapCount),
+    regionStart,
+    ratio,
+    sourceLength - tapCount,
+  );
+  return { tapCount, starts, weights };
 }
 
 /** Paper, screenshots and chroma mostly repeat from row to row, and then need no arithmetic. */
@@ -78,10 +81,17 @@ function isRepeatedDown(source: DataView, offset: number, width: number, rowCoun
 }
 
 /** Writes output row `y`, at the source's width, to every fourth element of `rows`. */
-function filterVertically(source: DataView, width: number, filter: Filter, y: number, rows: Int32Array): void {
-  const { tapCount, weights } = filter;
+function filterVertically(
+  source: DataView,
+  width: number,
+  tapCount: number,
+  starts: Int32Array,
+  weights: Int16Array,
+  y: number,
+  rows: Int32Array,
+): void {
   const firstTap = y * tapCount;
-  const rowOffset = filter.starts[y] * width;
+  const rowOffset = starts[y] * width;
   const rowIndex = y % GROUP_SIZE;
   for (let groupX = 0; groupX < width; groupX += GROUP_SIZE) {
     const x = Math.min(groupX, width - GROUP_SIZE);
@@ -108,7 +118,13 @@ function filterVertically(source: DataView, width: number, filter: Filter, y: nu
 }
 
 /** Filters four interleaved `rows` into four consecutive rows of `output`. */
-function filterHorizontally(rows: Int32Array, { tapCount, starts, weights }: Filter, output: Uint8ClampedArray): void {
+function filterHorizontally(
+  rows: Int32Array,
+  tapCount: number,
+  starts: Int32Array,
+  weights: Int16Array,
+  output: Uint8ClampedArray,
+): void {
   const width = starts.length;
   for (let x = 0, tap = 0; x < width; x++) {
     let sum0 = OUTPUT_ROUNDING;
@@ -141,16 +157,18 @@ export function resamplePlane(plane: Plane, { width, height }: Size, region = ge
   const isAligned = Number.isInteger(region.x) && Number.isInteger(region.y);
   if (isAligned && width === region.width && height === region.height) return cropBitmap(plane, region);
   if (plane.width < GROUP_SIZE) return resampleNarrowPlane(plane, { width, height }, region);
-  const horizontalFilter = createFilter(plane.width, region.x, region.width, width);
-  const verticalFilter = createFilter(plane.height, region.y, region.height, height);
+  const horizontal = createFilter(plane.width, region.x, region.width, width);
+  const vertical = createFilter(plane.height, region.y, region.height, height);
   const source = new DataView(plane.data.buffer, plane.data.byteOffset, plane.data.length);
   const rows = new Int32Array(plane.width * GROUP_SIZE);
   const outputRows = new Uint8ClampedArray(width * GROUP_SIZE);
   const output = createBitmap({ width, height }, 1);
   for (let top = 0; top < height; top += GROUP_SIZE) {
     const bottom = Math.min(height, top + GROUP_SIZE);
-    for (let y = top; y < bottom; y++) filterVertically(source, plane.width | 0, verticalFilter, y, rows);
-    filterHorizontally(rows, horizontalFilter, outputRows);
+    for (let y = top; y < bottom; y++) {
+      filterVertically(source, plane.width | 0, vertical.tapCount, vertical.starts, vertical.weights, y, rows);
+    }
+    filterHorizontally(rows, horizontal.tapCount, horizontal.starts, horizontal.weights, outputRows);
     output.data.set(outputRows.subarray(0, (bottom - top) * width), top * width);
   }
   return output;

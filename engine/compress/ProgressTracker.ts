@@ -1,13 +1,8 @@
 import type { CompressProgress, CompressStep } from '@/domain/compress/operations';
 import { sumBy } from '@/domain/compress/sums';
-import type { ImageJob } from './images/imageJobs';
+import { getJobWeight, type ImageJob } from './images/imageJobs';
 
 const STEP_START_FRACTIONS: Record<CompressStep, number> = { reading: 0, images: 0.05, writing: 0.95 };
-
-/** An image's time grows with both its compressed size and its pixel count. */
-function getJobWeight({ sourceBytes, input }: ImageJob): number {
-  return sourceBytes + (input.image.source.width * input.image.source.height) / 10;
-}
 
 export class ProgressTracker {
   private progress: CompressProgress;

@@ -60,6 +60,11 @@ export class WorkerPool {
     }
   }
 
+  /** Releases the memory of the workers that have no task. A later task starts a new one. */
+  async stopIdleWorkers(): Promise<void> {
+    for (const thread of await Promise.all(this.idleThreads.splice(0))) thread?.terminate(createCancellationError());
+  }
+
   cancelQueuedTasks(): void {
     this.queue.splice(0).forEach((task) => task.reject(createCancellationError()));
   }

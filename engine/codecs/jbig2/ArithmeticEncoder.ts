@@ -1,4 +1,6 @@
 // The MQ coder of ITU-T T.88, Annex E. The three tables are the columns of Table E.1.
+import { retainClass } from '@/engine/codecs/kernels';
+
 const LPS_PROBABILITIES = [
   0x5601, 0x3401, 0x1801, 0x0ac1, 0x0521, 0x0221, 0x5601, 0x5401, 0x4801, 0x3801, 0x3001, 0x2401, 0x1c01, 0x1601,
   0x5601, 0x5401, 0x5101, 0x4801, 0x3801, 0x3401, 0x3001, 0x2801, 0x2401, 0x2201, 0x1c01, 0x1801, 0x1601, 0x1401,
@@ -28,7 +30,7 @@ const STATE_AFTER_LPS = createStateTable(
 
 const MIN_INTERVAL = 0x8000;
 const CARRY_BIT = 0x8000000;
-const INITIAL_CAPACITY = 1 << 14;
+const INITIAL_CAPACITY = 16;
 
 export class ArithmeticEncoder {
   private readonly states: Uint8Array;
@@ -121,3 +123,5 @@ export class ArithmeticEncoder {
     this.bytes[this.lastOffset] = value;
   }
 }
+
+retainClass(new ArithmeticEncoder(0));

@@ -48,49 +48,61 @@ function markBlackBytes(row: Uint8Array, whiteFromRows: Int32Array, y: number, m
 }
 
 /** Context numbers differ from the standard's, which only typical prediction would observe. */
-export function encodeGenericRegion(bitmap: BilevelBitmap, adaptivePixels: readonly Point[]): Uint8Array {
-  const encoder = new ArithmeticEncoder(CONTEXT_COUNT);
-  const { width, height } = bitmap;
-  const marginPixels = Math.max(2, ...adaptivePixels.flatMap(({ x, y }) => [Math.abs(x), -y]));
-  const { data, stride, origin } = padBitmap(bitmap, marginPixels);
-  const [first, second, third, fourth] = adaptivePixels.map(({ x, y }) => y * stride * 8 + x);
-  const whiteFromRows = new Int32Array(stride);
+function encodeRow(
+  y: number,
+  encoder: ArithmeticEncoder,
+  data: Uint8Array,
+  rowOffset: number,
+  stride: number,
+  width: number,
+  adaptiveOffsets: Int32Array,
+  whiteFromRows: Int32Array,
+): void {
   let whiteRunLength = 0;
-  for (let y = 0; y < height; y++) {
-    markBlackBytes(data.subarray(origin + y * stride), whiteFromRows, y, marginPixels);
-    for (let x = 0, offset = origin + y * stride; x < width; x += 8, offset++) {
-      const pixelCount = Math.min(8, width - x);
-      if (whiteFromRows[x >> 3] <= y) {
-        whiteRunLength += pixelCount;
-        continue;
-      }
-      const above = offset - stride;
-      const top = above - stride;
-      // Each window holds the pixels of its row that the contexts of these eight pixels read.
-      const topWindow = ((data[top - 1] & 1) << 9) | (data[top] << 1) | (data[top + 1] >> 7);
-      const aboveWindow = ((data[above - 1] & 3) << 10) | (data[above] << 2) | (data[above + 1] >> 6);
-      const rowWindow = ((data[offset - 1] & 15) << 8) | data[offset];
-      const adaptiveNibbles =
-        SPREAD_BITS[readEightPixels(data, offset, first)] |
-        (SPREAD_BITS[readEightPixels(data, offset, second)] << 1) |
-        (SPREAD_BITS[readEightPixels(data, offset, third)] << 2) |
-        (SPREAD_BITS[readEightPixels(data, offset, fourth)] << 3);
-      if ((topWindow | aboveWindow | rowWindow | adaptiveNibbles) === 0) {
-        whiteRunLength += pixelCount;
-        continue;
-      }
-      if (whiteRunLength > 0) encoder.encodeRun(0, 0, whiteRunLength);
-      whiteRunLength = 0;
-      for (let shift = 7; shift >= 8 - pixelCount; shift--) {
-        const context =
-          (((topWindow >> shift) & 7) << 13) |
-          (((aboveWindow >> shift) & 31) << 8) |
-          (((rowWindow >> (shift + 1)) & 15) << 4) |
-          ((adaptiveNibbles >> (shift * 4)) & 15);
-        encoder.encodeBit(context, (rowWindow >> shift) & 1);
-      }
+  for (let x = 0, offset = rowOffset; x < width; x += 8, offset++) {
+    const pixelCount = Math.min(8, width - x);
+    if (whiteFromRows[x >> 3] <= y) {
+      whiteRunLength += pixelCount;
+      continue;
+    }
+    const above = offset - stride;
+    const top = above - stride;
+    // Each window holds the pixels of its row that the contexts of these eight pixels read.
+    const topWindow = ((data[top - 1] & 1) << 9) | (data[top] << 1) | (data[top + 1] >> 7);
+    const aboveWindow = ((data[above - 1] & 3) << 10) | (data[above] << 2) | (data[above + 1] >> 6);
+    const rowWindow = ((data[offset - 1] & 15) << 8) | data[offset];
+    const adaptiveNibbles =
+      SPREAD_BITS[readEightPixels(data, offset, adaptiveOffsets[0])] |
+      (SPREAD_BITS[readEightPixels(data, offset, adaptiveOffsets[1])] << 1) |
+      (SPREAD_BITS[readEightPixels(data, offset, adaptiveOffsets[2])] << 2) |
+      (SPREAD_BITS[readEightPixels(data, offset, adaptiveOffsets[3])] << 3);
+    if ((topWindow | aboveWindow | rowWindow | adaptiveNibbles) === 0) {
+      whiteRunLength += pixelCount;
+      continue;
+    }
+    if (whiteRunLength > 0) encoder.encodeRun(0, 0, whiteRunLength);
+    whiteRunLength = 0;
+    for (let shift = 7; shift >= 8 - pixelCount; shift--) {
+      const context =
+        (((topWindow >> shift) & 7) << 13) |
+        (((aboveWindow >> shift) & 31) << 8) |
+        (((rowWindow >> (shift + 1)) & 15) << 4) |
+        ((adaptiveNibbles >> (shift * 4)) & 15);
+      encoder.encodeBit(context, (rowWindow >> shift) & 1);
     }
   }
   encoder.encodeRun(0, 0, whiteRunLength);
+}
+
+export function encodeGenericRegion(bitmap: BilevelBitmap, adaptivePixels: readonly Point[]): Uint8Array {
+  const encoder = new ArithmeticEncoder(CONTEXT_COUNT);
+  const marginPixels = Math.max(2, ...adaptivePixels.flatMap(({ x, y }) => [Math.abs(x), -y]));
+  const { data, stride, origin } = padBitmap(bitmap, marginPixels);
+  const adaptiveOffsets = Int32Array.from(adaptivePixels, ({ x, y }) => y * stride * 8 + x);
+  const whiteFromRows = new Int32Array(stride);
+  for (let y = 0, offset = origin; y < bitmap.height; y++, offset += stride) {
+    markBlackBytes(data.subarray(offset), whiteFromRows, y, marginPixels);
+    encodeRow(y, encoder, data, offset, stride, bitmap.width | 0, adaptiveOffsets, whiteFromRows);
+  }
   return encoder.finishStream();
 }

@@ -1,3 +1,4 @@
+import { retainClass } from '@/engine/codecs/kernels';
 import type { Size } from '@/domain/geometry';
 import { getSamplePosition } from '@/engine/codecs/samplePosition';
 
@@ -59,8 +60,10 @@ export class BlockGrid {
   }
 
   private growEntries(): void {
-    const entries = new Int32Array(2 * (this.acEntryCount + INDEX_MASK) + this.blockCount);
+    const entries = new Int32Array(2 * (this.acEntryCount + INDEX_MASK) + Math.min(this.blockCount, this.acEntryCount));
     entries.set(this.acEntries.subarray(0, this.acEntryCount));
     this.acEntries = entries;
   }
 }
+
+retainClass(new BlockGrid({ width: 0, height: 0 }));

@@ -79,3 +79,20 @@ export class ProgressiveDecoder {
     return index;
   }
 }
+
+/** Reads the blocks at the positions from `start` to before `end` of a ScanOrder. */
+export function readProgressiveBlocks(
+  start: number,
+  end: number,
+  reader: ScanReader,
+  componentIndexes: Uint8Array,
+  blockIndexes: Int32Array,
+  states: ScanState[],
+  decoders: ProgressiveDecoder[],
+  band: Band,
+): void {
+  for (let position = start; position < end; position++) {
+    const componentIndex = componentIndexes[position % componentIndexes.length];
+    decoders[componentIndex].readBlock(reader, states[componentIndex], band, blockIndexes[position]);
+  }
+}

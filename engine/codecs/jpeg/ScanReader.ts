@@ -1,20 +1,20 @@
+import { retainClass } from '@/engine/codecs/kernels';
 import { MAX_CODE_LENGTH } from './huffmanCode';
 import { MARKER_PREFIX, isRestartMarker } from './segments';
 
-/** Each element is `(codeLength << 8) | symbol`, or zero where no code matches. */
-export interface HuffmanTable {
-  /** Indexed by the next SHORT_CODE_LENGTH bits: small enough to stay in the processor's cache. */
-  shortCodes: Uint16Array;
-  /** Indexed by the next MAX_CODE_LENGTH bits. */
-  longCodes: Uint16Array;
-}
+/**
+ * Each element is `(codeLength << 8) | symbol`, or zero where no code matches. The first part is indexed by the next
+ * SHORT_CODE_LENGTH bits, and stays in the processor's cache. The rest is indexed by the next MAX_CODE_LENGTH bits.
+ */
+export type HuffmanTable = Uint16Array;
 
 const SHORT_CODE_LENGTH = 10;
+const SHORT_CODE_COUNT = 1 << SHORT_CODE_LENGTH;
 const LOOKAHEAD_BYTES = 4;
 
 export function createHuffmanTable(codeCounts: Uint8Array, symbols: Uint8Array): HuffmanTable {
-  const shortCodes = new Uint16Array(1 << SHORT_CODE_LENGTH);
-  const longCodes = new Uint16Array(1 << MAX_CODE_LENGTH);
+  const table = new Uint16Array(SHORT_CODE_COUNT + (1 << MAX_CODE_LENGTH));
+  const [shortCodes, longCodes] = [table.subarray(0, SHORT_CODE_COUNT), table.subarray(SHORT_CODE_COUNT)];
   for (let length = 1, code = 0, index = 0; length <= MAX_CODE_LENGTH; length++, code <<= 1) {
     const isShort = length <= SHORT_CODE_LENGTH;
     const shift = (isShort ? SHORT_CODE_LENGTH : MAX_CODE_LENGTH) - length;
@@ -22,7 +22,7 @@ export function createHuffmanTable(codeCounts: Uint8Array, symbols: Uint8Array):
       (isShort ? shortCodes : longCodes).fill((length << 8) | symbols[index], code << shift, (code + 1) << shift);
     }
   }
-  return { shortCodes, longCodes };
+  return table;
 }
 
 /** Reads the entropy-coded data of one scan. Reading past its end throws a RangeError. */
@@ -53,7 +53,7 @@ export class ScanReader {
 
   readSymbol(table: HuffmanTable): number {
     const bits = this.peekBits();
-    const entry = table.shortCodes[bits >>> (32 - SHORT_CODE_LENGTH)] || table.longCodes[bits >>> MAX_CODE_LENGTH];
+    const entry = table[bits >>> (32 - SHORT_CODE_LENGTH)] || table[SHORT_CODE_COUNT + (bits >>> MAX_CODE_LENGTH)];
     if (entry === 0) throw new Error('the JPEG scan has an invalid Huffman code');
     this.bitOffset += entry >> 8;
     return entry & 0xff;
@@ -85,3 +85,5 @@ export class ScanReader {
     return this.view.getInt32(this.bitOffset >>> 3) << (this.bitOffset & 7);
   }
 }
+
+retainClass(new ScanReader(new Uint8Array()));

@@ -1,3 +1,4 @@
+import { retainClass } from '@/engine/codecs/kernels';
 import { SYMBOL_COUNT, createHuffmanCode, type HuffmanCode } from './huffmanCode';
 import { MARKER_PREFIX } from './segments';
 
@@ -9,6 +10,7 @@ const NO_SYMBOL = MAX_TABLE_COUNT * SYMBOL_COUNT;
 const BIT_COUNT_SHIFT = 10;
 const BITS_SHIFT = 14;
 const SYMBOL_MASK = (1 << BIT_COUNT_SHIFT) - 1;
+const WORD_BYTES = 4;
 /** The scan header and a Huffman table without its symbols. */
 const SCAN_OVERHEAD_BYTES = 31;
 
@@ -17,9 +19,45 @@ export interface EncodedScan {
   data: Uint8Array;
 }
 
+/** Adds each symbol to `frequencies`, and returns the number of bits that follow the symbols. */
+function countTokens(tokens: Int32Array, frequencies: Uint32Array): number {
+  let extraBitCount = 0;
+  for (let index = 0; index < tokens.length; index++) {
+    frequencies[tokens[index] & SYMBOL_MASK]++;
+    extraBitCount += (tokens[index] >> BIT_COUNT_SHIFT) & 15;
+  }
+  return extraBitCount;
+}
+
+/** Writes a word at a time, so `output` needs WORD_BYTES to spare. */
+function packTokens(tokens: Int32Array, codes: Uint16Array, lengths: Uint8Array, output: DataView): void {
+  for (let index = 0, buffer = 0, bitOffset = 0; index < tokens.length; index++) {
+    // A token has up to 31 bits, so its code and its extra bits enter the 32-bit buffer in separate steps.
+    const token = tokens[index];
+    const codeLength = lengths[token & SYMBOL_MASK];
+    buffer = (buffer << codeLength) | codes[token & SYMBOL_MASK];
+    output.setInt32(bitOffset >>> 3, buffer << (32 - (bitOffset & 7) - codeLength));
+    bitOffset += codeLength;
+    const bitCount = (token >> BIT_COUNT_SHIFT) & 15;
+    buffer = (buffer << bitCount) | (token >> BITS_SHIFT);
+    output.setInt32(bitOffset >>> 3, buffer << (32 - (bitOffset & 7) - bitCount));
+    bitOffset += bitCount;
+  }
+}
+
+/** Leaves a zero after each byte that would start a marker. Returns the length written to `output`. */
+function stuffBytes(bytes: Uint8Array, output: Uint8Array): number {
+  let length = 0;
+  for (let offset = 0; offset < bytes.length; offset++) {
+    output[length] = bytes[offset];
+    length += bytes[offset] === MARKER_PREFIX ? 2 : 1;
+  }
+  return length;
+}
+
 /** Collects the symbols of one scan at a time, because their Huffman code is known only once all are counted. */
 export class ScanWriter {
-  private tokens = new Int32Array(1 << 12);
+  private tokens = new Int32Array(SYMBOL_COUNT);
   private tokenCount = 0;
   private emptyBlockCount = 0;
   private emptyRunTokenIndex = 0;
@@ -47,7 +85,7 @@ export class ScanWriter {
   /** Ends the scan and returns the bytes that it would take if it had `scale` times as many blocks. */
   measureScan(scale: number): number {
     const { frequencies, extraBitCount } = this.countSymbols();
-    const usedFrequencies = frequencies.subarray(0, SYMBOL_COUNT).filter((frequency) => frequency > 0);
+    const usedFrequencies = frequencies.subarray(0, SYMBOL_COUNT).filter(Boolean);
     const total = usedFrequencies.reduce((sum, frequency) => sum + frequency, 0);
     const getCodeLength = (frequency: number): number => Math.max(1, Math.log2(total / frequency));
     const bitCount = usedFrequencies.reduce(
@@ -72,7 +110,10 @@ export class ScanWriter {
     const bitCount = frequencies.reduce((sum, frequency, symbol) => sum + frequency * lengths[symbol], extraBitCount);
     // The last byte is padded with one bits.
     this.writeBits(-1, 7);
-    const data = this.packTokens(codes, lengths, Math.ceil(bitCount / 8));
+    const packed = new Uint8Array(Math.ceil(bitCount / 8) + WORD_BYTES);
+    packTokens(this.tokens.subarray(0, this.tokenCount), codes, lengths, new DataView(packed.buffer));
+    const stuffed = new Uint8Array(2 * packed.length);
+    const data = stuffed.subarray(0, stuffBytes(packed.subarray(0, -WORD_BYTES), stuffed));
     this.tokenCount = 0;
     return { huffmanCodes, data };
   }
@@ -98,34 +139,9 @@ export class ScanWriter {
 
   private countSymbols(): { frequencies: Uint32Array; extraBitCount: number } {
     if (this.emptyBlockCount > 0) this.finishEmptyRun();
-    const { tokens, tokenCount } = this;
     const frequencies = new Uint32Array(NO_SYMBOL + 1);
-    let extraBitCount = 0;
-    for (let index = 0; index < tokenCount; index++) {
-      frequencies[tokens[index] & SYMBOL_MASK]++;
-      extraBitCount += (tokens[index] >> BIT_COUNT_SHIFT) & 15;
-    }
-    return { frequencies, extraBitCount };
-  }
-
-  private packTokens(codes: Uint16Array, lengths: Uint8Array, unstuffedLength: number): Uint8Array {
-    const { tokens, tokenCount } = this;
-    const bytes = new Uint8Array(2 * unstuffedLength);
-    let length = 0;
-    let buffer = 0;
-    let bufferedBitCount = 0;
-    // A token has up to 31 bits, so its code and its extra bits enter the 32-bit buffer in separate steps.
-    for (let step = 0; step < 2 * tokenCount; step++) {
-      const token = tokens[step >> 1];
-      const isCode = (step & 1) === 0;
-      const bitCount = isCode ? lengths[token & SYMBOL_MASK] : (token >> BIT_COUNT_SHIFT) & 15;
-      buffer = (buffer << bitCount) | (isCode ? codes[token & SYMBOL_MASK] : token >> BITS_SHIFT);
-      for (bufferedBitCount += bitCount; bufferedBitCount >= 8; bufferedBitCount -= 8) {
-        const byte = (buffer >> (bufferedBitCount - 8)) & 0xff;
-        bytes[length] = byte;
-        length += byte === MARKER_PREFIX ? 2 : 1;
-      }
-    }
-    return bytes.subarray(0, length);
+    return { frequencies, extraBitCount: countTokens(this.tokens.subarray(0, this.tokenCount), frequencies) };
   }
 }
+
+retainClass(new ScanWriter());

@@ -1,7 +1,9 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { convertToYcc, extractPlane, type Plane } from '@/engine/codecs/planes';
 import { resamplePlane } from '@/engine/codecs/resample';
-import { quantizePlane } from './quantization';
+import { selectFineness } from './fineness';
+import { analyzePlane, quantizePlane } from './quantization';
+import { createQuantizationSteps } from './quantizationSteps';
 import { writeJpeg } from './writeJpeg';
 
 export interface JpegOptions {
@@ -9,6 +11,8 @@ export interface JpegOptions {
   quality: number;
   /** Text gets finer high frequencies than a photo, which is the default. */
   content?: 'photo' | 'text';
+  /** Gives a smooth or grey photo the finer steps that it needs to look as good as libjpeg's. */
+  adaptsSteps?: boolean;
   /** False writes one AC scan per component: the same pixels, sooner, in a slightly larger file. The default is true. */
   optimizesScans?: boolean;
 }
@@ -31,15 +35,16 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
     throw new Error(`size ${width} x ${height} exceeds the JPEG limit of ${MAX_JPEG_LENGTH} pixels a side`);
   }
   const isFullSize = (plane: Plane): boolean => plane.data.length === width * height;
+  const analyses = planes.map((plane) => analyzePlane(plane, options.quality));
+  const [luma, ...others] = analyses.map(({ sensitivities }) => sensitivities);
+  const fineness = options.adaptsSteps ? selectFineness(luma, isYcc ? others.slice(0, 2) : []) : 0;
   const components = planes.map((plane, index) => {
     const sampling = isFullSize(plane) && !planes.every(isFullSize) ? 2 : 1;
     const isChroma = isYcc && (index === 1 || index === 2);
     const chromaKind = isFullSize(plane) ? 'chroma' : 'subsampledChroma';
-    const { quantizationSteps, blocks } = quantizePlane(
-      plane,
-      isChroma ? chromaKind : (options.content ?? 'photo'),
-      options.quality,
-    );
+    const kind = isChroma ? chromaKind : (options.content ?? 'photo');
+    const quantizationSteps = createQuantizationSteps(kind, options.quality, fineness);
+    const blocks = quantizePlane(analyses[index], quantizationSteps);
     return { id: index + 1, horizontalSampling: sampling, verticalSampling: sampling, quantizationSteps, blocks };
   });
   const hasJfifMarker = planes.length === 1 || (planes.length === 3 && isYcc);

@@ -1,38 +1,46 @@
-import { BLOCK_SIZE } from './frame';
+import { BLOCK_LENGTH, BLOCK_SIZE } from './frame';
+
+/** Each of the consecutive blocks has `linesPerBlock` lines: rows if `stride` is 1, and columns if it is BLOCK_SIZE. */
+export function getLineOffset(line: number, linesPerBlock: number, stride: number): number {
+  return ((line / linesPerBlock) | 0) * BLOCK_LENGTH + (line & (linesPerBlock - 1)) * (BLOCK_SIZE + 1 - stride);
+}
 
 /** The factor by which the butterflies below scale one axis of a coefficient. Quantization divides it out. */
 export function getButterflyGain(frequency: number): number {
   return frequency === 0 ? 1 : Math.SQRT2 * Math.cos((frequency * Math.PI) / 16);
 }
 
-/** The Arai-Agui-Nakajima DCT of eight values of `block`, in place. */
-function transformLine(block: Float64Array, offset: number, stride: number): void {
-  const sum0 = block[offset] + block[offset + 7 * stride];
-  const sum1 = block[offset + stride] + block[offset + 6 * stride];
-  const sum2 = block[offset + 2 * stride] + block[offset + 5 * stride];
-  const sum3 = block[offset + 3 * stride] + block[offset + 4 * stride];
-  const difference0 = block[offset] - block[offset + 7 * stride];
-  const difference1 = block[offset + stride] - block[offset + 6 * stride];
-  const difference2 = block[offset + 2 * stride] - block[offset + 5 * stride];
-  const difference3 = block[offset + 3 * stride] - block[offset + 4 * stride];
-  const evenRotation = (sum1 - sum2 + sum0 - sum3) * Math.SQRT1_2;
-  block[offset] = sum0 + sum3 + (sum1 + sum2);
-  block[offset + 4 * stride] = sum0 + sum3 - (sum1 + sum2);
-  block[offset + 2 * stride] = sum0 - sum3 + evenRotation;
-  block[offset + 6 * stride] = sum0 - sum3 - evenRotation;
-  const inner = difference3 + difference2;
-  const outer = difference1 + difference0;
-  const shared = (inner - outer) * 0.382683433;
-  const innerRotation = 0.5411961 * inner + shared;
-  const outerRotation = 1.306562965 * outer + shared;
-  const middle = (difference2 + difference1) * Math.SQRT1_2;
-  block[offset + 5 * stride] = difference0 - middle + innerRotation;
-  block[offset + 3 * stride] = difference0 - middle - innerRotation;
-  block[offset + stride] = difference0 + middle + outerRotation;
-  block[offset + 7 * stride] = difference0 + middle - outerRotation;
+/** The Arai-Agui-Nakajima DCT of each row or each column, in place. */
+function transformLines(values: Float64Array, blockCount: number, stride: number): void {
+  for (let line = 0; line < BLOCK_SIZE * blockCount; line++) {
+    const offset = getLineOffset(line, BLOCK_SIZE, stride);
+    const sum0 = values[offset] + values[offset + 7 * stride];
+    const sum1 = values[offset + stride] + values[offset + 6 * stride];
+    const sum2 = values[offset + 2 * stride] + values[offset + 5 * stride];
+    const sum3 = values[offset + 3 * stride] + values[offset + 4 * stride];
+    const difference0 = values[offset] - values[offset + 7 * stride];
+    const difference1 = values[offset + stride] - values[offset + 6 * stride];
+    const difference2 = values[offset + 2 * stride] - values[offset + 5 * stride];
+    const difference3 = values[offset + 3 * stride] - values[offset + 4 * stride];
+    const evenRotation = (sum1 - sum2 + sum0 - sum3) * Math.SQRT1_2;
+    values[offset] = sum0 + sum3 + (sum1 + sum2);
+    values[offset + 4 * stride] = sum0 + sum3 - (sum1 + sum2);
+    values[offset + 2 * stride] = sum0 - sum3 + evenRotation;
+    values[offset + 6 * stride] = sum0 - sum3 - evenRotation;
+    const inner = difference3 + difference2;
+    const outer = difference1 + difference0;
+    const shared = (inner - outer) * 0.382683433;
+    const innerRotation = 0.5411961 * inner + shared;
+    const outerRotation = 1.306562965 * outer + shared;
+    const middle = (difference2 + difference1) * Math.SQRT1_2;
+    values[offset + 5 * stride] = difference0 - middle + innerRotation;
+    values[offset + 3 * stride] = difference0 - middle - innerRotation;
+    values[offset + stride] = difference0 + middle + outerRotation;
+    values[offset + 7 * stride] = difference0 + middle - outerRotation;
+  }
 }
 
-export function transformBlock(block: Float64Array): void {
-  for (let y = 0; y < BLOCK_SIZE; y++) transformLine(block, BLOCK_SIZE * y, 1);
-  for (let x = 0; x < BLOCK_SIZE; x++) transformLine(block, x, BLOCK_SIZE);
+export function transformBlocks(values: Float64Array, blockCount: number): void {
+  transformLines(values, blockCount, 1);
+  transformLines(values, blockCount, BLOCK_SIZE);
 }

@@ -1,127 +1,138 @@
 import type { Rect } from '@/domain/geometry';
 import { createBitmap } from '@/engine/codecs/channels';
 import type { Plane } from '@/engine/codecs/planes';
-import { INDEX_BITS, INDEX_MASK } from './BlockGrid';
-import { getButterflyGain } from './forwardDct';
+import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
+import { getButterflyGain, getLineOffset } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
 
 /** Samples per block edge. Below 8, the transform uses only the lowest frequencies, which downsamples the block. */
 export const OUTPUT_BLOCK_SIZES = [1, 2, 4, 8];
 
-/** The Arai-Agui-Nakajima inverse DCT, in place. */
-function invertEightValues(block: Float64Array, offset: number, stride: number): void {
-  const sum04 = block[offset] + block[offset + 4 * stride];
-  const difference04 = block[offset] - block[offset + 4 * stride];
-  const sum26 = block[offset + 2 * stride] + block[offset + 6 * stride];
-  const rotation26 = (block[offset + 2 * stride] - block[offset + 6 * stride]) * Math.SQRT2 - sum26;
-  const sum53 = block[offset + 5 * stride] + block[offset + 3 * stride];
-  const difference53 = block[offset + 5 * stride] - block[offset + 3 * stride];
-  const sum17 = block[offset + stride] + block[offset + 7 * stride];
-  const difference17 = block[offset + stride] - block[offset + 7 * stride];
-  const shared = (difference53 + difference17) * 1.847759065;
-  const odd0 = sum17 + sum53;
-  const odd1 = shared - difference53 * 2.61312593 - odd0;
-  const odd2 = (sum17 - sum53) * Math.SQRT2 - odd1;
-  const odd3 = shared - difference17 * 1.0823922 - odd2;
-  block[offset] = sum04 + sum26 + odd0;
-  block[offset + 7 * stride] = sum04 + sum26 - odd0;
-  block[offset + stride] = difference04 + rotation26 + odd1;
-  block[offset + 6 * stride] = difference04 + rotation26 - odd1;
-  block[offset + 2 * stride] = difference04 - rotation26 + odd2;
-  block[offset + 5 * stride] = difference04 - rotation26 - odd2;
-  block[offset + 3 * stride] = sum04 - sum26 + odd3;
-  block[offset + 4 * stride] = sum04 - sum26 - odd3;
+/** The Arai-Agui-Nakajima inverse DCT of each row or each column, in place. */
+function invertEightValues(values: Float64Array, blockCount: number, stride: number): void {
+  for (let line = 0; line < 8 * blockCount; line++) {
+    const offset = getLineOffset(line, 8, stride);
+    const sum04 = values[offset] + values[offset + 4 * stride];
+    const difference04 = values[offset] - values[offset + 4 * stride];
+    const sum26 = values[offset + 2 * stride] + values[offset + 6 * stride];
+    const rotation26 = (values[offset + 2 * stride] - values[offset + 6 * stride]) * Math.SQRT2 - sum26;
+    const sum53 = values[offset + 5 * stride] + values[offset + 3 * stride];
+    const difference53 = values[offset + 5 * stride] - values[offset + 3 * stride];
+    const sum17 = values[offset + stride] + values[offset + 7 * stride];
+    const difference17 = values[offset + stride] - values[offset + 7 * stride];
+    const shared = (difference53 + difference17) * 1.847759065;
+    const odd0 = sum17 + sum53;
+    const odd1 = shared - difference53 * 2.61312593 - odd0;
+    const odd2 = (sum17 - sum53) * Math.SQRT2 - odd1;
+    const odd3 = shared - difference17 * 1.0823922 - odd2;
+    values[offset] = sum04 + sum26 + odd0;
+    values[offset + 7 * stride] = sum04 + sum26 - odd0;
+    values[offset + stride] = difference04 + rotation26 + odd1;
+    values[offset + 6 * stride] = difference04 + rotation26 - odd1;
+    values[offset + 2 * stride] = difference04 - rotation26 + odd2;
+    values[offset + 5 * stride] = difference04 - rotation26 - odd2;
+    values[offset + 3 * stride] = sum04 - sum26 + odd3;
+    values[offset + 4 * stride] = sum04 - sum26 - odd3;
+  }
 }
 
 /** The even half of `invertEightValues`. */
-function invertFourValues(block: Float64Array, offset: number, stride: number): void {
-  const evenSum = block[offset] + block[offset + 2 * stride];
-  const evenDifference = block[offset] - block[offset + 2 * stride];
-  const oddSum = block[offset + stride] + block[offset + 3 * stride];
-  const oddRotation = (block[offset + stride] - block[offset + 3 * stride]) * Math.SQRT2 - oddSum;
-  block[offset] = evenSum + oddSum;
-  block[offset + stride] = evenDifference + oddRotation;
-  block[offset + 2 * stride] = evenDifference - oddRotation;
-  block[offset + 3 * stride] = evenSum - oddSum;
-}
-
-function invertTwoValues(block: Float64Array, offset: number, stride: number): void {
-  const odd = block[offset + stride];
-  block[offset + stride] = block[offset] - odd;
-  block[offset] += odd;
-}
-
-function invertBlock(block: Float64Array, size: number): void {
-  if (size === 8) {
-    for (let x = 0; x < 8; x++) invertEightValues(block, x, 8);
-    for (let y = 0; y < 8; y++) invertEightValues(block, 8 * y, 1);
-  } else if (size === 4) {
-    for (let x = 0; x < 4; x++) invertFourValues(block, x, 8);
-    for (let y = 0; y < 4; y++) invertFourValues(block, 8 * y, 1);
-  } else if (size === 2) {
-    for (let x = 0; x < 2; x++) invertTwoValues(block, x, 8);
-    for (let y = 0; y < 2; y++) invertTwoValues(block, 8 * y, 1);
+function invertFourValues(values: Float64Array, blockCount: number, stride: number): void {
+  for (let line = 0; line < 4 * blockCount; line++) {
+    const offset = getLineOffset(line, 4, stride);
+    const evenSum = values[offset] + values[offset + 2 * stride];
+    const evenDifference = values[offset] - values[offset + 2 * stride];
+    const oddSum = values[offset + stride] + values[offset + 3 * stride];
+    const oddRotation = (values[offset + stride] - values[offset + 3 * stride]) * Math.SQRT2 - oddSum;
+    values[offset] = evenSum + oddSum;
+    values[offset + stride] = evenDifference + oddRotation;
+    values[offset + 2 * stride] = evenDifference - oddRotation;
+    values[offset + 3 * stride] = evenSum - oddSum;
   }
 }
 
-/** Writes the blocks of one component to `plane`, at `size` samples per block edge. */
-class BlockPainter {
-  private readonly block = new Float64Array(BLOCK_LENGTH);
-  private readonly factors: Float64Array;
-  private readonly samples: Uint8ClampedArray;
-
-  constructor(
-    private readonly component: JpegComponent,
-    private readonly size: number,
-    private readonly plane: Plane,
-  ) {
-    const getGain = (frequency: number): number => getButterflyGain((frequency * BLOCK_SIZE) / size);
-    this.factors = Float64Array.from(ZIGZAG_POSITIONS, (position, index) => {
-      return (component.quantizationSteps[index] * getGain(position >> 3) * getGain(position & 7)) / BLOCK_SIZE;
-    });
-    this.samples = new Uint8ClampedArray(plane.data.buffer);
+function invertTwoValues(values: Float64Array, blockCount: number, stride: number): void {
+  for (let line = 0; line < 2 * blockCount; line++) {
+    const offset = getLineOffset(line, 2, stride);
+    const odd = values[offset + stride];
+    values[offset + stride] = values[offset] - odd;
+    values[offset] += odd;
   }
+}
 
-  paintRow(firstBlockIndex: number, blockCount: number, outputOffset: number): void {
-    for (let column = 0; column < blockCount; column++) {
-      this.paintBlock(firstBlockIndex + column, outputOffset + column * this.size);
-    }
+/** By output block size. At size 1 a block is its mean. */
+const INVERSE_TRANSFORMS = new Map([
+  [2, invertTwoValues],
+  [4, invertFourValues],
+  [8, invertEightValues],
+]);
+const ROUNDED_LEVEL_SHIFT = 128.5;
+
+/** Fills each block of `samples`, which is one row of blocks, with its mean. */
+function paintMeans(dcValues: Int16Array, factors: Float64Array, size: number, samples: Uint8ClampedArray): void {
+  const width = dcValues.length * size;
+  for (let column = 0, offset = 0; column < dcValues.length; column++) {
+    const value = (dcValues[column] * factors[0] + ROUNDED_LEVEL_SHIFT) | 0;
+    for (let x = 0; x < size; x++) samples[offset++] = value;
   }
+  for (let y = 0; y < size; y++) samples.copyWithin(y * width, 0, width);
+}
 
-  private paintBlock(blockIndex: number, outputOffset: number): void {
-    const { block, factors, samples, size } = this;
-    const { dcValues, acStarts, acCounts, acEntries } = this.component.blocks;
-    const width = this.plane.width | 0;
-    const mean = dcValues[blockIndex] * factors[0] + 128;
-    if (acCounts[blockIndex] === 0 || size === 1) {
-      const value = (mean + 0.5) | 0;
-      for (let y = 0, offset = outputOffset; y < size; y++, offset += width) {
-        for (let x = 0; x < size; x++) samples[offset + x] = value;
-      }
-      return;
-    }
-    block[0] = mean + 0.5;
-    for (let offset = acStarts[blockIndex], end = offset + acCounts[blockIndex]; offset < end; offset++) {
+/** Dequantizes the blocks from `start` to before `end` that have AC coefficients, and returns their count. */
+function loadBlocks(
+  blocks: BlockGrid,
+  start: number,
+  end: number,
+  factors: Float64Array,
+  values: Float64Array,
+): number {
+  const { dcValues, acStarts, acCounts, acEntries } = blocks;
+  let count = 0;
+  for (let blockIndex = start; blockIndex < end; blockIndex++) {
+    if (acCounts[blockIndex] === 0) continue;
+    const base = count++ * BLOCK_LENGTH;
+    values[base] = dcValues[blockIndex] * factors[0] + ROUNDED_LEVEL_SHIFT;
+    for (let offset = acStarts[blockIndex], acEnd = offset + acCounts[blockIndex]; offset < acEnd; offset++) {
       const index = acEntries[offset] & INDEX_MASK;
-      block[ZIGZAG_POSITIONS[index]] = (acEntries[offset] >> INDEX_BITS) * factors[index];
+      values[base + ZIGZAG_POSITIONS[index]] = (acEntries[offset] >> INDEX_BITS) * factors[index];
     }
-    invertBlock(block, size);
-    for (let y = 0, offset = outputOffset; y < size; y++, offset += width) {
-      for (let x = 0; x < size; x++) {
-        samples[offset + x] = block[8 * y + x] | 0;
-        block[8 * y + x] = 0;
-      }
+  }
+  return count;
+}
+
+/** Writes the blocks that `loadBlocks` selected. `acCounts` and `samples` are one row of blocks. */
+function paintBlocks(values: Float64Array, acCounts: Uint8Array, size: number, samples: Uint8ClampedArray): void {
+  const width = acCounts.length * size;
+  for (let column = 0, base = 0; column < acCounts.length; column++) {
+    if (acCounts[column] === 0) continue;
+    for (let y = 0, offset = column * size; y < size; y++, offset += width) {
+      for (let x = 0; x < size; x++) samples[offset + x] = values[base + BLOCK_SIZE * y + x] | 0;
     }
+    base += BLOCK_LENGTH;
   }
 }
 
 /** `blockRect` is in blocks, and `size` is one of OUTPUT_BLOCK_SIZES. */
-export function decodeBlocks(component: JpegComponent, blockRect: Rect, size: number): Plane {
-  const plane = createBitmap({ width: blockRect.width * size, height: blockRect.height * size }, 1);
-  const painter = new BlockPainter(component, size, plane);
+export function decodeBlocks({ blocks, quantizationSteps }: JpegComponent, blockRect: Rect, size: number): Plane {
+  const width = (blockRect.width * size) | 0;
+  const plane = createBitmap({ width, height: blockRect.height * size }, 1);
+  const getGain = (frequency: number): number => getButterflyGain((frequency * BLOCK_SIZE) / size);
+  const factors = Float64Array.from(ZIGZAG_POSITIONS, (position, index) => {
+    return (quantizationSteps[index] * getGain(position >> 3) * getGain(position & 7)) / BLOCK_SIZE;
+  });
+  const invertLines = INVERSE_TRANSFORMS.get(size);
+  const values = new Float64Array(blockRect.width * BLOCK_LENGTH);
   for (let row = 0; row < blockRect.height; row++) {
-    const firstBlockIndex = ((blockRect.y + row) * component.blocks.columnCount + blockRect.x) | 0;
-    painter.paintRow(firstBlockIndex, blockRect.width | 0, (row * plane.width * size) | 0);
+    const samples = new Uint8ClampedArray(plane.data.buffer, row * size * width, size * width);
+    const rowStart = ((blockRect.y + row) * blocks.columnCount + blockRect.x) | 0;
+    const rowEnd = (rowStart + blockRect.width) | 0;
+    paintMeans(blocks.dcValues.subarray(rowStart, rowEnd), factors, size, samples);
+    if (!invertLines) continue;
+    const blockCount = loadBlocks(blocks, rowStart, rowEnd, factors, values);
+    invertLines(values, blockCount, BLOCK_SIZE);
+    invertLines(values, blockCount, 1);
+    paintBlocks(values, blocks.acCounts.subarray(rowStart, rowEnd), size, samples);
+    values.fill(0, 0, blockCount * BLOCK_LENGTH);
   }
   return plane;
 }

@@ -1,4 +1,5 @@
 // The AC scans of a progressive JPEG (ITU-T T.81, annex G).
+import { processIndexes, processRanges } from '@/engine/codecs/kernels';
 import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
 import { BLOCK_LENGTH } from './frame';
 import { MAX_ZERO_RUN, type Band } from './scan';
@@ -11,22 +12,33 @@ const SPLIT_INDEXES = [2, 5, 9, 20];
 const MAX_SAMPLE_FRACTION = 0.1;
 const MAX_SAMPLE_BLOCK_COUNT = 1500;
 
-function writeFirstBits(writer: ScanWriter, blocks: BlockGrid, band: Band, blockIndex: number): void {
-  const { acEntries } = blocks;
-  let previousIndex = band.start - 1;
-  for (let offset = blocks.acStarts[blockIndex], end = offset + blocks.acCounts[blockIndex]; offset < end; offset++) {
-    const index = acEntries[offset] & INDEX_MASK;
-    if (index > band.end) break;
-    const value = acEntries[offset] >> INDEX_BITS;
-    // Adding to a negative value makes the shift round toward zero.
-    const shiftedValue = (value + ((value >> 31) & ((1 << band.shift) - 1))) >> band.shift;
-    if (index < band.start || shiftedValue === 0) continue;
-    let zeroRun = index - previousIndex - 1;
-    for (; zeroRun > MAX_ZERO_RUN; zeroRun -= MAX_ZERO_RUN + 1) writer.writeValue(0, MAX_ZERO_RUN, 0);
-    writer.writeValue(shiftedValue, zeroRun, 0);
-    previousIndex = index;
+function writeFirstBits(
+  startBlock: number,
+  endBlock: number,
+  writer: ScanWriter,
+  { acStarts, acCounts, acEntries }: BlockGrid,
+  firstIndex: number,
+  lastIndex: number,
+  shift: number,
+): void {
+  for (let blockIndex = startBlock; blockIndex < endBlock; blockIndex++) {
+    let previousIndex = firstIndex - 1;
+    for (let offset = acStarts[blockIndex], end = offset + acCounts[blockIndex]; offset < end; offset++) {
+      const index = acEntries[offset] & INDEX_MASK;
+      if (index > lastIndex) break;
+      const value = acEntries[offset] >> INDEX_BITS;
+      // Adding to a negative value makes the shift round toward zero.
+      const shiftedValue = (value + ((value >> 31) & ((1 << shift) - 1))) >> shift;
+      if (index < firstIndex || shiftedValue === 0) continue;
+      // A longer run than one symbol can hold is divided by writing a zero as a value.
+      while (previousIndex < index) {
+        const zeroRun = Math.min(MAX_ZERO_RUN, index - previousIndex - 1);
+        previousIndex += zeroRun + 1;
+        writer.writeValue(previousIndex === index ? shiftedValue : 0, zeroRun, 0);
+      }
+    }
+    if (previousIndex < lastIndex) writer.writeEndOfBlock();
   }
-  if (previousIndex < band.end) writer.writeEndOfBlock();
 }
 
 function getMagnitude(entry: number, shift: number): number {
@@ -42,7 +54,7 @@ function writeCorrections(writer: ScanWriter, entries: Int32Array, start: number
 }
 
 /** Refines all AC coefficients. A zero run does not count the coefficients that are already nonzero. */
-function writeRefinement(writer: ScanWriter, blocks: BlockGrid, shift: number, blockIndex: number): void {
+function writeRefinement(blockIndex: number, writer: ScanWriter, blocks: BlockGrid, shift: number): void {
   const { acEntries } = blocks;
   const start = blocks.acStarts[blockIndex];
   const end = start + blocks.acCounts[blockIndex];
@@ -70,10 +82,8 @@ function writeRefinement(writer: ScanWriter, blocks: BlockGrid, shift: number, b
 }
 
 export function writeAcBand(writer: ScanWriter, blocks: BlockGrid, band: Band): void {
-  for (let blockIndex = 0; blockIndex < blocks.blockCount; blockIndex++) {
-    if (band.isRefinement) writeRefinement(writer, blocks, band.shift, blockIndex);
-    else writeFirstBits(writer, blocks, band, blockIndex);
-  }
+  if (band.isRefinement) processIndexes(blocks.blockCount, writeRefinement, writer, blocks, band.shift);
+  else processRanges(blocks.blockCount, writeFirstBits, writer, blocks, band.start, band.end, band.shift);
 }
 
 /** Finds, on a sample of the blocks, the division into scans that takes the fewest bytes. */

@@ -1,9 +1,15 @@
+import { createBitmap } from '@/engine/codecs/channels';
+import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
-import { BlockStatistics } from './BlockStatistics';
-import { getButterflyGain, transformBlock } from './forwardDct';
-import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
-import { createQuantizationSteps, getQualityScale, type PlaneKind } from './quantizationSteps';
+import { measureBlocks, type BlockStatistics } from './blockStatistics';
+import { getButterflyGain, transformBlocks } from './forwardDct';
+import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
+import { getQualityScale } from './quantizationSteps';
+
+interface AnalyzedPlane extends BlockStatistics {
+  padded: Plane;
+}
 
 /** The squared error of one step, in a block where it shows fully, is worth this many bits. */
 const BITS_PER_SQUARED_STEP = 65;
@@ -16,109 +22,127 @@ const MAX_DEAD_ZONE = 0.7;
 const MIN_AC_NORM = 0.9;
 const MAX_OVERSHOOT = 30;
 const LEVEL_SHIFT = 128;
+/** The values of this many blocks stay in the processor's cache from one stage to the next. */
+const MAX_RUN_BLOCK_COUNT = 128;
 /** Roughly the bits that a coefficient of magnitude 1 takes after each number of zeros. */
 const RUN_BITS = Float64Array.from({ length: BLOCK_LENGTH }, (_, zeroRun) => 3 + 1.8 * Math.log2(1 + zeroRun));
 
-class PlaneQuantizer {
-  private readonly block = new Float64Array(BLOCK_LENGTH);
-  private readonly factors: Float64Array;
-  private readonly minVariance: number;
-
-  constructor(
-    private readonly plane: Plane,
-    private readonly statistics: BlockStatistics,
-    steps: Uint16Array,
-    private readonly blocks: BlockGrid,
-  ) {
-    this.factors = Float64Array.from(
-      ZIGZAG_POSITIONS,
-      (position, index) =>
-        1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]),
-    );
-    this.minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;
+/** Repeats the last row and column, to fill whole blocks. */
+function padPlane({ width, height, data }: Plane): Plane {
+  const roundUp = (length: number): number => (BLOCK_SIZE * Math.ceil(length / BLOCK_SIZE)) | 0;
+  const padded = createBitmap({ width: roundUp(width), height: roundUp(height) }, 1);
+  for (let y = 0; y < padded.height; y++) {
+    const end = Math.min(y + 1, height) * width;
+    padded.data.set(data.subarray(end - width, end), y * padded.width);
+    padded.data.fill(data[end - 1], y * padded.width + width, (y + 1) * padded.width);
   }
+  return padded;
+}
 
-  quantizeRow(row: number): void {
-    for (let column = 0; column < this.blocks.columnCount; column++) this.quantizeBlock(column, row);
+/** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
+function quantizeMeans(
+  start: number,
+  end: number,
+  means: Float32Array,
+  factors: Float64Array,
+  dcValues: Int16Array,
+): void {
+  for (let index = start; index < end; index++) {
+    const rounding = 0.5 + 0.499 * (Number(means[index] === 255) - Number(means[index] === 0));
+    dcValues[index] = Math.floor((means[index] - LEVEL_SHIFT) * BLOCK_LENGTH * factors[0] + rounding);
   }
+}
 
-  private quantizeBlock(column: number, row: number): void {
-    const { blocks, statistics, factors } = this;
-    const blockIndex = row * blocks.columnCount + column;
-    const mean = statistics.getMean(column, row);
-    if (statistics.getVariance(column, row) < this.minVariance) {
-      blocks.endBlock(blockIndex, roundFlatBlock(mean, factors[0]), blocks.acEntryCount);
-      return;
+/** Writes the indexes of the blocks that are not flat to `blockIndexes`, and returns their count. */
+function listDetailedBlocks(variances: Float32Array, minVariance: number, blockIndexes: Int32Array): number {
+  let count = 0;
+  for (let index = 0; index < variances.length; index++) {
+    blockIndexes[count] = index;
+    count += variances[index] < minVariance ? 0 : 1;
+  }
+  return count;
+}
+
+/** White and black are pushed past their limit: the decoder clips them back, and with them the ringing around text. */
+function loadBlocks(
+  run: Int32Array,
+  samples: Uint8Array,
+  columnCount: number,
+  means: Float32Array,
+  values: Float64Array,
+): void {
+  const width = columnCount * BLOCK_SIZE;
+  for (let position = 0, index = 0; position < run.length; position++) {
+    const blockIndex = run[position];
+    const white = 255 + Math.min(MAX_OVERSHOOT, (255 - means[blockIndex]) | 0);
+    const black = 0 - Math.min(MAX_OVERSHOOT, means[blockIndex] | 0);
+    const column = blockIndex % columnCount;
+    const offset = (blockIndex - column) * BLOCK_LENGTH + column * BLOCK_SIZE;
+    for (let sampleIndex = 0; sampleIndex < BLOCK_LENGTH; sampleIndex++) {
+      let sample = samples[offset + (sampleIndex >> 3) * width + (sampleIndex & 7)];
+      if (sample >= 254) sample = white;
+      if (sample === 0) sample = black;
+      values[index++] = sample - LEVEL_SHIFT;
     }
-    this.loadBlock(column * BLOCK_SIZE, row * BLOCK_SIZE, mean);
-    transformBlock(this.block);
-    const acEnd = this.quantizeAcValues(statistics.getSensitivity(column, row));
-    blocks.endBlock(blockIndex, Math.round(this.block[0] * factors[0]) | 0, acEnd);
   }
+}
 
-  /**
-   * Repeats the last row and column of the plane to fill a block. White and black samples are pushed past their
-   * limit: the decoder clips them back, and with them the ringing around text.
-   */
-  private loadBlock(left: number, top: number, mean: number): void {
-    const { block } = this;
-    const { width, height, data } = this.plane;
-    const white = 255 + Math.min(MAX_OVERSHOOT, (255 - mean) | 0);
-    const black = 0 - Math.min(MAX_OVERSHOOT, mean | 0);
-    const lastX = width - left - 1;
-    for (let y = 0; y < BLOCK_SIZE; y++) {
-      const offset = (Math.min(top + y, height - 1) * width + left) | 0;
-      for (let x = 0, sample = 0; x < BLOCK_SIZE; x++) {
-        if (x <= lastX) sample = data[offset + x];
-        if (sample >= 254) sample = white;
-        else if (sample === 0) sample = black;
-        block[BLOCK_SIZE * y + x] = sample - LEVEL_SHIFT;
-      }
-    }
-  }
-
-  /** Ends the block where the error removed by its coefficients most exceeds the bits that they take. */
-  private quantizeAcValues(sensitivity: number): number {
-    const { block, blocks, factors } = this;
-    const bitsPerError = BITS_PER_SQUARED_STEP * sensitivity ** SENSITIVITY_EXPONENT;
+/** Ends each block where the error removed by its coefficients most exceeds the bits that they take. */
+function quantizeBlocks(
+  run: Int32Array,
+  values: Float64Array,
+  factors: Float64Array,
+  sensitivities: Float32Array,
+  blocks: BlockGrid,
+): void {
+  for (let position = 0, base = 0; position < run.length; position++, base += BLOCK_LENGTH) {
+    const bitsPerError = BITS_PER_SQUARED_STEP * sensitivities[run[position]] ** SENSITIVITY_EXPONENT;
     const deadZone = Math.min(MAX_DEAD_ZONE, 0.5 + 1 / bitsPerError);
     const entries = blocks.beginBlock();
     let end = blocks.acEntryCount;
     let bestEnd = end;
     for (let index = 1, previousIndex = 0, gain = 0; index < BLOCK_LENGTH; index++) {
-      const value = block[ZIGZAG_POSITIONS[index]] * factors[index];
+      const value = values[base + ZIGZAG_POSITIONS[index]] * factors[index];
       const magnitude = Math.abs(value);
       if (magnitude < deadZone) continue;
       const rounded = (magnitude + 0.5) | 0;
       entries[end++] = ((value < 0 ? -rounded : rounded) << INDEX_BITS) | index;
       gain += bitsPerError * rounded * (2 * magnitude - rounded) - RUN_BITS[index - previousIndex - 1];
       previousIndex = index;
-      if (gain < 0 && rounded === 1) continue;
+      if (rounded === 1 && gain < 0) continue;
       bestEnd = end;
       gain = 0;
     }
-    return bestEnd;
+    blocks.endBlock(run[position], Math.round(values[base] * factors[0]) | 0, bestEnd);
   }
 }
 
-/** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
-function roundFlatBlock(mean: number, dcFactor: number): number {
-  const value = (mean - LEVEL_SHIFT) * BLOCK_LENGTH * dcFactor;
-  const rounding = 0.5 + 0.499 * (Number(mean === 255) - Number(mean === 0));
-  return Math.floor(value + rounding) | 0;
+export function analyzePlane(plane: Plane, quality: number): AnalyzedPlane {
+  const padded = padPlane(plane);
+  const maskingVariance = MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT;
+  return { padded, ...measureBlocks(padded, maskingVariance) };
 }
 
+/** `steps` is in zigzag order. */
 export function quantizePlane(
-  plane: Plane,
-  kind: PlaneKind,
-  quality: number,
-): Pick<JpegComponent, 'blocks' | 'quantizationSteps'> {
-  const sizeInBlocks = { width: Math.ceil(plane.width / BLOCK_SIZE), height: Math.ceil(plane.height / BLOCK_SIZE) };
-  const maskingVariance = MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT;
-  const statistics = new BlockStatistics(plane, sizeInBlocks, maskingVariance);
-  const quantizationSteps = createQuantizationSteps(kind, quality);
-  const blocks = new BlockGrid(sizeInBlocks);
-  const quantizer = new PlaneQuantizer(plane, statistics, quantizationSteps, blocks);
-  for (let row = 0; row < blocks.rowCount; row++) quantizer.quantizeRow(row);
-  return { blocks, quantizationSteps };
+  { padded, means, variances, sensitivities }: AnalyzedPlane,
+  steps: Uint16Array,
+): BlockGrid {
+  const factors = Float64Array.from(
+    ZIGZAG_POSITIONS,
+    (position, index) =>
+      1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]),
+  );
+  const blocks = new BlockGrid({ width: (padded.width / BLOCK_SIZE) | 0, height: (padded.height / BLOCK_SIZE) | 0 });
+  processRanges(blocks.blockCount, quantizeMeans, means, factors, blocks.dcValues);
+  const blockIndexes = new Int32Array(blocks.blockCount);
+  const detailedCount = listDetailedBlocks(variances, (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH, blockIndexes);
+  const values = new Float64Array(MAX_RUN_BLOCK_COUNT * BLOCK_LENGTH);
+  for (let start = 0; start < detailedCount; start += MAX_RUN_BLOCK_COUNT) {
+    const run = blockIndexes.subarray(start, Math.min(detailedCount, start + MAX_RUN_BLOCK_COUNT));
+    loadBlocks(run, padded.data, blocks.columnCount, means, values);
+    transformBlocks(values, run.length);
+    quantizeBlocks(run, values, factors, sensitivities, blocks);
+  }
+  return blocks;
 }

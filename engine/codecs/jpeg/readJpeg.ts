@@ -1,13 +1,14 @@
 import { MAX_IMAGE_PIXEL_COUNT } from '@/domain/limits';
+import { processRanges } from '@/engine/codecs/kernels';
 import { BlockGrid } from './BlockGrid';
 import { BLOCK_LENGTH, MARKERS, getSizeInBlocks, type JpegFrame } from './frame';
 import { MAX_CODE_LENGTH } from './huffmanCode';
-import { ProgressiveDecoder } from './ProgressiveDecoder';
+import { ProgressiveDecoder, readProgressiveBlocks } from './ProgressiveDecoder';
 import { readJpegHeader, type DeclaredComponent } from './readHeader';
 import { getScanOrder, type Band } from './scan';
 import { ScanReader, createHuffmanTable, type HuffmanTable } from './ScanReader';
 import { readSegments, readUint16, type Segment } from './segments';
-import { readSequentialBlock, type ScanState } from './sequentialDecoder';
+import { ScanState, readSequentialBlocks } from './sequentialDecoder';
 
 interface PendingComponent extends DeclaredComponent {
   blocks: BlockGrid;
@@ -103,7 +104,7 @@ class JpegReader {
       components.push(component);
       const dcTable = this.huffmanTables.get(tableIds >> 4) ?? EMPTY_TABLE;
       const acTable = this.huffmanTables.get(AC_TABLE_CLASS | (tableIds & 15)) ?? EMPTY_TABLE;
-      states.push({ dcTable, acTable, dcValue: 0, emptyBlockCount: 0 });
+      states.push(new ScanState(dcTable, acTable));
     }
     this.readBlocks(reader, components, states, band);
   }
@@ -111,15 +112,26 @@ class JpegReader {
   private readBlocks(reader: ScanReader, components: PendingComponent[], states: ScanState[], band: Band): void {
     const { componentIndexes, blockIndexes } = getScanOrder(this.header, components);
     const intervalLength = this.restartInterval * componentIndexes.length || blockIndexes.length;
-    for (let position = 0; position < blockIndexes.length; reader.finishInterval()) {
+    const grids = components.map(({ blocks }) => blocks);
+    const decoders = components.flatMap(({ progressiveDecoder }) => progressiveDecoder ?? []);
+    for (let start = 0; start < blockIndexes.length; start += intervalLength) {
       for (const state of states) state.dcValue = state.emptyBlockCount = 0;
-      for (const end = Math.min(position + intervalLength, blockIndexes.length); position < end; position++) {
-        const componentIndex = componentIndexes[position % componentIndexes.length];
-        const { blocks, progressiveDecoder } = components[componentIndex];
-        if (progressiveDecoder)
-          progressiveDecoder.readBlock(reader, states[componentIndex], band, blockIndexes[position]);
-        else readSequentialBlock(reader, states[componentIndex], blocks, blockIndexes[position]);
+      const interval = blockIndexes.subarray(start, start + intervalLength);
+      if (this.header.isProgressive) {
+        processRanges(
+          interval.length,
+          readProgressiveBlocks,
+          reader,
+          componentIndexes,
+          interval,
+          states,
+          decoders,
+          band,
+        );
+      } else {
+        processRanges(interval.length, readSequentialBlocks, reader, componentIndexes, interval, states, grids);
       }
+      reader.finishInterval();
     }
   }
 }

@@ -1,7 +1,8 @@
+import { processRanges } from '@/engine/codecs/kernels';
 import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
 import { BLOCK_LENGTH, MARKERS, type JpegFrame } from './frame';
 import { selectAcBands, writeAcBand } from './progressiveEncoder';
-import { getScanOrder, type Band, type ScanOrder } from './scan';
+import { getScanOrder, type Band } from './scan';
 import { ScanWriter, type EncodedScan } from './ScanWriter';
 import { MARKER_PREFIX, createSegment, encodeUint16 } from './segments';
 
@@ -46,12 +47,15 @@ function createScanSegments({ huffmanCodes, data }: EncodedScan, selectors: numb
 }
 
 function writeDcValues(
+  start: number,
+  end: number,
   writer: ScanWriter,
-  { componentIndexes, blockIndexes }: ScanOrder,
+  componentIndexes: Uint8Array,
+  blockIndexes: Int32Array,
   valuesByComponent: Int16Array[],
+  previousValues: Int32Array,
 ): void {
-  const previousValues = new Int32Array(valuesByComponent.length);
-  for (let position = 0; position < blockIndexes.length; position++) {
+  for (let position = start; position < end; position++) {
     const componentIndex = componentIndexes[position % componentIndexes.length];
     const values = valuesByComponent[componentIndex];
     const previousValue = previousValues[componentIndex];
@@ -65,8 +69,10 @@ function writeDcValues(
 /** The components share one DC scan, because some decoders reject separate ones. */
 function createDcSegments(writer: ScanWriter, frame: JpegFrame): Uint8Array[] {
   const { components } = frame;
-  const valuesByComponent = components.map(({ blocks }) => blocks.dcValues);
-  writeDcValues(writer, getScanOrder(frame, components), valuesByComponent);
+  const dcValues = components.map(({ blocks }) => blocks.dcValues);
+  const { componentIndexes, blockIndexes } = getScanOrder(frame, components);
+  const previousValues = new Int32Array(components.length);
+  processRanges(blockIndexes.length, writeDcValues, writer, componentIndexes, blockIndexes, dcValues, previousValues);
   const selectors = components.map(({ id }, index) => [id, DC_TABLE_IDS[index] << 4]);
   return createScanSegments(writer.finishScan(Math.min(2, components.length)), selectors, DC_BAND);
 }

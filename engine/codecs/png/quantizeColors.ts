@@ -1,4 +1,5 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { lookUpSamples } from '@/engine/codecs/planes';
 import { collectColors } from './colorTable';
 import { MAX_PALETTE_COLOR_COUNT, type IndexedBitmap } from './palette';
 
@@ -12,7 +13,7 @@ const PEAK_ERROR_FACTOR = 10;
 interface Histogram {
   channelCount: number;
   colors: Uint8Array;
-  weights: Float64Array;
+  weights: Int32Array;
 }
 
 /** Source colours that share one palette entry. */
@@ -26,8 +27,15 @@ interface Cluster {
   splitValue: number;
 }
 
-function measureWeights(indices: Uint16Array, width: number, colorCount: number): Float64Array {
-  const weights = new Float64Array(colorCount);
+interface ChannelStatistics {
+  mean: number;
+  /** The channel's value in the cluster's colour. */
+  value: number;
+  squaredError: number;
+  peakError: number;
+}
+
+function addWeights(indices: Uint16Array, width: number, weights: Int32Array): Int32Array {
   for (let offset = 0; offset < indices.length; offset++) {
     const index = indices[offset];
     const isFlat = offset >= width && indices[offset - 1] === index && indices[offset - width] === index;
@@ -36,65 +44,110 @@ function measureWeights(indices: Uint16Array, width: number, colorCount: number)
   return weights;
 }
 
-/** The cluster's colour is its weighted mean, or exactly the member that has most of its weight. */
-function createCluster({ channelCount, colors, weights }: Histogram, members: Uint16Array): Cluster {
-  let totalWeight = 0;
-  let heaviest = members[0];
-  for (let index = 0; index < members.length; index++) {
-    totalWeight += weights[members[index]];
-    if (weights[members[index]] > weights[heaviest]) heaviest = members[index];
+function findHeaviestMember(members: Uint16Array, weights: Int32Array): number {
+  let heaviest = 0;
+  for (let index = 0, maxWeight = 0; index < members.length; index++) {
+    const member = members[index];
+    const weight = weights[member];
+    if (weight <= maxWeight) continue;
+    heaviest = member;
+    maxWeight = weight;
   }
-  const cluster: Cluster = { members, color: [], squaredError: 0, peakError: 0, splitChannel: 0, splitValue: 0 };
-  let maxChannelError = 0;
-  for (let channel = 0; channel < channelCount; channel++) {
-    let [sum, squareSum, min, max] = [0, 0, 255, 0];
-    for (let index = 0; index < members.length; index++) {
-      const sample = colors[members[index] * channelCount + channel];
-      sum += weights[members[index]] * sample;
-      squareSum += weights[members[index]] * sample * sample;
-      min = Math.min(min, sample);
-      max = Math.max(max, sample);
-    }
-    const mean = sum / totalWeight;
-    const value = 2 * weights[heaviest] > totalWeight ? colors[heaviest * channelCount + channel] : Math.round(mean);
-    const channelError = squareSum - 2 * value * sum + value * value * totalWeight;
-    cluster.color.push(value);
-    cluster.squaredError += channelError;
-    cluster.peakError = Math.max(cluster.peakError, value - min, max - value);
-    if (channelError > maxChannelError) [cluster.splitChannel, cluster.splitValue] = [channel, mean];
-    maxChannelError = Math.max(maxChannelError, channelError);
-  }
-  return cluster;
+  return heaviest;
 }
 
-/** Partitions the members in place. */
-function splitCluster(histogram: Histogram, { members, splitChannel, splitValue }: Cluster): Cluster[] {
+/** Adds the weight of each member to `valueWeights`, at its sample. `samples` has one every `stride` bytes. */
+function addValueWeights(
+  members: Uint16Array,
+  samples: Uint8Array,
+  stride: number,
+  weights: Int32Array,
+  valueWeights: Int32Array,
+): void {
+  for (let index = 0; index < members.length; index++) {
+    valueWeights[samples[members[index] * stride]] += weights[members[index]];
+  }
+}
+
+/** The value is the weighted mean, or exactly that of the heaviest member if it has most of the weight. */
+function measureChannel(valueWeights: Int32Array, heaviestValue: number, heaviestWeight: number): ChannelStatistics {
+  let totalWeight = 0;
+  let sum = 0;
+  let squareSum = 0;
+  let min = 255;
+  let max = 0;
+  for (let sample = 0; sample < valueWeights.length; sample++) {
+    if (valueWeights[sample] === 0) continue;
+    totalWeight += valueWeights[sample];
+    sum += valueWeights[sample] * sample;
+    squareSum += valueWeights[sample] * sample * sample;
+    min = Math.min(min, sample);
+    max = sample;
+  }
+  const mean = sum / totalWeight;
+  const value = Math.round(2 * heaviestWeight > totalWeight ? heaviestValue : mean);
+  const squaredError = squareSum - 2 * value * sum + value * value * totalWeight;
+  return { mean, value, squaredError, peakError: Math.max(value - min, max - value) };
+}
+
+function createCluster({ channelCount, colors, weights }: Histogram, members: Uint16Array): Cluster {
+  const heaviest = findHeaviestMember(members, weights);
+  const valueWeights = new Int32Array(256);
+  const channels = Array.from({ length: channelCount }, (_, channel) => {
+    addValueWeights(members, colors.subarray(channel), channelCount, weights, valueWeights.fill(0));
+    return measureChannel(valueWeights, colors[heaviest * channelCount + channel], weights[heaviest]);
+  });
+  const errors = channels.map(({ squaredError }) => squaredError);
+  const splitChannel = findMaxIndex(errors);
+  return {
+    members,
+    color: channels.map(({ value }) => value),
+    squaredError: errors.reduce((sum, error) => sum + error),
+    peakError: Math.max(...channels.map(({ peakError }) => peakError)),
+    splitChannel,
+    splitValue: Math.floor(channels[splitChannel].mean),
+  };
+}
+
+/** Moves the members whose sample is at most `splitValue` to the front, and returns their count. */
+function partitionMembers(members: Uint16Array, samples: Uint8Array, stride: number, splitValue: number): number {
   let lowerCount = 0;
   for (let index = 0; index < members.length; index++) {
     const member = members[index];
-    if (histogram.colors[member * histogram.channelCount + splitChannel] > splitValue) continue;
+    if (samples[member * stride] > splitValue) continue;
     members[index] = members[lowerCount];
     members[lowerCount++] = member;
   }
+  return lowerCount;
+}
+
+function splitCluster(histogram: Histogram, { members, splitChannel, splitValue }: Cluster): Cluster[] {
+  const lowerCount = partitionMembers(
+    members,
+    histogram.colors.subarray(splitChannel),
+    histogram.channelCount,
+    splitValue,
+  );
   return [members.subarray(0, lowerCount), members.subarray(lowerCount)].map((half) => createCluster(histogram, half));
 }
 
-function findLargestCluster(clusters: Cluster[], measure: 'squaredError' | 'peakError'): Cluster {
-  return clusters.reduce((largest, cluster) => (cluster[measure] > largest[measure] ? cluster : largest));
+function findMaxIndex(values: number[]): number {
+  return values.indexOf(Math.max(...values));
 }
 
 function clusterColors(histogram: Histogram, maxSquaredError: number, maxPeakError: number): Cluster[] | null {
-  const clusters = [
-    createCluster(
-      histogram,
-      new Uint16Array(histogram.weights.length).map((_, index) => index),
-    ),
-  ];
-  while (clusters.length <= MAX_PALETTE_COLOR_COUNT) {
-    const isMeanMet = clusters.reduce((total, { squaredError }) => total + squaredError, 0) <= maxSquaredError;
-    const worst = findLargestCluster(clusters, isMeanMet ? 'peakError' : 'squaredError');
-    if (isMeanMet && worst.peakError <= maxPeakError) return clusters;
-    clusters.splice(clusters.indexOf(worst), 1, ...splitCluster(histogram, worst));
+  const clusters = [createCluster(histogram, Uint16Array.from(histogram.weights.keys()))];
+  const squaredErrors = [clusters[0].squaredError];
+  const peakErrors = [clusters[0].peakError];
+  for (let [totalError] = squaredErrors; clusters.length <= MAX_PALETTE_COLOR_COUNT;) {
+    const isMeanMet = totalError <= maxSquaredError;
+    const worstIndex = findMaxIndex(isMeanMet ? peakErrors : squaredErrors);
+    if (isMeanMet && peakErrors[worstIndex] <= maxPeakError) return clusters;
+    const [lower, upper] = splitCluster(histogram, clusters[worstIndex]);
+    totalError += lower.squaredError + upper.squaredError - squaredErrors[worstIndex];
+    clusters.splice(worstIndex, 1, lower, upper);
+    squaredErrors.splice(worstIndex, 1, lower.squaredError, upper.squaredError);
+    peakErrors.splice(worstIndex, 1, lower.peakError, upper.peakError);
   }
   return null;
 }
@@ -108,13 +161,12 @@ export function quantizeColors(bitmap: Bitmap, maxError: number): IndexedBitmap 
   const sourceIndices = new Uint16Array(width * height);
   const colors = collectColors(bitmap, MAX_SOURCE_COLOR_COUNT, sourceIndices);
   if (!colors) return null;
-  const weights = measureWeights(sourceIndices, width, colors.length / channelCount);
+  const weights = addWeights(sourceIndices, width | 0, new Int32Array(colors.length / channelCount));
   const maxSquaredError = maxError ** 2 * bitmap.data.length;
   const clusters = clusterColors({ channelCount, colors, weights }, maxSquaredError, maxError * PEAK_ERROR_FACTOR);
   if (!clusters) return null;
   const paletteIndices = new Uint8Array(weights.length);
   clusters.forEach(({ members }, clusterIndex) => members.forEach((member) => (paletteIndices[member] = clusterIndex)));
-  const indices = new Uint8Array(sourceIndices.length);
-  for (let offset = 0; offset < indices.length; offset++) indices[offset] = paletteIndices[sourceIndices[offset]];
+  const indices = lookUpSamples(sourceIndices, paletteIndices, new Uint8Array(sourceIndices.length));
   return { width, height, channelCount, palette: Uint8Array.from(clusters.flatMap(({ color }) => color)), indices };
 }

@@ -14,40 +14,42 @@ export interface Raster {
   bytesPerPixel: number;
 }
 
-function filterRow(filterType: number, row: Uint8Array, above: Uint8Array, step: number, output: Uint8Array): void {
-  const { length } = row;
-  switch (filterType) {
-    case FILTER_TYPES.sub:
-      for (let x = 0; x < step; x++) output[x] = row[x];
-      for (let x = step; x < length; x++) output[x] = row[x] - row[x - step];
-      break;
-    case FILTER_TYPES.up:
-      for (let x = 0; x < length; x++) output[x] = row[x] - above[x];
-      break;
-    case FILTER_TYPES.average:
-      for (let x = 0; x < step; x++) output[x] = row[x] - (above[x] >> 1);
-      for (let x = step; x < length; x++) output[x] = row[x] - ((row[x - step] + above[x]) >> 1);
-      break;
-    case FILTER_TYPES.paeth:
-      for (let x = 0; x < step; x++) output[x] = row[x] - above[x];
-      for (let x = step; x < length; x++) output[x] = row[x] - predictPaeth(row[x - step], above[x], above[x - step]);
-      break;
-    default:
-      output.set(row);
-  }
-}
+/** `row` and `above` start with `step` zeros, which stand for the pixel left of the first. */
+type RowFilter = (row: Uint8Array, above: Uint8Array, step: number, output: Uint8Array) => void;
+
+/** By filter type. */
+const ROW_FILTERS: RowFilter[] = [
+  (row, _above, step, output) => output.set(row.subarray(step)),
+  (row, _above, step, output) => {
+    for (let x = 0; x < output.length; x++) output[x] = row[x + step] - row[x];
+  },
+  (row, above, step, output) => {
+    for (let x = 0; x < output.length; x++) output[x] = row[x + step] - above[x + step];
+  },
+  (row, above, step, output) => {
+    for (let x = 0; x < output.length; x++) output[x] = row[x + step] - ((row[x] + above[x + step]) >> 1);
+  },
+  (row, above, step, output) => {
+    for (let x = 0; x < output.length; x++) output[x] = row[x + step] - predictPaeth(row[x], above[x + step], above[x]);
+  },
+];
 
 /** Returns the rows filtered, each after a byte that holds `filterType`. */
 export function filterRows({ data, height, bytesPerPixel }: Raster, filterType: number): Uint8Array {
   const rowLength = data.length / height;
   const output = new Uint8Array(data.length + height);
-  let above: Uint8Array = new Uint8Array(rowLength);
+  const paddedRows = [0, 1].map(() => new Uint8Array(bytesPerPixel + rowLength));
   for (let y = 0; y < height; y++) {
-    const row = data.subarray(y * rowLength, (y + 1) * rowLength);
+    const row = paddedRows[y % 2];
+    row.set(data.subarray(y * rowLength, (y + 1) * rowLength), bytesPerPixel);
     const offset = y * (rowLength + 1);
     output[offset] = filterType;
-    filterRow(filterType, row, above, bytesPerPixel, output.subarray(offset + 1, offset + 1 + rowLength));
-    above = row;
+    ROW_FILTERS[filterType](
+      row,
+      paddedRows[1 - (y % 2)],
+      bytesPerPixel,
+      output.subarray(offset + 1, offset + 1 + rowLength),
+    );
   }
   return output;
 }

@@ -22,8 +22,9 @@ interface SampledJob {
 const SAMPLE_COUNT = 16;
 const PRESET_SETTINGS = NAMED_PRESETS.map((preset) => getImageSettings(getPresetSettings(preset)));
 
-/** Divides `jobs`, which are sorted by size, into groups of at least an equal share of the bytes, and takes the median of each. */
-function sampleJobs(jobs: ImageJob[]): SampledJob[] {
+/** Divides the jobs, in order of size, into groups of at least an equal share of the bytes, and takes the median of each. */
+function sampleJobs(unsortedJobs: ImageJob[]): SampledJob[] {
+  const jobs = unsortedJobs.toSorted((first, second) => second.sourceBytes - first.sourceBytes);
   const minGroupBytes = sumBy(jobs, (job) => job.sourceBytes) / SAMPLE_COUNT;
   const sample: SampledJob[] = [];
   for (let start = 0, end = 1, groupBytes = 0; end <= jobs.length; end++) {

@@ -12,7 +12,7 @@ import type { Encoding, StreamInput } from './imageTaskTypes';
 import { encodeLosslessly, estimateLosslessBytes } from './losslessEncoding';
 import { encodeAsGraphic, encodeComponents, encodePlanarImage, type LossyOptions } from './lossyEncoding';
 import { estimateFromStrips } from './sampling';
-import { canBeScan, encodeScan, estimateScanBytes } from './scanEncoding';
+import { canBeScan, encodeScan, estimateScanBytes, isDownsampledPage } from './scanEncoding';
 import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
 /** One way to encode the image with loss. Given strips of the image, it gives a sample for an estimate. */
@@ -101,7 +101,9 @@ export class ContinuousEncoder implements StreamEncoder {
     }
     if (this.decoded.kind === 'pixels' && this.decoded.isConverted) return [];
 
-    const options = this.getOptions(settings);
+    const isScan =
+      canBeScan(this.decoded, this.input) && isDownsampledPage(this.getPlanarImage(), { region, size }, settings);
+    const options = this.getOptions(settings, isScan);
     const methods: LossyMethod[] = [
       {
         size,
@@ -127,7 +129,7 @@ export class ContinuousEncoder implements StreamEncoder {
     return colorSpace.palette ? undefined : decodeRanges;
   }
 
-  private getOptions({ quality }: ImageSettings): LossyOptions {
+  private getOptions({ quality, hasTargetSize }: ImageSettings, isScan = false): LossyOptions {
     const { source, constraint } = this.input;
     const { model, isDevice } = source.colorSpace;
     const hasPlainSamples = !this.getRemainingDecodeRanges();
@@ -138,6 +140,8 @@ export class ContinuousEncoder implements StreamEncoder {
       canUsePalette: hasPlainSamples && constraint !== 'direct',
       canCollapse: constraint !== 'direct',
       canBeGraphic: this.decoded.kind !== 'jpeg',
+      // With a target size, finer steps would only raise the smallest size that can be reached.
+      adaptsSteps: !isScan && !hasTargetSize,
     };
   }
 

@@ -21,11 +21,15 @@ export function isUniformPlane({ data }: Plane): boolean {
   return true;
 }
 
-/** Screenshots and charts are mostly runs of one exact value, which a photograph's noise rules out. */
-export function isGraphicPlane({ data }: Plane): boolean {
+function countSampledRepeats(data: Uint8Array): number {
   let repeatCount = 0;
   for (let index = 1; index < data.length; index += SAMPLE_PERIOD) {
     if (data[index] === data[index - 1]) repeatCount++;
   }
-  return repeatCount * SAMPLE_PERIOD >= data.length * MIN_GRAPHIC_REPEAT_FRACTION;
+  return repeatCount;
+}
+
+/** Screenshots and charts are mostly runs of one exact value, which a photograph's noise rules out. */
+export function isGraphicPlane({ data }: Plane): boolean {
+  return countSampledRepeats(data) * SAMPLE_PERIOD >= data.length * MIN_GRAPHIC_REPEAT_FRACTION;
 }

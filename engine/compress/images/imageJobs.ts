@@ -1,4 +1,5 @@
 import { PDFStream, type PDFDocument, type PDFRef } from 'pdf-lib';
+import { sumBy } from '@/domain/compress/sums';
 import type { ImageUsage } from '@/engine/compress/content/analyzeContent';
 import type { ImageDescription } from '@/engine/images/pdf/imageSource';
 import { describeImage } from '@/engine/images/pdf/readImageSource';
@@ -139,9 +140,15 @@ function getPlacement(
   return { drawnSize, solePageSize, visibleRegion };
 }
 
-/** Largest first, so that no worker is left with a long task after the others have finished. */
+/** A task's time grows with both its compressed size and its pixel count. */
+export function getJobWeight({ sourceBytes, input: { image, softMask } }: ImageJob): number {
+  const pixelCount = sumBy(softMask ? [image, softMask] : [image], ({ source }) => source.width * source.height);
+  return sourceBytes + pixelCount / 2;
+}
+
+/** Longest first, so that no worker is left with a long task after the others have finished. */
 export function listImageJobs(document: PDFDocument, usages: Map<PDFRef, ImageUsage>): ImageJob[] {
   return new ImageJobLister(document, usages)
     .listJobs()
-    .sort((first, second) => second.sourceBytes - first.sourceBytes);
+    .sort((first, second) => getJobWeight(second) - getJobWeight(first));
 }

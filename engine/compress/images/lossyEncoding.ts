@@ -24,6 +24,8 @@ export interface LossyOptions {
   canCollapse: boolean;
   /** An image that was never a JPEG may be a screenshot or chart. */
   canBeGraphic: boolean;
+  /** False for a downsampled scan, where finer JPEG steps would mostly encode the grain of the paper. */
+  adaptsSteps: boolean;
 }
 
 /** A palette has no ringing around text, which is worth some bytes. */
@@ -32,10 +34,12 @@ const GRAPHIC_PALETTE_PREFERENCE = 1.5;
 const PALETTE_ERRORS = { aimed: 2.8, max: 5 };
 
 /** Chroma is never subsampled: at these resolutions, quantizing it more coarsely gives the same size with less blur. */
-function encodeAsJpeg(planes: Plane[], isYcc: boolean, { quality, canReduceToGrey }: LossyOptions): EncodedImage {
+function encodeAsJpeg(planes: Plane[], isYcc: boolean, options: LossyOptions): EncodedImage {
+  const { quality, canReduceToGrey, adaptsSteps } = options;
   const isGrey = isYcc && canReduceToGrey && planes.slice(1).every(isNeutralChroma);
   const keptPlanes = isGrey ? planes.slice(0, 1) : planes;
-  return createJpegImage(encodeJpegPlanes(keptPlanes, isYcc, { quality }), planes[0], keptPlanes.length);
+  const data = encodeJpegPlanes(keptPlanes, isYcc, { quality, adaptsSteps });
+  return createJpegImage(data, planes[0], keptPlanes.length);
 }
 
 /** Reduces the colours and compresses with Flate. Returns null unless the image is a screenshot, chart or the like. */

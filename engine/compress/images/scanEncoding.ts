@@ -3,7 +3,7 @@ import { clampNumber } from '@/domain/numbers';
 import type { PlanarImage } from '@/engine/codecs/planes';
 import { getEncodedLength } from '@/engine/images/encodedImage';
 import { encodeScanLayers } from '@/engine/images/mrc/encodeScanLayers';
-import { segmentScan, type SegmentationOptions } from '@/engine/images/mrc/segmentScan';
+import { readPageClass, segmentScan, type SegmentationOptions } from '@/engine/images/mrc/segmentScan';
 import type { ContinuousImage } from '@/engine/images/pdf/decodeImage';
 import type { ImageGeometry, ImageSettings } from './imageSettings';
 import type { Encoding, StreamInput } from './imageTaskTypes';
@@ -70,6 +70,12 @@ export function canBeScan(decoded: ContinuousImage, { source, constraint, isMask
   if (isMasked || constraint === 'direct' || decodeRanges || !['grey', 'rgb'].includes(colorSpace.model)) return false;
   if (decoded.kind === 'samples') return height > width && width * height >= MIN_LOSSLESS_SCAN_PIXEL_COUNT;
   return decoded.kind === 'jpeg' || !decoded.isConverted;
+}
+
+/** True if an image that canBeScan is a page of ink on paper that these settings downsample. */
+export function isDownsampledPage(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): boolean {
+  const plan = planScan(geometry, settings);
+  return plan !== null && readPageClass(image, plan) !== null;
 }
 
 /** Encodes an image that canBeScan as mixed raster content. Returns null unless it is a scan that gains by it. */

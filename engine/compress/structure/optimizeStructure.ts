@@ -11,6 +11,7 @@ import { removePdfxClaim } from '@/engine/pdf/pdfx';
 import { getReachableObjects } from '@/engine/pdf/reachability';
 import { pruneResources } from '@/engine/pdf/unusedResources';
 import type { OperationContext } from '@/engine/runtime/operation';
+import { yieldToEventLoop } from '@/engine/runtime/WorkerPool';
 import { getStoredLength, recompressStreams } from './recompressStreams';
 import { removeObsoleteEntries, removePrivateData } from './removeExtras';
 import { listStreamJobs } from './streamJobs';
@@ -29,7 +30,7 @@ const THOROUGH_FLATE_LEVEL = 10;
 /** Past this, the thorough level would add many seconds on a phone. */
 const MAX_THOROUGH_STORED_BYTES = 4_000_000;
 
-/** Shrinks everything but image streams, in place. Unused objects are unreachable before the first task starts. */
+/** Shrinks everything but image streams, in place. Unused objects are unreachable as soon as the call returns. */
 export async function optimizeStructure(
   document: PDFDocument,
   content: DocumentContent,
@@ -41,6 +42,9 @@ export async function optimizeStructure(
   removeObsoleteEntries(content);
   if (!isLossless) removePrivateData(document, content);
   if (isForScreen) removePdfxClaim(document);
+  // The caller queues its image tasks meanwhile. They are the longer ones, so they should start first.
+  await yieldToEventLoop();
+  throwIfCancelled(signal);
   groupShownCodes(content, getDescendantFont).forEach((cids, cidFont) => subsetCidWidths(cidFont, cids));
 
   const pdfaPart = getPdfaPart(document);

@@ -1,5 +1,6 @@
 import { createBilevelBitmap, getBilevelRowLength } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap } from '@/engine/codecs/bitmap';
+import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { MASK_BLOCK_SIZE } from './blocks';
 import { NO_INK, computeThresholds } from './thresholds';
@@ -16,27 +17,37 @@ function sharpenPixel(data: Uint8Array, offset: number, width: number): number {
   return (4 * data[offset] + nearSum - farSum) >> 2;
 }
 
+function thresholdRow(
+  y: number,
+  data: Uint8Array,
+  width: number,
+  thresholds: Uint8Array,
+  isTextured: boolean,
+  mask: Uint8Array,
+  rowLength: number,
+): void {
+  const canFilterRow = (y + FILTER_RADIUS) * width < data.length && y >= FILTER_RADIUS && !isTextured;
+  const firstBlock = ((y / MASK_BLOCK_SIZE) | 0) * rowLength;
+  for (let column = 0; column < rowLength; column++) {
+    const threshold = thresholds[firstBlock + column];
+    if (threshold === NO_INK) continue;
+    const left = column * MASK_BLOCK_SIZE;
+    const right = Math.min(width, left + MASK_BLOCK_SIZE);
+    const canFilter = right + FILTER_RADIUS <= width && left > 0 && canFilterRow;
+    let bits = 0;
+    for (let offset = y * width + left, end = y * width + right; offset < end; offset++) {
+      let value = data[offset];
+      if (canFilter) value = sharpenPixel(data, offset, width);
+      bits = (bits << 1) | ((value - threshold) >>> 31);
+    }
+    mask[y * rowLength + column] = bits << (MASK_BLOCK_SIZE - (right - left));
+  }
+}
+
 export function findInkMask(luma: Plane, halfLuma: Plane, isTextured: boolean): BilevelBitmap {
   const { width, height, data } = luma;
   const thresholds = computeThresholds(halfLuma, isTextured);
   const mask = createBilevelBitmap(luma);
-  const rowLength = getBilevelRowLength(width);
-  for (let y = 0; y < height; y++) {
-    const isInnerRow = y >= FILTER_RADIUS && y < height - FILTER_RADIUS;
-    const firstBlock = Math.floor(y / MASK_BLOCK_SIZE) * rowLength;
-    for (let column = 0; column < rowLength; column++) {
-      const threshold = thresholds[firstBlock + column];
-      if (threshold === NO_INK) continue;
-      const left = column * MASK_BLOCK_SIZE;
-      const right = Math.min(width, left + MASK_BLOCK_SIZE);
-      const canFilter = !isTextured && isInnerRow && left > 0 && right + FILTER_RADIUS <= width;
-      let bits = 0;
-      for (let offset = y * width + left; offset < y * width + right; offset++) {
-        const value = canFilter ? sharpenPixel(data, offset, width) : data[offset];
-        bits = (bits << 1) | ((value - threshold) >>> 31);
-      }
-      mask.data[y * rowLength + column] = bits << (MASK_BLOCK_SIZE - (right - left));
-    }
-  }
+  processIndexes(height, thresholdRow, data, width | 0, thresholds, isTextured, mask.data, getBilevelRowLength(width));
   return mask;
 }

@@ -2,6 +2,7 @@ import type { Size } from '@/domain/geometry';
 import { getBilevelRowLength } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap } from '@/engine/codecs/bitmap';
 import { createBitmap } from '@/engine/codecs/channels';
+import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SHIFT, BLOCK_SIZE, divideSize } from './blocks';
 
@@ -19,36 +20,52 @@ export interface InkRegion {
   blocks: Int32Array;
 }
 
+function addRowCoverage(y: number, mask: Uint8Array, rowLength: number, coverage: Uint8Array, width: number): void {
+  for (let column = 0; column < rowLength; column++) {
+    let offset = (y >> 1) * width + column * 4;
+    for (let bits = mask[y * rowLength + column]; bits !== 0; bits = (bits << 2) & 0xff) {
+      coverage[offset++] += ((bits >> 7) + ((bits >> 6) & 1)) * (FULL_COVERAGE / 4);
+    }
+  }
+}
+
 /** Returns the coverage of each 2 x 2 pixels of `mask`. */
 export function measureCoverage(mask: BilevelBitmap): Plane {
   const coverage = createBitmap(divideSize(mask, 2), 1);
   const rowLength = getBilevelRowLength(mask.width);
-  for (let y = 0; y < mask.height; y++) {
-    for (let column = 0; column < rowLength; column++) {
-      let offset = (y >> 1) * coverage.width + column * 4;
-      for (let bits = mask.data[y * rowLength + column]; bits !== 0; bits = (bits << 2) & 0xff) {
-        coverage.data[offset++] += ((bits >> 7) + ((bits >> 6) & 1)) * (FULL_COVERAGE / 4);
-      }
-    }
-  }
+  processIndexes(mask.height, addRowCoverage, mask.data, rowLength, coverage.data, coverage.width | 0);
   return coverage;
 }
 
-/** Returns 1 for each covered sample and its eight neighbours. */
-function dilateCoverage({ width, height, data }: Plane): Uint8Array {
-  // A spare row above and below takes the writes from the first and last rows.
-  const padded = new Uint8Array(data.length + 2 * width);
-  for (let y = 0, offset = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, offset++) {
-      if (data[offset] === 0) continue;
-      const leftStep = x > 0 ? 1 : 0;
-      const rightStep = x < width - 1 ? 1 : 0;
-      for (let middle = offset; middle <= offset + 2 * width; middle += width) {
-        padded[middle - leftStep] = padded[middle] = padded[middle + rightStep] = 1;
-      }
-    }
+/** Writes 1 for each sample of row `y` that is covered or has a covered sample among its eight neighbours. */
+function dilateRow(y: number, coverage: Uint8Array, width: number, membership: Uint8Array): void {
+  const start = y * width;
+  const end = start + width;
+  const above = y > 0 ? width : 0;
+  const below = end < coverage.length ? width : 0;
+  for (let offset = start; offset < end; offset++) {
+    if ((coverage[offset - above] | coverage[offset] | coverage[offset + below]) === 0) continue;
+    membership[Math.max(start, offset - 1)] = membership[offset] = membership[Math.min(end - 1, offset + 1)] = 1;
   }
-  return padded.subarray(width, width + data.length);
+}
+
+/** Appends the members in row `y` to `offsets` and `blocks` from `startIndex`, and returns the next index. */
+function listRowMembers(
+  y: number,
+  membership: Uint8Array,
+  width: number,
+  offsets: Int32Array,
+  blocks: Int32Array,
+  startIndex: number,
+): number {
+  const firstBlock = (y >> BLOCK_SHIFT) * ((width + BLOCK_SIZE - 1) >> BLOCK_SHIFT);
+  let index = startIndex;
+  for (let x = 0, offset = y * width; x < width; x++, offset++) {
+    if (membership[offset] === 0) continue;
+    offsets[index] = offset;
+    blocks[index++] = firstBlock + (x >> BLOCK_SHIFT);
+  }
+  return index;
 }
 
 function countMembers(membership: Uint8Array): number {
@@ -58,19 +75,12 @@ function countMembers(membership: Uint8Array): number {
 }
 
 export function findInkRegion(coverage: Plane): InkRegion {
-  const { width, height } = coverage;
-  const gridSize = divideSize(coverage, BLOCK_SIZE);
-  const membership = dilateCoverage(coverage);
+  const width = coverage.width | 0;
+  const membership = new Uint8Array(coverage.data.length);
+  processIndexes(coverage.height, dilateRow, coverage.data, width, membership);
   const offsets = new Int32Array(countMembers(membership));
   const blocks = new Int32Array(offsets.length);
-  const region = { gridSize, coverage: coverage.data, membership, offsets, blocks };
-  for (let y = 0, offset = 0, index = 0; y < height; y++) {
-    const firstBlock = (y >> BLOCK_SHIFT) * gridSize.width;
-    for (let x = 0; x < width; x++, offset++) {
-      if (membership[offset] === 0) continue;
-      offsets[index] = offset;
-      blocks[index++] = firstBlock + (x >> BLOCK_SHIFT);
-    }
-  }
-  return region;
+  for (let y = 0, index = 0; y < coverage.height; y++)
+    index = listRowMembers(y, membership, width, offsets, blocks, index);
+  return { gridSize: divideSize(coverage, BLOCK_SIZE), coverage: coverage.data, membership, offsets, blocks };
 }

@@ -1,6 +1,7 @@
 // Photographs, tints and overlapping inks do not fit the two-colour model, so they stay whole in the background.
 import type { Size } from '@/domain/geometry';
 import type { BilevelBitmap } from '@/engine/codecs/bitmap';
+import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SIZE, MASK_BLOCK_SIZE } from './blocks';
 import type { SeparatedPlane } from './separatePlane';
@@ -30,15 +31,17 @@ function findDenseBlocks(flags: Uint8Array, { width, height }: Size, radius: num
   return dense;
 }
 
+function mergeRowFlags(y: number, flags: Uint8Array, width: number, chromaFlags: Uint8Array, shift: number): void {
+  const chromaOffset = (y >> shift) * ((width + shift) >> shift);
+  for (let x = 0; x < width; x++) flags[y * width + x] |= chromaFlags[chromaOffset + (x >> shift)];
+}
+
 /** `planes` are luma, then any chroma planes, whose blocks are twice as large if they are subsampled. */
 function mergeMisfits(planes: SeparatedPlane[]): Plane {
   const [luma, ...chroma] = planes.map(({ misfits }) => misfits);
   const flags = luma.data.slice();
-  for (const { width, data } of chroma) {
-    const shift = data.length < flags.length ? 1 : 0;
-    for (let y = 0, block = 0; y < luma.height; y++) {
-      for (let x = 0; x < luma.width; x++, block++) flags[block] |= data[(y >> shift) * width + (x >> shift)];
-    }
+  for (const { data } of chroma) {
+    processIndexes(luma.height, mergeRowFlags, flags, luma.width | 0, data, data.length < flags.length ? 1 : 0);
   }
   return { ...luma, data: flags };
 }

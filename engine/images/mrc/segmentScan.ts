@@ -3,7 +3,7 @@ import { convertToYcc, mapSamples, type PlanarImage, type Plane } from '@/engine
 import { encodeStencilImage } from '@/engine/images/bilevelImage';
 import type { EncodedImage } from '@/engine/images/encodedImage';
 import { MASK_BLOCK_SIZE, divideSize, halvePlane } from './blocks';
-import { classifyPage } from './classifyPage';
+import { classifyPage, type PageClass } from './classifyPage';
 import { findInkMask } from './inkMask';
 import { FULL_COVERAGE, findInkRegion, measureCoverage } from './inkRegion';
 import { LARGE_PICTURES, SMALL_PICTURES, movePicturesToBackground } from './pictureBlocks';
@@ -64,10 +64,14 @@ function separateChroma(
   );
 }
 
+export function readPageClass(image: PlanarImage, { region, maskSize }: SegmentationOptions): PageClass | null {
+  return classifyPage(readYccPlanes(image, [0], divideSize(maskSize, MASK_BLOCK_SIZE), region)[0]);
+}
+
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */
 export function segmentScan(image: PlanarImage, options: SegmentationOptions): ScanLayers | null {
   const { region, maskSize, isLowResolution } = options;
-  const pageClass = classifyPage(readYccPlanes(image, [0], divideSize(maskSize, MASK_BLOCK_SIZE), region)[0]);
+  const pageClass = readPageClass(image, options);
   if (!pageClass || (pageClass.isTextured && !isLowResolution)) return null;
 
   const [luma] = readYccPlanes(image, [0], maskSize, region);

@@ -1,3 +1,4 @@
+import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SHIFT, BLOCK_SIZE } from './blocks';
 import { FULL_COVERAGE, type InkRegion } from './inkRegion';
@@ -76,15 +77,26 @@ function addHoleColors(
   }
 }
 
-function estimateInk({ data }: Plane, { gridSize, coverage, offsets, blocks }: InkRegion, paper: Uint8Array): Plane {
-  const grid = new WeightedGrid(gridSize);
-  for (let index = 0; index < offsets.length; index++) {
+function addInkSamples(
+  start: number,
+  end: number,
+  data: Uint8Array,
+  { coverage, offsets, blocks }: InkRegion,
+  paper: Uint8Array,
+  { sums, weights }: WeightedGrid,
+): void {
+  for (let index = start; index < end; index++) {
     const block = blocks[index];
     const covered = coverage[offsets[index]] / FULL_COVERAGE;
     const weight = covered + UNCOVERED_SAMPLE_WEIGHT * (1 - covered);
-    grid.sums[block] += weight * (data[offsets[index]] - paper[block] * (1 - covered));
-    grid.weights[block] += weight * covered;
+    sums[block] += weight * (data[offsets[index]] - paper[block] * (1 - covered));
+    weights[block] += weight * covered;
   }
+}
+
+function estimateInk({ data }: Plane, region: InkRegion, paper: Uint8Array): Plane {
+  const grid = new WeightedGrid(region.gridSize);
+  processRanges(region.offsets.length, addInkSamples, data, region, paper, grid);
   return grid.interpolateMeans(INK_PRIOR_WEIGHT);
 }
 
@@ -97,20 +109,41 @@ function sumNeighbourhood(values: Int16Array, offset: number, width: number): nu
   return sum;
 }
 
-function findMisfits(residuals: Int16Array, width: number, region: InkRegion, { ink, paper }: BlockColors): Uint8Array {
-  const { coverage, offsets, blocks } = region;
-  const hasEdge = new Uint8Array(ink.length);
-  for (let index = 0; index < offsets.length; index++) {
+function markEdgeBlocks(
+  start: number,
+  end: number,
+  { coverage, offsets, blocks }: InkRegion,
+  hasEdge: Uint8Array,
+): void {
+  for (let index = start; index < end; index++) {
     if (coverage[offsets[index]] < FULL_COVERAGE) hasEdge[blocks[index]] = 1;
   }
-  const misfits = new Uint8Array(ink.length);
-  for (let index = 0; index < offsets.length; index++) {
+}
+
+function markMisfits(
+  start: number,
+  end: number,
+  residuals: Int16Array,
+  width: number,
+  { offsets, blocks }: InkRegion,
+  { ink, paper }: BlockColors,
+  hasEdge: Uint8Array,
+  misfits: Uint8Array,
+): void {
+  for (let index = start; index < end; index++) {
     const block = blocks[index];
     // An edge hides errors that would show inside a solid shape.
     const tolerance = BASE_TOLERANCE + hasEdge[block] * CONTRAST_TOLERANCE_SHARE * Math.abs(ink[block] - paper[block]);
     if (Math.abs(residuals[offsets[index]]) <= tolerance) continue;
-    if (Math.abs(sumNeighbourhood(residuals, offsets[index], width)) > 9 * tolerance) misfits[block] = 1;
+    misfits[block] |= Math.abs(sumNeighbourhood(residuals, offsets[index], width)) > 9 * tolerance ? 1 : 0;
   }
+}
+
+function findMisfits(residuals: Int16Array, width: number, region: InkRegion, colors: BlockColors): Uint8Array {
+  const hasEdge = new Uint8Array(colors.ink.length);
+  const misfits = new Uint8Array(colors.ink.length);
+  processRanges(region.offsets.length, markEdgeBlocks, region, hasEdge);
+  processRanges(region.offsets.length, markMisfits, residuals, width | 0, region, colors, hasEdge, misfits);
   return misfits;
 }
 

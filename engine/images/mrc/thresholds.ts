@@ -1,4 +1,5 @@
 import type { Size } from '@/domain/geometry';
+import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SHIFT, BLOCK_SIZE, divideSize, halvePlane } from './blocks';
 
@@ -22,32 +23,59 @@ const MAX_TINT_VARIATION = 32;
 const MINIMUM = 0;
 const MAXIMUM = 255;
 
+/** Has no branch, because the noise of paper would make one unpredictable. */
+function selectExtreme(first: number, second: number, inversion: number): number {
+  const secondMask = ((second ^ inversion) - (first ^ inversion)) >> 31;
+  return first ^ ((first ^ second) & secondMask);
+}
+
+function addRowExtremes(
+  y: number,
+  data: Uint8Array,
+  width: number,
+  shift: number,
+  inversion: number,
+  extremes: Uint8Array,
+): void {
+  const rowEnd = (y + 1) * width;
+  for (let offset = y * width, block = (y >> shift) * (((width - 1) >> shift) + 1); offset < rowEnd; block++) {
+    let extreme = extremes[block];
+    for (const end = Math.min(rowEnd, offset + (1 << shift)); offset < end; offset++) {
+      extreme = selectExtreme(extreme, data[offset], inversion);
+    }
+    extremes[block] = extreme;
+  }
+}
+
 /** Returns the extreme of each square of `1 << shift` samples. */
 function findBlockExtremes({ width, height, data }: Plane, shift: number, inversion: number): Uint8Array {
   const gridSize = divideSize({ width, height }, 1 << shift);
   const extremes = new Uint8Array(gridSize.width * gridSize.height).fill(255 ^ inversion);
-  for (let y = 0, offset = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, offset++) {
-      const block = (y >> shift) * gridSize.width + (x >> shift);
-      if ((data[offset] ^ inversion) < (extremes[block] ^ inversion)) extremes[block] = data[offset];
-    }
-  }
+  processIndexes(height, addRowExtremes, data, width | 0, shift, inversion, extremes);
   return extremes;
 }
 
+function spreadAlongLine(
+  line: number,
+  input: Uint8Array,
+  step: number,
+  lineLength: number,
+  inversion: number,
+  output: Uint8Array,
+): void {
+  for (let first = line * lineLength, second = first + step; second < (line + 1) * lineLength; first++, second++) {
+    output[second] = selectExtreme(input[second], input[first], inversion);
+    output[first] = selectExtreme(output[first], input[second], inversion);
+  }
+}
+
 /** Returns the extreme of each 3 x 3 blocks. */
-function spreadExtremes(values: Uint8Array, { width }: Size, inversion: number): Uint8Array {
-  const spreadAlong = (input: Uint8Array, step: number, lineLength: number): Uint8Array => {
-    const output = input.slice();
-    for (let start = 0; start < input.length; start += lineLength) {
-      for (let first = start, second = start + step; second < start + lineLength; first++, second++) {
-        if ((input[first] ^ inversion) < (output[second] ^ inversion)) output[second] = input[first];
-        if ((input[second] ^ inversion) < (output[first] ^ inversion)) output[first] = input[second];
-      }
-    }
-    return output;
-  };
-  return spreadAlong(spreadAlong(values, 1, width), width, values.length);
+function spreadExtremes(values: Uint8Array, { width, height }: Size, inversion: number): Uint8Array {
+  const rowExtremes = values.slice();
+  processIndexes(height, spreadAlongLine, values, 1, width | 0, inversion, rowExtremes);
+  const extremes = rowExtremes.slice();
+  spreadAlongLine(0, rowExtremes, width | 0, values.length, inversion, extremes);
+  return extremes;
 }
 
 /** The inside of a solid shape has no contrast of its own, so it takes the threshold of the shape's outline. */

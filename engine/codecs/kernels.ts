@@ -1,0 +1,31 @@
+// Every worker compiles the codecs anew, which on a typical document takes as long as running them. V8 compiles a
+// kernel only once if its calls are short, its caller does not inline it, and its arguments are numbers, typed arrays
+// and instances of retained classes.
+
+const RANGE_LENGTH = 512;
+const retainedInstances: object[] = [];
+
+/** Calls `kernel` with each index below `count`, followed by `args`. */
+export function processIndexes<Args extends unknown[]>(
+  count: number,
+  kernel: (index: number, ...args: Args) => void,
+  ...args: Args
+): void {
+  for (let index = 0; index < count; index++) kernel(index, ...args);
+}
+
+/** Calls `kernel` with the start and end of consecutive ranges that cover `length`, followed by `args`. */
+export function processRanges<Args extends unknown[]>(
+  length: number,
+  kernel: (start: number, end: number, ...args: Args) => void,
+  ...args: Args
+): void {
+  for (let start = 0; start < length; start += RANGE_LENGTH) {
+    kernel(start, Math.min(length, start + RANGE_LENGTH) | 0, ...args);
+  }
+}
+
+/** V8 discards the optimized code that uses a class when it collects the last instance, as between two images. */
+export function retainClass(emptyInstance: object): void {
+  retainedInstances.push(emptyInstance);
+}

@@ -1,4 +1,6 @@
-import { PDFHexString, PDFName, type PDFArray, type PDFDocument, type PDFRef } from 'pdf-lib';
+import { PDFName, type PDFArray, type PDFDocument } from 'pdf-lib';
+import { writeOutline, type OutlineItem } from '@/engine/pages/content/outline';
+import { createTextString } from '@/engine/pdf/syntax/strings';
 
 export interface Bookmark {
   title: string;
@@ -7,45 +9,16 @@ export interface Bookmark {
   destination: PDFArray;
 }
 
-interface OutlineNode {
-  ref: PDFRef;
-  level: number;
-  children: (OutlineNode & Bookmark)[];
-}
-
-function getChildEntries({ children }: OutlineNode): Record<string, PDFRef> {
-  return children.length > 0 ? { First: children[0].ref, Last: children[children.length - 1].ref } : {};
-}
-
-function writeChildren(document: PDFDocument, parent: OutlineNode): void {
-  parent.children.forEach((node, index) => {
-    const item = document.context.obj({
-      Title: PDFHexString.fromText(node.title),
-      Dest: node.destination,
-      Parent: parent.ref,
-      Prev: parent.children[index - 1]?.ref,
-      Next: parent.children[index + 1]?.ref,
-      // A negative count shows the item collapsed.
-      Count: -node.children.length || undefined,
-      ...getChildEntries(node),
-    });
-    document.context.assign(node.ref, item);
-    writeChildren(document, node);
-  });
-}
-
-export function writeOutline(document: PDFDocument, bookmarks: Bookmark[]): void {
-  if (bookmarks.length === 0) return;
-  const { context, catalog } = document;
-  const root: OutlineNode = { ref: context.nextRef(), level: -Infinity, children: [] };
-  const ancestors = [root];
-  for (const bookmark of bookmarks) {
-    while (ancestors[0].level >= bookmark.level) ancestors.shift();
-    const node = { ...bookmark, ref: context.nextRef(), children: [] };
-    ancestors[0].children.push(node);
-    ancestors.unshift(node);
+export function writeBookmarks({ context, catalog }: PDFDocument, bookmarks: Bookmark[]): void {
+  const items: OutlineItem[] = [];
+  const ancestors = [{ level: -Infinity, children: items }];
+  for (const { title, level, destination } of bookmarks) {
+    while (ancestors[0].level >= level) ancestors.shift();
+    const children: OutlineItem[] = [];
+    const dictionary = context.obj({ Title: createTextString(title), Dest: destination });
+    ancestors[0].children.push({ dictionary, isOpen: false, children });
+    ancestors.unshift({ level, children });
   }
-  writeChildren(document, root);
-  context.assign(root.ref, context.obj({ Type: 'Outlines', Count: root.children.length, ...getChildEntries(root) }));
-  catalog.set(PDFName.of('Outlines'), root.ref);
+  const outlineRef = writeOutline(context, items);
+  if (outlineRef) catalog.set(PDFName.of('Outlines'), outlineRef);
 }

@@ -2,7 +2,7 @@ import type { PDFArray, PDFPage } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
 import type { ConversionContext } from '@/engine/convert/converter';
 import { addLink, createDestination } from '@/engine/convert/links';
-import { writeOutline } from '@/engine/convert/outline';
+import { writeBookmarks } from '@/engine/convert/outline';
 import { reportAndYield, splitProgress } from '@/engine/convert/progress';
 import { FontEmbedder } from '@/engine/fonts/FontEmbedder';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
@@ -85,7 +85,7 @@ function writeNavigation({ document }: PdfFile, { bookmarks = [] }: FlowDocument
     const destination = navigation.destinations.get(anchorName)?.clone();
     return destination && title ? { title, level, destination } : [];
   });
-  writeOutline(document, resolvedBookmarks);
+  writeBookmarks(document, resolvedBookmarks);
 }
 
 /**

@@ -3,7 +3,7 @@ import { DocxDocument, type HyperlinkTarget } from '@silurus/ooxml/docx';
 import type { PDFArray } from 'pdf-lib';
 import { createDocumentError, type ConversionContext } from '@/engine/convert/converter';
 import { addLink, createDestination } from '@/engine/convert/links';
-import { writeOutline } from '@/engine/convert/outline';
+import { writeBookmarks } from '@/engine/convert/outline';
 import type { PdfFile } from '@/engine/pdf/PdfFile';
 import type { CanvasEnvironment } from './canvas/PdfCanvas';
 import { convertThroughCanvas, createLoadOptions, renderPages, toPoints } from './canvasConversion';
@@ -36,7 +36,7 @@ async function drawPages(
   const bookmarks = (await docx.getOutline()).flatMap(({ text, level, pageIndex }) =>
     pageIndex === undefined ? [] : { title: text, level, destination: createDestination(pages[pageIndex], 0) },
   );
-  writeOutline(environment.output.file.document, bookmarks);
+  writeBookmarks(environment.output.file.document, bookmarks);
 }
 
 /** Converts with the layout of @silurus/ooxml, which draws shapes, text boxes and charts. */

@@ -31,7 +31,8 @@ export class PagePreviews {
   async loadPdfInfo({ uri, password }: PdfSource, signal?: AbortSignal): Promise<PdfInfo> {
     const source = { uri, password };
     const key = JSON.stringify(source);
-    const info = this.pdfInfos.get(key) ?? (await this.engine.run('view.inspectPdf', { source }, { signal }));
+    const info =
+      this.pdfInfos.get(key) ?? (await this.engine.run('view.inspectPdf', { source, usesCache: true }, { signal }));
     this.pdfInfos.set(key, info);
     return info;
   }

@@ -7,6 +7,12 @@ export interface PdfInfo extends PdfSummary {
   pageSizes: Size[];
 }
 
+interface InspectPdfRequest {
+  source: PdfSource;
+  /** Inspects the copy that is open for rendering, if there is one, instead of reading the file again. */
+  usesCache?: boolean;
+}
+
 export interface RenderPageRequest {
   source: PdfSource;
   pageIndex: number;
@@ -21,6 +27,6 @@ export interface RenderPageRequest {
 }
 
 export type ViewOperations = TextOperations & {
-  'view.inspectPdf': { request: { source: PdfSource }; result: PdfInfo };
+  'view.inspectPdf': { request: InspectPdfRequest; result: PdfInfo };
   'view.renderPage': { request: RenderPageRequest; result: { imageUri: string } };
 };

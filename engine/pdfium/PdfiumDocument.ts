@@ -39,6 +39,7 @@ export class PdfiumDocument {
   readonly pageCount: number;
   private readonly filePointer: number;
   private readonly fileLength: number;
+  private readonly headerOffset: number;
   private readonly loadedPageIndexes = new Set<number>();
   private formInfo = 0;
   private formHandle = 0;
@@ -48,10 +49,10 @@ export class PdfiumDocument {
     bytes: Uint8Array,
     private readonly password?: string,
   ) {
-    const body = bytes.subarray(readHeader(bytes).offset);
-    this.filePointer = allocateMemory(pdfium, body.length);
-    this.fileLength = body.length;
-    getHeap(pdfium).set(body, this.filePointer);
+    this.headerOffset = readHeader(bytes).offset;
+    this.fileLength = bytes.length;
+    this.filePointer = allocateMemory(pdfium, bytes.length);
+    getHeap(pdfium).set(bytes, this.filePointer);
     try {
       this.openHandles();
     } catch (error) {
@@ -64,6 +65,10 @@ export class PdfiumDocument {
   close(): void {
     this.closeHandles();
     freeMemory(this.pdfium, this.filePointer);
+  }
+
+  copyFileBytes(): Uint8Array {
+    return getHeap(this.pdfium).slice(this.filePointer, this.filePointer + this.fileLength);
   }
 
   /** PDFium keeps every object that it has parsed until the document closes, so this reopens it. No page may be open. */
@@ -105,10 +110,12 @@ export class PdfiumDocument {
   }
 
   private openHandles(): void {
-    const { pdfium, filePointer, fileLength, password } = this;
+    const { pdfium, password } = this;
+    const bodyPointer = this.filePointer + this.headerOffset;
+    const bodyLength = this.fileLength - this.headerOffset;
     this.handle =
-      (password && pdfium.FPDF_LoadMemDocument(filePointer, fileLength, password)) ||
-      pdfium.FPDF_LoadMemDocument(filePointer, fileLength, '');
+      (password && pdfium.FPDF_LoadMemDocument(bodyPointer, bodyLength, password)) ||
+      pdfium.FPDF_LoadMemDocument(bodyPointer, bodyLength, '');
     if (!this.handle) throw createLoadError(pdfium.FPDF_GetLastError(), password);
     this.formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
     this.formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(this.handle, this.formInfo);

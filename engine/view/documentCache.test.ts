@@ -1,8 +1,9 @@
 import { PDFDocument, PDFName } from 'pdf-lib';
+import type { PdfSource } from '@/domain/pdf';
 import { getHeap } from '@/engine/pdfium/pdfium';
 import { MemoryHost } from '@/testing/memoryHost';
 import { createTextPdf, encryptPdf } from '@/testing/pdfFixtures';
-import type { PdfSource } from '@/domain/pdf';
+import { createTestEngine } from '@/testing/testEngine';
 import { withCachedDocument } from './documentCache';
 
 const CONTENT_BYTES_PER_PAGE = 50_000;
@@ -44,5 +45,29 @@ describe('withCachedDocument', () => {
     const expectedBitmap = await renderPage(source, 0);
     await renderPages(source, 1, 120);
     expect(await renderPage(source, 0)).toEqual(expectedBitmap);
+  });
+});
+
+describe('inspecting a document that has been rendered', () => {
+  const engine = createTestEngine(host);
+  const readFile = jest.spyOn(host, 'readFile');
+
+  async function addRenderedPdf(bytes: Uint8Array) {
+    const source = { uri: host.addFile(bytes) };
+    await renderPage(source, 0);
+    readFile.mockClear();
+    return source;
+  }
+
+  it('does not read the file with usesCache', async () => {
+    const bytes = await createTextPdf(3);
+    const info = await engine.run('view.inspectPdf', { source: await addRenderedPdf(bytes), usesCache: true });
+    expect(info).toMatchObject({ pageCount: 3, sizeBytes: bytes.length });
+    expect(readFile).not.toHaveBeenCalled();
+  });
+
+  it('reads the file again by default', async () => {
+    await engine.run('view.inspectPdf', { source: await addRenderedPdf(await createTextPdf()) });
+    expect(readFile).toHaveBeenCalledTimes(1);
   });
 });

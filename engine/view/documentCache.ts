@@ -41,12 +41,22 @@ export function cacheFile(source: PdfSource, bytes: Uint8Array): CacheEntry {
   return entry;
 }
 
+function findEntry(source: PdfSource): CacheEntry | undefined {
+  return entries.find(({ uri, password }) => uri === source.uri && password === source.password);
+}
+
 async function getEntry(host: EngineHost, source: PdfSource): Promise<CacheEntry> {
-  const entry = entries.find(({ uri, password }) => uri === source.uri && password === source.password);
+  const entry = findEntry(source);
   if (!entry) return cacheFile(source, await host.readFile(source.uri));
   removeEntry(entry);
   entries.push(entry);
   return entry;
+}
+
+/** Returns undefined unless PDFium has the file open. */
+export function copyOpenFile(source: PdfSource): Uint8Array | undefined {
+  const contents = findEntry(source)?.contents;
+  return contents instanceof PdfiumDocument ? contents.copyFileBytes() : undefined;
 }
 
 export async function withCachedDocument<Result>(

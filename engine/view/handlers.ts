@@ -2,7 +2,7 @@ import { encodePageJpeg } from '@/engine/pdfium/encodePageJpeg';
 import { preloadPdfium } from '@/engine/pdfium/pdfium';
 import { createDataUri } from '@/engine/runtime/dataUri';
 import type { OperationHandlers } from '@/engine/runtime/operation';
-import { cacheFile, withCachedDocument } from './documentCache';
+import { cacheFile, copyOpenFile, withCachedDocument } from './documentCache';
 import { inspectPdf } from './inspectPdf';
 import { textHandlers } from './textHandlers';
 
@@ -12,12 +12,13 @@ const PREVIEW_JPEG_QUALITY = 95;
 export const handlers: OperationHandlers<'view'> = {
   ...textHandlers,
 
-  'view.inspectPdf': async ({ source }, { host }) => {
-    const bytes = await host.readFile(source.uri);
+  'view.inspectPdf': async ({ source, usesCache }, { host }) => {
+    const cachedBytes = usesCache ? copyOpenFile(source) : undefined;
+    const bytes = cachedBytes ?? (await host.readFile(source.uri));
     // Rendering nearly always follows, so the host fetches PDFium while this thread parses.
     preloadPdfium(host);
     const info = await inspectPdf(bytes, source.password);
-    cacheFile(source, bytes);
+    if (!cachedBytes) cacheFile(source, bytes);
     return info;
   },
 

@@ -22,6 +22,7 @@ const SLOT_TRANSITION = LinearTransition.springify(MOTION.tabMs);
 function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${tab.name}`);
+  const hasIcon = !useLayout().isCompact || !isActive;
   return (
     <Animated.View layout={SLOT_TRANSITION} style={isActive && styles.shrinkable}>
       <TouchArea
@@ -36,7 +37,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
             <BrandGradient />
           </Animated.View>
         )}
-        <AppIcon icon={tab.icon} color={isActive ? 'contentOnGradient' : 'contentPrimary'} />
+        {hasIcon && <AppIcon icon={tab.icon} color={isActive ? 'contentOnGradient' : 'contentPrimary'} />}
         {isActive && (
           <AppText
             variant="control"

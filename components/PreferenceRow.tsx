@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type CategoryColor } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { CategoryIcon } from './CategoryIcon';
@@ -14,7 +15,7 @@ interface PreferenceRowProps {
   color: CategoryColor;
   title: string;
   description?: string;
-  /** The current choice, shown before the chevron. */
+  /** The current choice, shown before the chevron where there is room. */
   value?: string;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
@@ -25,10 +26,11 @@ interface PreferenceRowProps {
 
 export function PreferenceRow(props: PreferenceRowProps): ReactElement {
   const { icon, color, title, description, value, onPress, disabled, children } = props;
+  const isValueBelowTitle = useLayout().isCompact && description === undefined;
   const label = (
     <View style={styles.label}>
       <CategoryIcon icon={icon} color={color} />
-      <RowLabel title={title} description={description} />
+      <RowLabel title={title} description={isValueBelowTitle ? value : description} />
     </View>
   );
   if (!onPress) {
@@ -42,7 +44,7 @@ export function PreferenceRow(props: PreferenceRowProps): ReactElement {
   return (
     <TouchArea onPress={onPress} disabled={disabled} style={styles.row}>
       {label}
-      {value !== undefined && (
+      {value !== undefined && !isValueBelowTitle && (
         <AppText color="contentSecondary" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>

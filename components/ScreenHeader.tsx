@@ -118,14 +118,11 @@ interface HeaderActionProps extends Pick<TouchAreaProps, 'onPress' | 'disabled'>
   isBusy?: boolean;
 }
 
-/** Below this width, a label would leave the title too little room. */
-const MIN_ACTION_LABEL_WIDTH = 360;
-
 function HeaderActionContent({ label, isBusy }: HeaderActionProps): ReactElement {
   const { colors } = useTheme();
-  const { contentWidth, hasLargeText } = useLayout();
+  const { isCompact } = useLayout();
   if (isBusy) return <ActivityIndicator color={colors.headerActionContent} />;
-  if (contentWidth < MIN_ACTION_LABEL_WIDTH || hasLargeText) {
+  if (isCompact) {
     return <AppIcon icon={Check} color="headerActionContent" strokeWidth={2.5} />;
   }
   return (

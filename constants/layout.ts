@@ -1,5 +1,5 @@
 /** Window widths from which the layout changes. */
-export const BREAKPOINTS = { wide: 600, sidebar: 900, toolPanel: 1200 } as const;
+export const BREAKPOINTS = { regular: 360, wide: 600, sidebar: 900, toolPanel: 1200 } as const;
 
 export const MAX_FORM_WIDTH = 560;
 export const SIDEBAR_WIDTH = 264;

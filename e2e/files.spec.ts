@@ -65,3 +65,14 @@ test('opening a file when storage is full says so and saves nothing', async ({ a
   await expect(app.page.getByRole('alert')).toContainText('Storage is full');
   expect(await app.listStoredUris('/')).toEqual([]);
 });
+
+test('a long list keeps its scroll position while a document is open', async ({ app, page }) => {
+  const pdf = await createTextPdf();
+  await app.pickFiles('Open', Object.fromEntries(Array.from({ length: 30 }, (_, index) => [`Note ${index}.pdf`, pdf])));
+  await app.getDocumentRow('Note 29').hover();
+  await page.mouse.wheel(0, 1400);
+  await expect(app.getDocumentRow('Note 10')).toBeInViewport();
+  await app.tapElement(app.getDocumentRow('Note 10'));
+  await app.tapButton('Back');
+  await expect(app.getDocumentRow('Note 10')).toBeInViewport();
+});

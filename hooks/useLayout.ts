@@ -17,6 +17,8 @@ export interface Layout {
   isWide: boolean;
   hasSidebar: boolean;
   hasLargeText: boolean;
+  /** A row has little room for text: the screen is narrow, or the text is large. */
+  isCompact: boolean;
   /** The space under a bar at the bottom of the screen: clear of the home indicator. */
   bottomInset: number;
   /** The padding with which a tab's list ends clear of the tab bar. */
@@ -31,6 +33,7 @@ export function useLayout(): Layout {
   const hasSidebar = width >= BREAKPOINTS.sidebar;
   const stackWidth = width - insets.left - insets.right - (hasSidebar ? SIDEBAR_WIDTH : 0);
   const paneWidths = { full: stackWidth, panel: TOOL_PANEL_WIDTH, besidePanel: stackWidth - TOOL_PANEL_WIDTH };
+  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
   const bottomInset = Math.max(insets.bottom, SPACING.md);
   return {
     pane,
@@ -38,7 +41,8 @@ export function useLayout(): Layout {
     gutter: isWide && pane !== 'panel' ? SPACING.xl : SPACING.md,
     isWide,
     hasSidebar,
-    hasLargeText: fontScale >= LARGE_FONT_SCALE,
+    hasLargeText,
+    isCompact: paneWidths[pane] < BREAKPOINTS.regular || hasLargeText,
     bottomInset,
     tabBarClearance: bottomInset + SPACING.lg + (hasSidebar ? 0 : TAB_BAR_HEIGHT),
   };

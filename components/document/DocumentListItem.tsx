@@ -86,7 +86,7 @@ export function DocumentListItem({
         onMenuRequest={onMenuRequest}
         accessibilityActions={hasSignatureAction ? [{ name: 'signatures', label: t('document.signatureDetails') }] : []}
         onAccessibilityAction={onSignedTagPress}
-        style={styles.target}
+        style={[styles.target, !trailing && styles.fullWidthTarget]}
       >
         <DocumentSummary {...summaryProps} />
       </TouchArea>
@@ -98,4 +98,5 @@ export function DocumentListItem({
 const styles = StyleSheet.create({
   summary: { minHeight: 68, paddingVertical: SPACING.sm },
   target: { flex: 1, flexDirection: 'row', paddingLeft: 14, paddingRight: SPACING.xs },
+  fullWidthTarget: { paddingRight: 14 },
 });

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { CardSegment } from '@/components/Card';
 import { DOCUMENT_DIVIDER_INSET } from '@/components/document/DocumentListItem';
+import { ScreenList } from '@/components/ScreenList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
@@ -13,8 +13,6 @@ import { BatchRow } from './BatchRow';
 import type { Batch } from './useBatch';
 
 const COUNTED_STATUSES = ['done', 'skipped', 'failed'] as const;
-/** The options card comes and goes above the rows, and must not be scrolled out of view when it does. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface BatchListProps {
   batch: Batch;
@@ -52,7 +50,7 @@ export function BatchList(props: BatchListProps): ReactElement {
   const { session, items, phase } = props.batch;
   const { gutter } = useLayout();
   return (
-    <FlashList
+    <ScreenList
       data={items}
       keyExtractor={(item) => item.fileUri}
       renderItem={({ item, index }) => (
@@ -61,7 +59,6 @@ export function BatchList(props: BatchListProps): ReactElement {
         </CardSegment>
       )}
       ListHeaderComponent={<ListHeader {...props} />}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: SPACING.lg }}
     />
   );

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { AppButton } from '@/components/AppButton';
 import { CardSegment } from '@/components/Card';
 import { DOCUMENT_DIVIDER_INSET, DocumentListItem } from '@/components/document/DocumentListItem';
 import { IconButton } from '@/components/IconButton';
+import { ScreenList } from '@/components/ScreenList';
 import type { LibraryDocument } from '@/domain/document';
 import { useAction } from '@/hooks/useAction';
 import { useLayout } from '@/hooks/useLayout';
@@ -16,9 +17,6 @@ interface DocumentListProps {
   missingIds: string[];
   header: ReactElement;
 }
-
-/** A new document is inserted at the top, where it must come into view. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function DocumentList({ documents, missingIds, header }: DocumentListProps): ReactElement {
   const { t } = useTranslation();
@@ -55,13 +53,11 @@ export function DocumentList({ documents, missingIds, header }: DocumentListProp
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={documents}
       keyExtractor={(document) => document.id}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: tabBarClearance }}
     />
   );

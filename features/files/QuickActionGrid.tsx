@@ -17,6 +17,7 @@ import { RADII, SPACING, type CategoryColor } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useDocumentPicker } from '@/hooks/useDocumentPicker';
+import { useLayout } from '@/hooks/useLayout';
 import { usePreferences } from '@/hooks/usePreferences';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
@@ -30,12 +31,13 @@ interface ActionTileProps {
 
 function ActionTile({ icon, color, title, description, onPress }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
     <TouchArea aria-label={title} onPress={onPress} style={[styles.tile, styles.rowTile]}>
       <CategoryIcon icon={icon} color={color} size={description ? 36 : 32} />
       <View style={styles.tileText}>
         <AppText variant={description ? 'rowTitle' : 'control'}>{title}</AppText>
-        {description !== undefined && (
+        {description !== undefined && !isCompact && (
           <AppText variant="footnote" color="contentSecondary">
             {description}
           </AppText>

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { showSheet } from '@/components/overlay/overlayStore';
 import { RowLabel } from '@/components/RowLabel';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenList } from '@/components/ScreenList';
 import { TouchArea } from '@/components/TouchArea';
 import { SPACING } from '@/constants/theme';
 import licenses from '@/generated/licenses.json';
@@ -49,7 +50,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactEl
   return (
     <Screen>
       <ScreenHeader title={t('about.licenses')} subtitle={t('about.licensesSubtitle')} onBack={navigation.goBack} />
-      <FlashList
+      <ScreenList
         data={licenses}
         renderItem={renderPackage}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingTop: SPACING.md, paddingBottom: bottomInset }}

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { CategoryIcon } from '@/components/CategoryIcon';
 import { Row } from '@/components/Stack';
 import { TouchArea } from '@/components/TouchArea';
+import { BREAKPOINTS } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import type { Tool, ToolGroup } from './toolGroups';
@@ -15,12 +16,10 @@ interface ToolGroupCardProps {
   onToolPress: (tool: Tool) => void;
 }
 
-const MIN_FOUR_COLUMN_WIDTH = 360;
-
 export function ToolGroupCard({ group, onToolPress }: ToolGroupCardProps): ReactElement {
   const { t } = useTranslation();
   const { contentWidth, hasLargeText } = useLayout();
-  const columnCount = (contentWidth >= MIN_FOUR_COLUMN_WIDTH ? 4 : 3) - (hasLargeText ? 1 : 0);
+  const columnCount = (contentWidth >= BREAKPOINTS.regular ? 4 : 3) - (hasLargeText ? 1 : 0);
   return (
     <Card style={styles.card}>
       <Row gap="sm">

@@ -1,9 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageImage } from '@/components/page/PageImage';
 import { PageTile } from '@/components/page/PageTile';
 import { usePageGrid } from '@/components/page/usePageGrid';
+import { ScreenList } from '@/components/ScreenList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Column } from '@/components/Stack';
 import { StatusTag } from '@/components/StatusTag';
@@ -49,7 +50,7 @@ export function PageSavingGrid({ outcome }: { outcome: CompressionOutcome }): Re
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={outcome.result.pageSavings}
       numColumns={grid.columnCount}
       renderItem={renderTile}

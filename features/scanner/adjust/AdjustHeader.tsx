@@ -11,6 +11,7 @@ import { Row } from '@/components/Stack';
 import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useLayout } from '@/hooks/useLayout';
 
 export interface PagePosition {
   pageIndex: number;
@@ -26,6 +27,8 @@ interface AdjustHeaderProps extends PagePosition {
 export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }: AdjustHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const position = { number: pageIndex + 1, total: pageCount };
+  const hasRoomForTitle = !useLayout().isCompact || pageCount === 1;
   return (
     <Row style={styles.header}>
       <Row style={styles.leading}>
@@ -47,11 +50,13 @@ export function AdjustHeader({ pageIndex, pageCount, onPageIndexChange, onDone }
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {t('scan.page.adjust')}
+          {hasRoomForTitle ? t('scan.page.adjust') : t('common.numberOfTotal', position)}
         </AppText>
-        <AppText variant="footnote" color="contentSecondary" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('common.pageOfTotal', { number: pageIndex + 1, total: pageCount })}
-        </AppText>
+        {hasRoomForTitle && (
+          <AppText variant="footnote" color="contentSecondary" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('common.pageOfTotal', position)}
+          </AppText>
+        )}
       </View>
       {pageCount > 1 && (
         <IconButton

@@ -14,7 +14,7 @@ import type { PageDraft } from './usePageDraft';
 const TONE_NAMES = ['contrast', 'brightness'] as const;
 
 /** The four modes, each with its preview, and the two sliders. */
-export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isCompact: boolean }): ReactElement {
+export function AppearanceControls({ draft, isShort }: { draft: PageDraft; isShort: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
@@ -31,7 +31,7 @@ export function AppearanceControls({ draft, isCompact }: { draft: PageDraft; isC
             style={styles.mode}
           >
             <View style={[styles.ring, mode === page.mode && styles.selectedRing]}>
-              <View style={[styles.thumbnail, isCompact && styles.compactThumbnail]}>
+              <View style={[styles.thumbnail, isShort && styles.shortThumbnail]}>
                 {/* Without the sliders' values, so that the large preview alone follows a drag. */}
                 <ScanThumbnail page={{ ...page, mode, contrast: 0, brightness: 0 }} />
               </View>
@@ -77,5 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  compactThumbnail: { height: 44 },
+  shortThumbnail: { height: 44 },
 }));

@@ -31,7 +31,7 @@ interface PageAdjusterProps {
 export function PageAdjuster({ storedPage, position, preferredView, onViewChange }: PageAdjusterProps): ReactElement {
   const styles = useStyles();
   const hasSidePanel = useLayout().contentWidth >= 2 * TOOL_PANEL_WIDTH;
-  const isCompact = useWindowDimensions().height < MIN_FULL_PANEL_HEIGHT && !hasSidePanel;
+  const isShort = useWindowDimensions().height < MIN_FULL_PANEL_HEIGHT && !hasSidePanel;
   const draft = usePageDraft(storedPage, () => onViewChange('preview'));
   const view = draft.hasValidCorners ? preferredView : 'corners';
   const saveScan = useScanSaving();
@@ -39,7 +39,7 @@ export function PageAdjuster({ storedPage, position, preferredView, onViewChange
 
   const controls = (
     <>
-      {!(isCompact && view === 'corners') && <AppearanceControls draft={draft} isCompact={isCompact} />}
+      {!(isShort && view === 'corners') && <AppearanceControls draft={draft} isShort={isShort} />}
       <PageActions draft={draft} />
     </>
   );

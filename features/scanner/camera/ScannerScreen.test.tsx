@@ -10,7 +10,7 @@ const PHOTO_BASE64 = fromByteArray(encodeJpeg(drawPhoto({ width: 120, height: 16
 
 function openScanner(access: string) {
   const stream = {
-    captureFrame: () => new Promise(() => undefined),
+    captureFrame: async () => PHOTO_BASE64,
     capturePhoto: (uri: string) => services.fileStore.writeChunk(uri, 0, PHOTO_BASE64),
   };
   function Preview({ onReady }) {

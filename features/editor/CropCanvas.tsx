@@ -4,6 +4,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { EditedPageImage, type EditedPageImageProps } from '@/components/page/EditedPageImage';
 import { PageCanvas } from '@/components/page/PageCanvas';
 import { PageFrame } from '@/components/page/PageFrame';
+import { useIsSideBySide } from '@/components/ToolWorkspace';
 import { TransformBox } from '@/components/transformBox/TransformBox';
 import { DARK_THEME, RADII, SPACING } from '@/constants/theme';
 import type { Rect } from '@/domain/geometry';
@@ -34,12 +35,13 @@ function OutsideScrim(): ReactElement {
 /** The whole page, without its pending crop, under a box with handles. */
 export function CropCanvas({ page, fractions, onFractionsChange, ...imageProps }: CropCanvasProps): ReactElement {
   const { t } = useTranslation();
+  const isSideBySide = useIsSideBySide();
   const { gutter } = useLayout();
   const styles = useStyles();
   const uncroppedPage = { ...page, cropRect: null };
   const pageSize = getDisplaySize(uncroppedPage);
   return (
-    <View style={[styles.stage, { marginHorizontal: gutter }]}>
+    <View style={[styles.stage, isSideBySide ? { marginTop: SPACING.md } : { marginHorizontal: gutter }]}>
       <PageCanvas pageSize={pageSize}>
         {(size, scale) => (
           <>

@@ -18,6 +18,8 @@ interface FloatingToolbarsProps {
   actions: EditorAction[];
 }
 
+/** On a narrower screen the labels need the gutters' space. */
+const MIN_GUTTER_WIDTH = 360;
 const PILL_HEIGHT = 46;
 const ACTION_BAR_HEIGHT = 64;
 export const FLOATING_TOOLBARS_HEIGHT = PILL_HEIGHT + SPACING.sm + ACTION_BAR_HEIGHT;
@@ -30,12 +32,12 @@ export function FloatingToolbars({
   actions,
 }: FloatingToolbarsProps): ReactElement {
   const styles = useStyles();
-  const { bottomInset } = useLayout();
+  const { bottomInset, contentWidth } = useLayout();
   const { label, icon, onPress } = primaryAction;
   return (
     <>
       <BottomFade height={bottomInset + FLOATING_TOOLBARS_HEIGHT + SPACING.xl} />
-      <View style={[styles.area, { bottom: bottomInset }]}>
+      <View style={[styles.area, { bottom: bottomInset, paddingHorizontal: contentWidth < MIN_GUTTER_WIDTH ? SPACING.xs : SPACING.md }]}>
         <View style={styles.pills}>
           <FloatingBar style={styles.history}>
             <UndoRedoButtons documentId={documentId} separator={<View style={styles.separator} />} />
@@ -61,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: MAX_FORM_WIDTH,
     alignSelf: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
   pills: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm, pointerEvents: 'box-none' },

@@ -11,6 +11,7 @@ import { useElementSize } from '@/hooks/useElementSize';
 import type { Drag, DragController } from './DragController';
 import { getMovedIndex, getSlotPosition, type Move, type SlotLayout } from './slots';
 import { useDragGesture } from './useDragGesture';
+import { useHasLayout } from './useHasLayout';
 import { useTouchScrollLock } from './useTouchScrollLock';
 
 interface ReorderableListProps<Item> {
@@ -23,8 +24,8 @@ interface ReorderableListProps<Item> {
   /** The width of a drag handle at the right end of each row. */
   handleWidth?: number;
   footer?: ReactElement;
-  /** Unmounts the items, and keeps the scroll position. */
-  isHidden?: boolean;
+  /** True while another screen is above the list's. */
+  isCovered?: boolean;
   /** During a drag, `slotIndex` is the index that a drop would give the item. */
   renderItem: (item: Item, index: number, slotIndex: number) => ReactNode;
   renderLiftedItem: (item: Item, move: Move) => ReactNode;
@@ -81,6 +82,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const containerRef = useTouchScrollLock(controller);
+  const hasLayout = useHasLayout(containerRef, props.isCovered ?? false);
   const [viewport, handleLayout] = useElementSize();
   const drag = useStore(controller.store, (state) => state.drag);
   const layout = { slotCount: items.length, columnCount, cellSize, origin: { x: sidePadding, y: SPACING.md } };
@@ -109,7 +111,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View ref={containerRef} collapsable={false} onLayout={handleLayout} style={styles.container}>
-        {!props.isHidden && (
+        {hasLayout && (
           <FlashList
             ref={listRef}
             data={items}

@@ -37,7 +37,7 @@ function MissingGlyphWarning({ text }: { text: string }): ReactElement | null {
   return useHasMissingGlyphs(text) ? <InlineBanner tone="warning" message={t('errors.unsupportedStampText')} /> : null;
 }
 
-function TextControls({ annotator, pageSize }: AnnotateControlsProps): ReactElement {
+function TextControls({ annotator, pageSize, hasIcons }: AnnotateControlsProps & { hasIcons: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { selected, isTyping, fontSize, changeFontSize } = annotator;
@@ -70,7 +70,9 @@ function TextControls({ annotator, pageSize }: AnnotateControlsProps): ReactElem
           onPress={() => changeFontSize(largerSize)}
         />
       </Row>
-      {!isTyping && <AppButton variant="plain" style={styles.action} {...action} />}
+      {!isTyping && (
+        <AppButton variant="plain" style={styles.action} {...action} icon={hasIcons ? action.icon : undefined} />
+      )}
     </Row>
   );
 }
@@ -121,7 +123,7 @@ export function AnnotateControls(props: AnnotateControlsProps): ReactElement {
         />
       </Row>
       {tool === 'textBox' ? (
-        <TextControls {...props} />
+        <TextControls {...props} hasIcons={hasIcons} />
       ) : (
         <Row style={styles.hint}>
           <AppText variant="footnote" color="contentSecondary">

@@ -1,20 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { TouchArea } from '@/components/TouchArea';
 import { MAX_BAR_FONT_SCALE } from '@/constants/layout';
-import { MIN_TOUCH_SIZE, RADII, SPACING, applyOpacity, type ColorName } from '@/constants/theme';
-import { useElementSize } from '@/hooks/useElementSize';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 import type { EditorAction } from './editorAction';
+import { ScrollingRow } from './ScrollingRow';
 
 type LabelPosition = 'below' | 'beside';
-
-const LABEL_PADDING = 3;
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 function ActionButton({ action, labelPosition }: { action: EditorAction; labelPosition: LabelPosition }): ReactElement {
   const { label, fullLabel, icon, iconColor, isDestructive, isActive, disabled, onPress } = action;
@@ -41,22 +35,6 @@ function ActionButton({ action, labelPosition }: { action: EditorAction; labelPo
   );
 }
 
-/** Covers the end of a row, to show that more buttons follow. */
-function OverflowHint({ background }: { background: ColorName }): ReactElement {
-  const color = useTheme().colors[background];
-  return (
-    <LinearGradient
-      colors={[applyOpacity(color, 0), color]}
-      locations={[0, 0.55]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 0 }}
-      style={useStyles().overflowHint}
-    >
-      <AppIcon icon={ChevronRight} color="contentSecondary" size={16} />
-    </LinearGradient>
-  );
-}
-
 interface ActionRowProps {
   actions: EditorAction[];
   labelPosition: LabelPosition;
@@ -64,46 +42,17 @@ interface ActionRowProps {
   background: ColorName;
 }
 
-/** Spreads the buttons over its width, and scrolls when they do not fit. */
 export function ActionRow({ actions, labelPosition, background }: ActionRowProps): ReactElement {
-  const styles = useStyles();
-  const [viewport, handleLayout] = useElementSize();
-  const [contentWidth, setContentWidth] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const hasOverflow = viewport !== null && contentWidth > viewport.width + LABEL_PADDING;
   return (
-    <View onLayout={handleLayout} style={styles.viewport}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={labelPosition === 'beside'}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.x > 0)}
-        onContentSizeChange={(width) => setContentWidth(width)}
-        contentContainerStyle={styles.row}
-      >
-        {actions.map((action) => (
-          <ActionButton key={action.label} action={action} labelPosition={labelPosition} />
-        ))}
-      </ScrollView>
-      {hasOverflow && !isScrolled && <OverflowHint background={background} />}
-    </View>
+    <ScrollingRow background={background} showsScrollIndicator={labelPosition === 'beside'}>
+      {actions.map((action) => (
+        <ActionButton key={action.label} action={action} labelPosition={labelPosition} />
+      ))}
+    </ScrollingRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewport: { flex: 1 },
-  row: { flexGrow: 1 },
-  overflowHint: {
-    position: 'absolute',
-    top: SPACING.sm,
-    bottom: SPACING.sm,
-    right: 0,
-    width: SPACING.xxl,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
   button: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
@@ -112,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADII.field,
   },
-  below: { gap: SPACING.xs, paddingHorizontal: LABEL_PADDING, paddingVertical: SPACING.sm },
+  below: { gap: SPACING.xs, paddingHorizontal: 3, paddingVertical: SPACING.sm },
   beside: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.sm },
   active: { backgroundColor: colors.brandSubtle },
 }));

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SKELETON_PAGE_SIZE } from '@/components/page/PagePlaceholder';
 import { usePageGrid } from '@/components/page/usePageGrid';
@@ -37,6 +36,7 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
   const { hardwareKeyboard } = useServices();
   const addEdit = useEditAdder(document.id);
   const source = useDocumentSource(document);
+  const isFocused = useIsFocused();
   const grid = usePageGrid();
   const [controller] = useState(() => new DragController());
   const recordTap = useDoubleTap(onPageOpen);
@@ -62,11 +62,9 @@ export function EditorPageGrid(props: EditorPageGridProps): ReactElement {
     if (!controller.isDragging()) onMenuRequest(pageIndex);
   });
 
-  // On the desktop a covered screen has no layout, so FlashList would measure empty cells and mount every item.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <ReorderableList
-      isHidden={isHidden}
+      isCovered={!isFocused}
       items={items}
       getKey={getPageKey}
       grid={grid}

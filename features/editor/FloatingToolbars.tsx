@@ -37,7 +37,12 @@ export function FloatingToolbars({
   return (
     <>
       <BottomFade height={bottomInset + FLOATING_TOOLBARS_HEIGHT + SPACING.xl} />
-      <View style={[styles.area, { bottom: bottomInset, paddingHorizontal: contentWidth < MIN_GUTTER_WIDTH ? SPACING.xs : SPACING.md }]}>
+      <View
+        style={[
+          styles.area,
+          { bottom: bottomInset, paddingHorizontal: contentWidth < MIN_GUTTER_WIDTH ? SPACING.xs : SPACING.md },
+        ]}
+      >
         <View style={styles.pills}>
           <FloatingBar style={styles.history}>
             <UndoRedoButtons documentId={documentId} separator={<View style={styles.separator} />} />

@@ -1,3 +1,4 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { getDisplaySize, type EditedPage } from '@/domain/pages/editedPage';
 import type { PdfSource } from '@/domain/pdf';
@@ -19,13 +20,19 @@ export interface StampTool {
   draftEdit: StampEdit | null;
   /** Adds the draft to the edit session, and closes the screen. */
   applyDraft(): void;
-  isApplied: boolean;
 }
 
 const TRIAL_PIXELS_PER_POINT = 0.1;
 
-/** The state of a tool that stamps every page of a document with `draft`. */
-export function useStampTool(documentId: string, draft: StampDraft | null): StampTool {
+/**
+ * The state of a tool that stamps every page of a document with `draft`. Given `confirmDiscard`, the screen closes
+ * without applying only if that resolves to true.
+ */
+export function useStampTool(
+  documentId: string,
+  draft: StampDraft | null,
+  confirmDiscard?: () => Promise<boolean>,
+): StampTool {
   const { engine } = useServices();
   const navigation = useAppNavigation();
   const sessions = useEditSessions();
@@ -47,10 +54,14 @@ export function useStampTool(documentId: string, draft: StampDraft | null): Stam
     sessions.addEdit(documentId, draftEdit);
     setIsApplied(true);
   });
-  // After the render, so that a leave guard has seen `isApplied`.
+  const [confirmLeaving] = useAction(async (action: NavigationAction) => {
+    if (await confirmDiscard?.()) navigation.dispatch(action);
+  });
+  usePreventRemove(confirmDiscard !== undefined && !isApplied, ({ data }) => confirmLeaving(data.action));
+  // Leaves only after a render, by which time the guard above is off.
   useEffect(() => {
     if (isApplied) navigation.goBack();
   }, [isApplied, navigation]);
 
-  return { source, pagesLoad, draftEdit, applyDraft, isApplied };
+  return { source, pagesLoad, draftEdit, applyDraft };
 }

@@ -47,7 +47,9 @@ function CurrentPage({
       {PAGE_ROTATIONS.map((rotate) => (
         <PageFrame key={rotate} size={size} style={[styles.backPage, { transform: [{ rotate }, { scale: 0.9 }] }]} />
       ))}
-      <PageFrame size={size}>{imageUri !== undefined && <PreviewImage uri={imageUri} contentFit="cover" />}</PageFrame>
+      <PageFrame size={size}>
+        {imageUri !== undefined && <PreviewImage uri={imageUri} contentFit="contain" />}
+      </PageFrame>
     </View>
   );
 }

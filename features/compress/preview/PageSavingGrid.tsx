@@ -26,8 +26,8 @@ export function PageSavingGrid({ outcome }: { outcome: CompressionOutcome }): Re
   const { formatSizeChange } = useFormatters();
   const navigation = useAppNavigation();
   const { gutter } = useLayout();
-  const grid = usePageGrid();
   const pageSizes = usePdfInfo(outcome.output).value?.pageSizes;
+  const grid = usePageGrid(pageSizes);
 
   function renderTile({ item: saving, index: pageIndex }: ListRenderItemInfo<PageSaving>): ReactElement {
     const change = formatSizeChange(saving.before, saving.after);

@@ -21,7 +21,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await app.tapButton(t('password.submit'));
     await app.getButton(t('actions.dismiss')).waitFor();
     await captureScreen('import-damaged');
-    await app.page.getByRole('alert').waitFor({ state: 'hidden' });
+    await app.page.getByText('Old brochure.pdf').waitFor({ state: 'detached' });
     await captureScreen('files');
     await app.tapButton(t('document.moreActions', { name: 'Highlands Guide' }));
     await captureScreen('files-menu');

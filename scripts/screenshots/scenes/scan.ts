@@ -1,6 +1,7 @@
+import { encodeJpeg } from '@/engine/codecs/jpeg/encodeJpeg';
 import type { Scenario } from '@/scripts/screenshots/scenario';
 import { getCenter } from '@/testing/AppDriver';
-import { createScenePhoto } from '@/testing/scanFixtures';
+import { drawPhoto } from '@/testing/photoFixtures';
 
 const capturePages: Scenario = async ({ app, t, captureScreen }) => {
   const waitForPage = (number: number): Promise<void> =>
@@ -44,7 +45,8 @@ const scanWithoutCamera: Scenario = async ({ app, t, captureScreen }) => {
     await app.tapButton(t('actions.scan'));
     await captureScreen(`scanner-${camera}`);
   }
-  await app.pickFiles(t('scan.importPhotos'), { 'close-up.jpg': createScenePhoto({ height: 1.2, tilt: 0 }) });
+  const photoWithoutPage = encodeJpeg(drawPhoto({ width: 600, height: 800 }), { quality: 80 });
+  await app.pickFiles(t('scan.importPhotos'), { 'texture.jpg': photoWithoutPage });
   await app.tapButton(t('scan.finish', { count: 1 }));
   await app.getText(t('scan.adjust.noEdges')).waitFor();
   await captureScreen('scan-adjust-no-edges');

@@ -4,7 +4,10 @@ import type { AssetLoader } from './host';
 import type { Task, TaskServerMethods } from './task';
 import type { Thread } from './thread';
 
-type TaskThread = Thread<TaskServerMethods>;
+interface TaskThread extends Thread<TaskServerMethods> {
+  /** Resolves once a terminated thread has released its memory, on a host that reports it. */
+  exited?: Promise<unknown>;
+}
 
 /** Resolves to null when no worker can start; the pool then runs that worker's tasks on the calling thread. */
 export type StartTaskThread = () => Promise<TaskThread | null>;
@@ -62,7 +65,9 @@ export class WorkerPool {
 
   /** Releases the memory of the workers that have no task. A later task starts a new one. */
   async stopIdleWorkers(): Promise<void> {
-    for (const thread of await Promise.all(this.idleThreads.splice(0))) thread?.terminate(createCancellationError());
+    const threads = await Promise.all(this.idleThreads.splice(0));
+    threads.forEach((thread) => thread?.terminate(createCancellationError()));
+    await Promise.all(threads.map((thread) => thread?.exited));
   }
 
   cancelQueuedTasks(): void {

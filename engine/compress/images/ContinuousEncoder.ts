@@ -40,7 +40,11 @@ export class ContinuousEncoder implements StreamEncoder {
   /** For a soft mask. */
   isOpaque(): boolean {
     const { decoded } = this;
-    if (decoded.kind === 'jpeg' && decoded.frame.components[0].blocks.acEntryCount > 0) return false;
+    if (decoded.kind === 'jpeg') {
+      const { acEntryCount, dcValues, blockCount } = decoded.frame.components[0].blocks;
+      const isUniform = acEntryCount === 0 && dcValues.subarray(0, blockCount).every((value) => value === dcValues[0]);
+      return isUniform && this.readOpacities({ width: 1, height: 1 }).data[0] === 255;
+    }
     const plane = this.readOpacities(this.input.source);
     return plane.data[0] === 255 && isUniformPlane(plane);
   }

@@ -72,10 +72,17 @@ export function canBeScan(decoded: ContinuousImage, { source, constraint, isMask
   return decoded.kind === 'jpeg' || !decoded.isConverted;
 }
 
+/** Returns strips of `image`, and the plan that segments them. */
+function sampleScan(image: PlanarImage, plan: ScanPlan): [PlanarImage, ScanPlan] {
+  const { width, height } = plan.maskSize;
+  const maskSize = { width, height: STRIP_SCALE * getSampledHeight(height / STRIP_SCALE) };
+  return [sampleStrips(image, height / STRIP_SCALE), { ...plan, maskSize }];
+}
+
 /** True if an image that canBeScan is a page of ink on paper that these settings downsample. */
 export function isDownsampledPage(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): boolean {
   const plan = planScan(geometry, settings);
-  return plan !== null && readPageClass(image, plan) !== null;
+  return plan !== null && readPageClass(...sampleScan(image, plan)) !== null;
 }
 
 /** Encodes an image that canBeScan as mixed raster content. Returns null unless it is a scan that gains by it. */
@@ -92,12 +99,9 @@ export function encodeScan(image: PlanarImage, geometry: ImageGeometry, settings
 /** Estimates the size of encodeScan's result from strips of the image. */
 export function estimateScanBytes(image: PlanarImage, geometry: ImageGeometry, settings: ImageSettings): number | null {
   const plan = planScan(geometry, settings);
-  if (!plan) return null;
-  const { width, height } = plan.maskSize;
-  const maskSize = { width, height: STRIP_SCALE * getSampledHeight(height / STRIP_SCALE) };
-  const layers = segmentScan(sampleStrips(image, height / STRIP_SCALE), { ...plan, maskSize });
+  const layers = plan && segmentScan(...sampleScan(image, plan));
   if (!layers) return null;
-  const fraction = maskSize.height / height;
+  const fraction = layers.mask.height / plan.maskSize.height;
   const size = { width: geometry.size.width, height: Math.ceil(geometry.size.height * fraction) };
   const [background, foreground] = encodeScanLayers(layers, { size, quality: plan.quality }).map(getEncodedLength);
   return ((background + foreground - LAYER_OVERHEAD_BYTES) * SAMPLE_CORRECTION) / fraction + LAYER_OVERHEAD_BYTES;

@@ -65,7 +65,9 @@ function separateChroma(
 }
 
 export function readPageClass(image: PlanarImage, { region, maskSize }: SegmentationOptions): PageClass | null {
-  return classifyPage(readYccPlanes(image, [0], divideSize(maskSize, MASK_BLOCK_SIZE), region)[0]);
+  // Green is close enough to luma, and a third of the work.
+  const planeIndex = image.isYcc || image.planeCount === 1 ? 0 : 1;
+  return classifyPage(image.readPlane(planeIndex, divideSize(maskSize, MASK_BLOCK_SIZE), region));
 }
 
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */

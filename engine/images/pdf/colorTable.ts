@@ -1,4 +1,5 @@
 import { createBitmap } from '@/engine/codecs/channels';
+import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { areBytesEqual, concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
 import type { AssetLoader } from '@/engine/runtime/host';
@@ -11,15 +12,9 @@ export interface ColorTable {
   colors: Uint8Array;
 }
 
-/** One component's samples and, for each sample value, the offset of the grid point below it and its sort key. */
-interface Axis {
-  data: Uint8Array;
-  offsets: Int32Array;
-  keys: Int32Array;
-}
-
 /** By component count. Each length less one divides 255, so that every grid point is an 8-bit sample. */
 const GRID_LENGTHS = [0, 256, 52, 52, 16];
+const MAX_COMPONENT_COUNT = 4;
 const WEIGHT_BITS = 8;
 /** A sort key has a weight in its high bits and a stride in the others. */
 const STRIDE_BITS = 20;
@@ -61,42 +56,57 @@ export async function loadColorTable(source: ImageSource, assets: AssetLoader): 
   return cachedTable.table;
 }
 
-function createAxis(data: Uint8Array, gridLength: number, stride: number): Axis {
-  const offsets = new Int32Array(256);
-  const keys = new Int32Array(256);
-  for (let value = 0; value < 256; value++) {
-    const position = (value * (gridLength - 1)) / 255;
+/** For each component and sample value: the offset of the grid point below it, then its sort key. */
+function createAxisTable(gridLength: number, componentCount: number): Int32Array {
+  const table = new Int32Array(MAX_COMPONENT_COUNT * 256 * 2);
+  for (let index = 0; index < componentCount * 256; index++) {
+    const stride = 3 * gridLength ** (index >> 8);
+    const position = ((index & 0xff) * (gridLength - 1)) / 255;
     const cell = Math.min(gridLength - 2, Math.floor(position));
-    offsets[value] = cell * stride;
-    keys[value] = (Math.round((position - cell) * (1 << WEIGHT_BITS)) << STRIDE_BITS) | stride;
+    table[2 * index] = cell * stride;
+    table[2 * index + 1] = (Math.round((position - cell) * (1 << WEIGHT_BITS)) << STRIDE_BITS) | stride;
   }
-  return { data, offsets, keys };
+  return table;
+}
+
+/** Moves the larger of two keys to `first`, without a branch. */
+function sortKeyPair(keys: Int32Array, first: number, second: number): void {
+  const difference = keys[first] - keys[second];
+  const deficit = difference & (difference >> 31);
+  keys[first] -= deficit;
+  keys[second] += deficit;
 }
 
 /** Simplex interpolation: from the grid point below a colour, steps along the axes in order of decreasing weight. */
-function interpolateColors(axes: Axis[], colors: Uint8Array, [reds, greens, blues]: Uint8Array[]): void {
-  const sortedKeys = new Int32Array(axes.length + 1);
-  for (let index = 0; index < reds.length; index++) {
-    let offset = 0;
-    for (let component = 0; component < axes.length; component++) {
-      const { data, offsets, keys } = axes[component];
-      const key = keys[data[index]];
-      offset += offsets[data[index]];
-      let position = component;
-      for (; position > 0 && sortedKeys[position - 1] < key; position--)
-        sortedKeys[position] = sortedKeys[position - 1];
-      sortedKeys[position] = key;
-    }
-    let red = 1 << (WEIGHT_BITS - 1);
-    let green = red;
-    let blue = red;
-    for (let step = 0, previousWeight = 1 << WEIGHT_BITS; step < sortedKeys.length; step++) {
-      const share = previousWeight - (sortedKeys[step] >> STRIDE_BITS);
-      red += share * colors[offset];
-      green += share * colors[offset + 1];
-      blue += share * colors[offset + 2];
-      previousWeight -= share;
-      offset += sortedKeys[step] & STRIDE_MASK;
+function interpolateColors(
+  start: number,
+  end: number,
+  pixels: Int32Array,
+  axisTable: Int32Array,
+  colors: Uint8Array,
+  reds: Uint8Array,
+  greens: Uint8Array,
+  blues: Uint8Array,
+): void {
+  const keys = new Int32Array(MAX_COMPONENT_COUNT + 1);
+  for (let index = start, red = 0, green = 0, blue = 0; index < end; index++) {
+    if (index === start || pixels[index] !== pixels[index - 1]) {
+      let offset = 0;
+      for (let component = 0; component < MAX_COMPONENT_COUNT; component++) {
+        const entry = 2 * (256 * component + ((pixels[index] >> (8 * component)) & 0xff));
+        offset += axisTable[entry];
+        keys[component] = axisTable[entry + 1];
+        for (let position = component; position > 0; position--) sortKeyPair(keys, position - 1, position);
+      }
+      red = green = blue = 1 << (WEIGHT_BITS - 1);
+      for (let step = 0, previousWeight = 1 << WEIGHT_BITS; step <= MAX_COMPONENT_COUNT; step++) {
+        const share = previousWeight - (keys[step] >> STRIDE_BITS);
+        red += Math.imul(share, colors[offset]);
+        green += Math.imul(share, colors[offset + 1]);
+        blue += Math.imul(share, colors[offset + 2]);
+        previousWeight -= share;
+        offset += keys[step] & STRIDE_MASK;
+      }
     }
     reds[index] = red >> WEIGHT_BITS;
     greens[index] = green >> WEIGHT_BITS;
@@ -104,10 +114,15 @@ function interpolateColors(axes: Axis[], colors: Uint8Array, [reds, greens, blue
   }
 }
 
+function packComponent(samples: Uint8Array, component: number, pixels: Int32Array): void {
+  for (let index = 0; index < samples.length; index++) pixels[index] |= samples[index] << (8 * component);
+}
+
 export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable): Plane[] {
-  const axes = planes.map(({ data }, component) => createAxis(data, gridLength, 3 * gridLength ** component));
-  const converted = [0, 1, 2].map(() => createBitmap(planes[0], 1));
-  const outputs = converted.map(({ data }) => data);
-  interpolateColors(axes, colors, outputs);
-  return converted;
+  const pixels = new Int32Array(planes[0].data.length);
+  planes.forEach(({ data }, component) => packComponent(data, component, pixels));
+  const [red, green, blue] = [0, 1, 2].map(() => createBitmap(planes[0], 1));
+  const axisTable = createAxisTable(gridLength, planes.length);
+  processRanges(pixels.length, interpolateColors, pixels, axisTable, colors, red.data, green.data, blue.data);
+  return [red, green, blue];
 }

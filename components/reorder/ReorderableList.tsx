@@ -7,11 +7,11 @@ import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from '
 import { useStore } from 'zustand';
 import { MOTION, SPACING } from '@/constants/theme';
 import type { Point, Size } from '@/domain/geometry';
+import { useHasLayout } from '@/hooks/useHasLayout';
 import { useElementSize } from '@/hooks/useElementSize';
 import type { Drag, DragController } from './DragController';
 import { getMovedIndex, getSlotPosition, type Move, type SlotLayout } from './slots';
 import { useDragGesture } from './useDragGesture';
-import { useHasLayout } from './useHasLayout';
 import { useTouchScrollLock } from './useTouchScrollLock';
 
 interface ReorderableListProps<Item> {

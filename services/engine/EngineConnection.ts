@@ -13,9 +13,10 @@ export class EngineConnection {
   private readonly peer: RpcPeer<OperationServerMethods>;
   private readonly page: EnginePage;
   private readonly startTimer: ReturnType<typeof setTimeout>;
-  private finishStarting = (): void => undefined;
+  private isStarting = true;
+  private resolveStarting = (): void => undefined;
   /** Resolves when the page has started or the connection has closed. */
-  private readonly starting = new Promise<void>((resolve) => (this.finishStarting = resolve));
+  private readonly starting = new Promise<void>((resolve) => (this.resolveStarting = resolve));
 
   constructor(transport: EngineTransport, handlers: EngineRequestHandlers) {
     this.startTimer = setTimeout(() => {
@@ -37,20 +38,28 @@ export class EngineConnection {
   }
 
   async runOperation(call: OperationCall, options: CallOptions<never>): Promise<unknown> {
-    await this.starting;
+    await new Promise<void>((resolve) => {
+      void this.starting.then(resolve);
+      // A cancellation does not wait for a slow start.
+      if (this.isStarting) options.signal?.addEventListener('abort', () => resolve());
+    });
     return this.peer.call('runOperation', call, options);
   }
 
   close(reason: Error): void {
     if (this.isClosed) return;
-    clearTimeout(this.startTimer);
     this.peer.close(reason);
     this.page.close();
     this.finishStarting();
   }
 
-  private handleStart(hasWebAssembly: boolean): void {
+  private finishStarting(): void {
     clearTimeout(this.startTimer);
+    this.isStarting = false;
+    this.resolveStarting();
+  }
+
+  private handleStart(hasWebAssembly: boolean): void {
     if (hasWebAssembly) this.finishStarting();
     else this.close(new SlimleafError('webAssemblyUnavailable', 'the engine page has no WebAssembly'));
   }

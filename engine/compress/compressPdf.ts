@@ -24,9 +24,6 @@ import { ProgressTracker } from './ProgressTracker';
 import { optimizeStructure } from './structure/optimizeStructure';
 import { compressToTarget } from './target/compressToTarget';
 
-/** Writing copies the output. From this size, the copy takes the place of the workers in memory. */
-const LARGE_OUTPUT_BYTES = 15_000_000;
-
 async function compressOnce(compression: Compression, settings: CompressionSettings): Promise<PassOutput> {
   const { jobs, pool, tracker, structureOptimization } = compression;
   const imageSettings = getImageSettings(settings);
@@ -103,7 +100,6 @@ export async function compressPdf(
   tracker.startStep('writing');
   const { serialized } = output;
   const isSmaller = serialized.sizeBytes < originalBytes;
-  if (serialized.sizeBytes >= LARGE_OUTPUT_BYTES) await pool.stopIdleWorkers();
   if (isSmaller) await writePdf(host, outputUri, file, serialized.chunks);
   else await host.writeFile(outputUri, [file.bytes]);
 

@@ -1,8 +1,10 @@
+import { PDFRawStream } from 'pdf-lib';
 import { SlimleafError, toSlimleafError } from '@/domain/errors';
 import { assertPageCount } from '@/domain/limits';
 import type { PdfSource, PdfSummary, RewriteRequest } from '@/domain/pdf';
-import { concatBytes } from '@/engine/runtime/bytes';
+import { getTotalLength } from '@/engine/runtime/bytes';
 import type { EngineHost } from '@/engine/runtime/host';
+import { getName } from './objects';
 import { countWrittenPages, parsePdf, type ParsedPdf } from './parsePdf';
 import type { PdfFile } from './PdfFile';
 import { hasDigitalSignature, removeSignatures } from './signatures';
@@ -38,6 +40,21 @@ async function verifyOutput(bytes: Uint8Array, file: PdfFile): Promise<number> {
   }
 }
 
+/** Joins `chunks`, leaving zeros for image data: reopening a file does not read it, and unwritten memory is not committed. */
+function joinWithoutImageData(chunks: readonly Uint8Array[], { document }: PdfFile): Uint8Array {
+  const imageData = new Set<Uint8Array>();
+  for (const [, object] of document.context.enumerateIndirectObjects()) {
+    if (object instanceof PDFRawStream && getName(object.dict, 'Subtype') === 'Image') imageData.add(object.contents);
+  }
+  const bytes = new Uint8Array(getTotalLength(chunks));
+  let offset = 0;
+  for (const chunk of chunks) {
+    if (!imageData.has(chunk)) bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** Reopens `chunks`, the serialized form of `file`, and writes them only if that succeeds. */
 export async function writePdf(
   host: EngineHost,
@@ -45,9 +62,9 @@ export async function writePdf(
   file: PdfFile,
   chunks: readonly Uint8Array[],
 ): Promise<PdfSummary> {
-  const bytes = chunks.length === 1 ? chunks[0] : concatBytes(chunks);
+  const bytes = chunks.length === 1 ? chunks[0] : joinWithoutImageData(chunks, file);
   const pageCount = await verifyOutput(bytes, file);
-  await host.writeFile(outputUri, [bytes]);
+  await host.writeFile(outputUri, chunks);
   return {
     sizeBytes: bytes.length,
     pageCount,

@@ -4,10 +4,7 @@ import type { AssetLoader } from './host';
 import type { Task, TaskServerMethods } from './task';
 import type { Thread } from './thread';
 
-interface TaskThread extends Thread<TaskServerMethods> {
-  /** Resolves once a terminated thread has released its memory, on a host that reports it. */
-  exited?: Promise<unknown>;
-}
+type TaskThread = Thread<TaskServerMethods>;
 
 /** Resolves to null when no worker can start; the pool then runs that worker's tasks on the calling thread. */
 export type StartTaskThread = () => Promise<TaskThread | null>;
@@ -61,13 +58,6 @@ export class WorkerPool {
       this.reservedBytes -= memoryBytes;
       this.startQueuedTasks();
     }
-  }
-
-  /** Releases the memory of the workers that have no task. A later task starts a new one. */
-  async stopIdleWorkers(): Promise<void> {
-    const threads = await Promise.all(this.idleThreads.splice(0));
-    threads.forEach((thread) => thread?.terminate(createCancellationError()));
-    await Promise.all(threads.map((thread) => thread?.exited));
   }
 
   cancelQueuedTasks(): void {

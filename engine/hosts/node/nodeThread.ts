@@ -19,7 +19,7 @@ const TASK_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };
 
 export async function startNodeThread<Methods extends RpcMethods>(
   workerData: NodeThreadData,
-): Promise<Thread<Methods> & { exited: Promise<unknown> }> {
+): Promise<Thread<Methods>> {
   const { role, moduleName, buildDirectory } = workerData;
   const scriptPath = path.join(buildDirectory, getThreadScriptPath(moduleName, role));
   const resourceLimits = role === 'tasks' ? TASK_RESOURCE_LIMITS : {};
@@ -33,7 +33,6 @@ export async function startNodeThread<Methods extends RpcMethods>(
   worker.on('exit', (exitCode) => reportTermination(`exit code ${exitCode}`));
   return {
     peer,
-    exited: new Promise((resolve) => worker.once('exit', resolve)),
     terminate: (reason) => {
       peer.close(reason);
       void worker.terminate();

@@ -7,7 +7,7 @@ const MEMORY_FACTORS = { DCTDecode: 1.5, FlateDecode: 3, JPXDecode: 9, CCITTFaxD
 /** Sparse DCT coefficients take about this many times the bytes of their JPEG. */
 const COMPRESSED_MEMORY_FACTOR = 12;
 /** A large document itself takes memory. Charging part of it to every task makes fewer of them run at once. */
-const DOCUMENT_SHARE = 0.55;
+const DOCUMENT_SHARE = 0.8;
 const MAX_DOCUMENT_CHARGE_BYTES = 140_000_000;
 
 function estimateStreamMemory({ source, sourceBytes }: StreamInput<ImageDescription>): number {

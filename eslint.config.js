@@ -54,7 +54,7 @@ function restrictFeatureImports(feature) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'generated', 'ios', 'android', '**/.expo', '.cache', 'test-results', 'playwright-report'] },
+  { ignores: ['**/dist', 'generated', 'ios', 'android', '**/.expo', '.cache', 'test-results', 'playwright-report'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -6,7 +6,7 @@ export type ThreadRole = 'operations' | 'tasks';
  * These modules have one CommonJS script for each role. The top level of such a script is a function scope, whose
  * constants and functions V8 inlines; in a bundled ES module it loads and checks them at each use.
  */
-export const SINGLE_SCRIPT_MODULES: ModuleName[] = ['compress'];
+export const SINGLE_SCRIPT_MODULES: ModuleName[] = ['compress', 'pages', 'scan'];
 
 /** Returns a path relative to the build directory. */
 export function getThreadScriptPath(moduleName: ModuleName, role: ThreadRole): string {

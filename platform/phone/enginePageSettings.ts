@@ -6,6 +6,6 @@ export const ENGINE_PAGE_URL = 'https://localhost/';
 
 export const PHONE_ENGINE_LIMITS: EngineLimits = {
   maxFileBytes: MAX_PHONE_FILE_BYTES,
-  workerCount: 4,
+  workerCount: 3,
   memoryBudgetBytes: 250 * BYTES_PER_MEGABYTE,
 };

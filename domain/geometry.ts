@@ -21,6 +21,10 @@ export type Matrix = readonly [a: number, b: number, c: number, d: number, e: nu
 
 export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
 /** Truncates `degrees` to a quarter turn, as viewers do with a page's /Rotate. */
 export function normalizeRotation(degrees: number): Rotation {
   return ((((Math.trunc(degrees / 90) % 4) + 4) % 4) * 90) as Rotation;

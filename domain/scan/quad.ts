@@ -1,4 +1,4 @@
-import type { Point, Rotation, Size } from '@/domain/geometry';
+import { getDistance, type Point, type Rotation, type Size } from '@/domain/geometry';
 
 /** The corners of a page in an image, clockwise from the top left. */
 export type Quad = readonly [Point, Point, Point, Point];
@@ -23,10 +23,6 @@ export function scaleQuad(quad: Quad, { width, height }: Size): Quad {
 /** Converts to fractions of `size`. */
 export function normalizeQuad(quad: Quad, { width, height }: Size): Quad {
   return mapQuad(quad, ({ x, y }) => ({ x: x / width, y: y / height }));
-}
-
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

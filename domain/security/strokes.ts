@@ -1,4 +1,4 @@
-import { uniteRects, type Point, type Rect } from '@/domain/geometry';
+import { getDistance, uniteRects, type Point, type Rect } from '@/domain/geometry';
 
 interface StrokePoint extends Point {
   /** Milliseconds. */
@@ -16,10 +16,6 @@ export const STROKE_WIDTH = 3;
 export const MIN_POINT_DISTANCE = 3;
 /** PDFium draws nothing for a curve of zero length. */
 const DOT_LENGTH = 0.5;
-
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(second.x - first.x, second.y - first.y);
-}
 
 /**
  * Returns the control point beside `point` on its curve toward `next`. Its length is proportional to that curve's,

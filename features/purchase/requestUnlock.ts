@@ -3,7 +3,7 @@ import type { Entitlements } from '@/services/device/Entitlements';
 export type UnlockMethod = 'purchase' | 'restore';
 export type UnlockOutcome = 'unlocked' | 'refused' | 'notRestored' | 'timedOut';
 
-export const STORE_TIMEOUT_MS = 8000;
+const STORE_TIMEOUT_MS = 8000;
 
 /** Asks the store to unlock the app. A store that fails counts as one that refuses. */
 export function requestUnlock(entitlements: Entitlements, method: UnlockMethod): Promise<UnlockOutcome> {

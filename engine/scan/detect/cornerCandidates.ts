@@ -1,6 +1,6 @@
 // The sides of a curled or folded page are not lines, but its corners are still corners.
-import type { Point } from '@/domain/geometry';
-import { getDistance, type Quad } from '@/domain/scan/quad';
+import { getDistance, type Point } from '@/domain/geometry';
+import type { Quad } from '@/domain/scan/quad';
 import type { EdgeMap } from './edgeMap';
 import { createLine, getLineCosine, getLinePosition, getSignedDistance, intersectLines } from './lines';
 import type { Segment } from './segments';

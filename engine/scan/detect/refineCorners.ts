@@ -1,5 +1,5 @@
-import type { Point } from '@/domain/geometry';
-import { getDistance, interpolatePoint, isConvexQuad, mapQuad, type Quad } from '@/domain/scan/quad';
+import { getDistance, type Point } from '@/domain/geometry';
+import { interpolatePoint, isConvexQuad, mapQuad, type Quad } from '@/domain/scan/quad';
 import type { ColorSampler } from '@/engine/scan/rgbBitmap';
 import { getQuantile, saturateValue } from '@/engine/scan/statistics';
 import { getPixelIndex } from './edgeMap';

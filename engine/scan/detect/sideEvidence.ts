@@ -1,5 +1,4 @@
-import type { Point } from '@/domain/geometry';
-import { getDistance } from '@/domain/scan/quad';
+import { getDistance, type Point } from '@/domain/geometry';
 import { saturateValue } from '@/engine/scan/statistics';
 import { getEdgeSupport, getPixelIndex, type EdgeMap } from './edgeMap';
 import { createLine, getLinePoint, type Line } from './lines';

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
-import type { Point } from '@/domain/geometry';
+import { getDistance, type Point } from '@/domain/geometry';
 import { SIGNATURE_INK_COLOR } from '@/domain/security/signature';
-import { MIN_POINT_DISTANCE, STROKE_WIDTH, getDistance, getStrokeCurves, type Stroke } from '@/domain/security/strokes';
+import { MIN_POINT_DISTANCE, STROKE_WIDTH, getStrokeCurves, type Stroke } from '@/domain/security/strokes';
 import type { SignaturePadProps } from '@/services/signing/SignaturePad';
 
 type PadEvent = PointerEvent<SVGSVGElement>;

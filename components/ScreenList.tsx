@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useHasLayout } from '@/hooks/useHasLayout';
+import { useScrollRestoration } from '@/hooks/useScrollRestoration';
 
 /** What is inserted at the top must come into view. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -12,7 +13,7 @@ export function ScreenList<Item>(props: Omit<FlashListProps<Item>, 'onScroll' | 
   const containerRef = useRef<View>(null);
   const hasLayout = useHasLayout(containerRef, !useIsFocused());
   const listRef = useRef<FlashListRef<Item>>(null);
-  const offsetRef = useRef(0);
+  const scrollRestoration = useScrollRestoration(listRef);
   return (
     <View ref={containerRef} collapsable={false} style={{ flex: 1 }}>
       {hasLayout && (
@@ -20,10 +21,7 @@ export function ScreenList<Item>(props: Omit<FlashListProps<Item>, 'onScroll' | 
           ref={listRef}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
           keyboardShouldPersistTaps="handled"
-          onScroll={({ nativeEvent }) => {
-            if (nativeEvent.layoutMeasurement.height > 0) offsetRef.current = nativeEvent.contentOffset.y;
-          }}
-          onLoad={() => listRef.current?.scrollToOffset({ offset: offsetRef.current, animated: false })}
+          {...scrollRestoration}
           {...props}
         />
       )}

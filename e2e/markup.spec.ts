@@ -152,4 +152,17 @@ test.describe('the Editor under Reader', () => {
     await app.tapButton('Back');
     await expect(app.getByRole('checkbox', 'Page 19')).toBeInViewport();
   });
+
+  test('keeps a scroll position that was reached just before Reader opened', async ({ app }) => {
+    await app.pickFiles('Open', { 'Report.pdf': await createTextPdf(150) });
+    const tile = app.getByRole('checkbox', 'Page 19');
+    await app.getByRole('checkbox', 'Page 1').locator('img').waitFor();
+    await app.getButton('Read').evaluate((button: HTMLElement) => {
+      document.addEventListener('scroll', () => setTimeout(() => button.click()), { capture: true, once: true });
+    });
+    await tile.evaluate((element) => element.scrollIntoView());
+    await app.getByRole('img', 'Page 1').locator('img').waitFor();
+    await app.tapButton('Back');
+    await expect(tile).toBeInViewport();
+  });
 });

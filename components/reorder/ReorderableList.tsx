@@ -9,6 +9,7 @@ import { MOTION, SPACING } from '@/constants/theme';
 import type { Point, Size } from '@/domain/geometry';
 import { useHasLayout } from '@/hooks/useHasLayout';
 import { useElementSize } from '@/hooks/useElementSize';
+import { useScrollRestoration } from '@/hooks/useScrollRestoration';
 import type { Drag, DragController } from './DragController';
 import { getMovedIndex, getSlotPosition, type Move, type SlotLayout } from './slots';
 import { useDragGesture } from './useDragGesture';
@@ -80,7 +81,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   const { items, controller, bottomClearance, handleWidth, renderItem, renderDropSlot, onMove } = props;
   const { columnCount, cellSize, sidePadding } = props.grid;
   const listRef = useRef<FlashListRef<Item>>(null);
-  const scrollOffsetRef = useRef(0);
+  const scrollRestoration = useScrollRestoration(listRef, (offset) => controller.recordScrollOffset(offset));
   const containerRef = useTouchScrollLock(controller);
   const hasLayout = useHasLayout(containerRef, props.isCovered ?? false);
   const [viewport, handleLayout] = useElementSize();
@@ -128,11 +129,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
               paddingBottom: bottomClearance,
             }}
             ListFooterComponent={props.footer}
-            onLoad={() => listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false })}
-            onScroll={(event) => {
-              scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-              controller.recordScrollOffset(scrollOffsetRef.current);
-            }}
+            {...scrollRestoration}
             renderItem={({ item, index }) => (
               <View style={{ height: cellSize.height }}>
                 {draggedItem && index === drag?.targetIndex && (

@@ -1,17 +1,16 @@
 // Writes the self-contained command line to dist/cli, with the desktop window that `expo export` has built.
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { Script } from 'node:vm';
 import { buildSync, type BuildOptions } from 'esbuild';
 import type { ModuleName } from '@/domain/operations';
-import { SINGLE_SCRIPT_MODULES, getThreadScriptPath, type ThreadRole } from '@/engine/hosts/node/threadScripts';
+import { SINGLE_SCRIPT_MODULES, getThreadScriptPaths, type ThreadRole } from '@/engine/hosts/node/threadScripts';
 import { ENGINE_MODULES } from '@/engine/modules';
 import { CLI_DIRECTORY, ENGINE_PAGE_DIRECTORY, PROJECT_DIRECTORY } from './paths';
 
 /** CommonJS dependencies call `require` for Node's built-in modules, and an ES module has none of its own. */
 const REQUIRE_BANNER =
   "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);";
-/** Emscripten's loaders read `import.meta.url`, which a CommonJS script lacks. */
-const SCRIPT_URL_BANNER = "'use strict'; const bundleUrl = require('node:url').pathToFileURL(__filename).href;";
 
 const COMMON_OPTIONS: BuildOptions = {
   absWorkingDir: PROJECT_DIRECTORY,
@@ -30,14 +29,19 @@ function buildThreadScript(moduleName: ModuleName, role: ThreadRole): void {
     import { ${functionName} } from './hosts/node/serveThread';
     import { ${exportName} } from './${moduleName}/${exportName}';
     ${functionName}(${exportName});`;
+  const { script, codeCache } = getThreadScriptPaths(moduleName, role);
+  const outfile = path.join(CLI_DIRECTORY, script);
   buildSync({
     ...COMMON_OPTIONS,
     stdin: { contents, resolveDir: path.join(PROJECT_DIRECTORY, 'engine') },
-    outfile: path.join(CLI_DIRECTORY, getThreadScriptPath(moduleName, role)),
+    outfile,
     format: 'cjs',
-    banner: { js: SCRIPT_URL_BANNER },
+    banner: { js: "(function (require, bundleUrl) { 'use strict';" },
+    footer: { js: '})' },
     define: { 'import.meta.url': 'bundleUrl' },
+    supported: { 'dynamic-import': false },
   });
+  writeFileSync(path.join(CLI_DIRECTORY, codeCache), new Script(readFileSync(outfile, 'utf8')).createCachedData());
 }
 
 rmSync(CLI_DIRECTORY, { recursive: true, force: true });
@@ -51,6 +55,13 @@ buildSync({
   splitting: true,
   format: 'esm',
   loader: { '.node': 'copy' },
+});
+buildSync({
+  ...COMMON_OPTIONS,
+  entryPoints: ['engine/hosts/node/scriptWorker.ts'],
+  outdir: CLI_DIRECTORY,
+  outExtension: { '.js': '.cjs' },
+  format: 'cjs',
 });
 for (const moduleName of SINGLE_SCRIPT_MODULES) {
   buildThreadScript(moduleName, 'operations');

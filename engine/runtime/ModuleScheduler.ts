@@ -43,23 +43,32 @@ class ModuleQueue {
     return this.queue.runTask(() => this.runOperation(call, options));
   }
 
+  async preloadThread(): Promise<void> {
+    await this.queue.runTask(() => this.getThread());
+  }
+
   stopThread(): void {
     clearTimeout(this.idleTimer);
     this.thread?.terminate(createCancellationError());
     this.thread = null;
   }
 
+  private async getThread(): Promise<ModuleThread> {
+    if (!this.thread || this.thread.peer.isClosed) this.thread = await this.startThread();
+    return this.thread;
+  }
+
   private async runOperation(call: OperationCall, options: CallOptions<never>): Promise<unknown> {
     throwIfCancelled(options.signal);
     clearTimeout(this.idleTimer);
-    if (!this.thread || this.thread.peer.isClosed) this.thread = await this.startThread();
+    const thread = await this.getThread();
     let cancelTimer: ReturnType<typeof setTimeout> | undefined;
     const scheduleTermination = (): void => {
       cancelTimer = setTimeout(() => this.stopThread(), this.timeouts.cancelMs);
     };
     options.signal?.addEventListener('abort', scheduleTermination);
     try {
-      const result = await this.thread.peer.call('runOperation', call, options);
+      const result = await thread.peer.call('runOperation', call, options);
       throwIfCancelled(options.signal);
       return result;
     } finally {
@@ -83,6 +92,11 @@ export class ModuleScheduler implements Engine {
   ): Promise<OperationResult<Name>> {
     const queue = this.getQueue(getModuleName(name));
     return (await queue.enqueueOperation({ name, request }, options)) as OperationResult<Name>;
+  }
+
+  /** Starts a module's thread ahead of its first operation. */
+  preloadModule(moduleName: ModuleName): Promise<void> {
+    return this.getQueue(moduleName).preloadThread();
   }
 
   /** Terminates every thread. A later operation starts a new one. */

@@ -5,7 +5,7 @@ import type { ModuleName } from '@/domain/operations';
 import { RpcPeer, type RpcMethods } from '@/domain/rpc';
 import { ModuleScheduler } from '@/engine/runtime/ModuleScheduler';
 import type { Thread } from '@/engine/runtime/thread';
-import { getThreadScriptPath, type ThreadRole } from './threadScripts';
+import { getThreadEntryPath, type ThreadRole } from './threadScripts';
 
 export interface NodeThreadData {
   role: ThreadRole;
@@ -21,10 +21,10 @@ export async function startNodeThread<Methods extends RpcMethods>(
   workerData: NodeThreadData,
 ): Promise<Thread<Methods>> {
   const { role, moduleName, buildDirectory } = workerData;
-  const scriptPath = path.join(buildDirectory, getThreadScriptPath(moduleName, role));
+  const entryPath = path.join(buildDirectory, getThreadEntryPath(moduleName));
   const resourceLimits = role === 'tasks' ? TASK_RESOURCE_LIMITS : {};
   // Standard output carries --json and MCP messages, so whatever a library logs is not forwarded to it.
-  const worker = new Worker(scriptPath, { workerData, resourceLimits, stdout: true });
+  const worker = new Worker(entryPath, { workerData, resourceLimits, stdout: true });
   const peer = new RpcPeer<Methods>((message, transferList) => worker.postMessage(message, transferList));
   const reportTermination = (cause: string): void =>
     peer.close(new SlimleafError('engineTerminated', `the ${moduleName} worker terminated: ${cause}`));

@@ -1,6 +1,7 @@
 import type { CompressProgress, CompressStep } from '@/domain/compress/operations';
 import { sumBy } from '@/domain/compress/sums';
-import { getJobWeight, type ImageJob } from './images/imageJobs';
+import type { ImageJob } from './images/imageJobs';
+import { estimateDurationMs } from './images/taskCost';
 
 const STEP_START_FRACTIONS: Record<CompressStep, number> = { reading: 0, images: 0.05, writing: 0.95 };
 
@@ -34,14 +35,14 @@ export class ProgressTracker {
     { share, passNumber }: { share: number; passNumber: number | null },
     processJob: (job: ImageJob) => Promise<Result>,
   ): Promise<Result[]> {
-    const fractionPerWeight =
-      ((STEP_START_FRACTIONS.writing - this.progress.fraction) * share) / (sumBy(jobs, getJobWeight) + 1);
+    const totalMs = sumBy(jobs, (job) => estimateDurationMs(job.input));
+    const fractionPerMs = ((STEP_START_FRACTIONS.writing - this.progress.fraction) * share) / (totalMs + 1);
     this.updateProgress({ passNumber, completedCount: 0, totalCount: jobs.filter((job) => job.isPicture).length });
     return Promise.all(
       jobs.map(async (job) => {
         const result = await processJob(job);
         this.updateProgress({
-          fraction: this.progress.fraction + getJobWeight(job) * fractionPerWeight,
+          fraction: this.progress.fraction + estimateDurationMs(job.input) * fractionPerMs,
           completedCount: this.progress.completedCount + (job.isPicture ? 1 : 0),
           pageIndex: job.pageIndex,
         });

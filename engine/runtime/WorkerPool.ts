@@ -1,3 +1,4 @@
+import { sumBy } from '@/domain/compress/sums';
 import type { EngineLimits } from '@/domain/engineLimits';
 import { createCancellationError } from '@/domain/errors';
 import type { AssetLoader } from './host';
@@ -9,70 +10,106 @@ type TaskThread = Thread<TaskServerMethods>;
 /** Resolves to null when no worker can start; the pool then runs that worker's tasks on the calling thread. */
 export type StartTaskThread = () => Promise<TaskThread | null>;
 
-interface QueuedTask {
+export interface TaskCost {
+  /** The peak. A task over the pool's budget runs alone. */
   memoryBytes: number;
-  start: () => void;
+  /** On a worker that has already compiled the task's code. Without it, the task takes any idle worker. */
+  durationMs?: number;
+  /** Equal for tasks that run the same code. The default is the task's name. */
+  codeGroup?: string;
+}
+
+interface PendingTask extends Required<TaskCost> {
+  start: (worker: PoolWorker) => void;
   reject: (error: Error) => void;
 }
 
-/** Runs tasks in submission order, on at most `workerCount` threads and within the memory budget. */
+interface PoolWorker {
+  /** Undefined until the thread is started, and after it has died. */
+  thread?: Promise<TaskThread | null>;
+  runningTask: PendingTask | null;
+  compiledGroups: Set<string>;
+}
+
+/** Each worker compiles a code group for itself. That pays only if it leaves each this much of the group's work. */
+const MIN_MS_PER_WORKER = 180;
+
+/** Runs tasks on at most `workerCount` threads and within the memory budget, the earliest submitted first. */
 export class WorkerPool {
-  private readonly idleThreads: Promise<TaskThread | null>[] = [];
-  private readonly queue: QueuedTask[] = [];
-  private runningCount = 0;
-  private reservedBytes = 0;
+  private readonly workers: PoolWorker[];
+  private readonly queue = new Set<PendingTask>();
 
   constructor(
     private readonly limits: EngineLimits,
     private readonly assets: AssetLoader,
     private readonly startThread: StartTaskThread,
-  ) {}
+  ) {
+    this.workers = Array.from({ length: this.concurrency }, () => ({ runningTask: null, compiledGroups: new Set() }));
+  }
 
   get concurrency(): number {
     return Math.max(1, this.limits.workerCount);
   }
 
-  /** Starts workers ahead of the first task, so that their start-up overlaps the caller's own work. */
-  startWorkers(count = this.limits.workerCount): void {
-    const targetCount = Math.min(count, this.limits.workerCount);
-    while (this.idleThreads.length + this.runningCount < targetCount) this.idleThreads.unshift(this.startThread());
+  /** Starts the workers ahead of the first task, so that their start-up overlaps the caller's own work. */
+  startWorkers(): void {
+    for (const worker of this.workers) void this.getThread(worker);
   }
 
-  /**
-   * `createInput` is called when the task starts, so that a queued task holds no copy of its data.
-   * `memoryBytes` estimates the task's peak memory; a task over the budget runs alone.
-   */
-  async runTask<Input, Output>(task: Task<Input, Output>, createInput: () => Input, memoryBytes = 0): Promise<Output> {
-    await new Promise<void>((start, reject) => {
-      this.queue.push({ memoryBytes, start, reject });
+  /** `createInput` is called when the task starts, so that a queued task holds no copy of its data. */
+  async runTask<Input, Output>(task: Task<Input, Output>, createInput: () => Input, cost: TaskCost): Promise<Output> {
+    const worker = await new Promise<PoolWorker>((start, reject) => {
+      this.queue.add({ durationMs: Infinity, codeGroup: task.name, ...cost, start, reject });
       this.startQueuedTasks();
     });
     let thread: TaskThread | null = null;
     try {
-      if (this.limits.workerCount > 0) thread = await (this.idleThreads.pop() ?? this.startThread());
+      thread = await this.getThread(worker);
       if (thread) return (await thread.peer.call(task.name, createInput())) as Output;
       return await this.runOnCallingThread(task, createInput());
     } finally {
-      if (this.limits.workerCount > 0 && !thread?.peer.isClosed) this.idleThreads.push(Promise.resolve(thread));
-      this.runningCount--;
-      this.reservedBytes -= memoryBytes;
+      if (thread?.peer.isClosed) worker.thread = undefined;
+      worker.runningTask = null;
       this.startQueuedTasks();
     }
   }
 
   cancelQueuedTasks(): void {
-    this.queue.splice(0).forEach((task) => task.reject(createCancellationError()));
+    this.queue.forEach((task) => task.reject(createCancellationError()));
+    this.queue.clear();
+  }
+
+  private async getThread(worker: PoolWorker): Promise<TaskThread | null> {
+    return this.limits.workerCount > 0 ? (worker.thread ??= this.startThread()) : null;
+  }
+
+  private getRunningTasks(): PendingTask[] {
+    return this.workers.flatMap(({ runningTask }) => runningTask ?? []);
   }
 
   private startQueuedTasks(): void {
-    while (this.queue.length > 0 && this.runningCount < this.concurrency) {
-      const { memoryBytes, start } = this.queue[0];
-      if (this.runningCount > 0 && this.reservedBytes + memoryBytes > this.limits.memoryBudgetBytes) return;
-      this.queue.shift();
-      this.runningCount++;
-      this.reservedBytes += memoryBytes;
-      start();
+    for (const task of this.queue) {
+      const runningTasks = this.getRunningTasks();
+      if (runningTasks.length === this.workers.length) return;
+      const neededBytes = sumBy([...runningTasks, task], ({ memoryBytes }) => memoryBytes);
+      if (runningTasks.length > 0 && neededBytes > this.limits.memoryBudgetBytes) return;
+      const worker = this.selectWorker(task.codeGroup);
+      if (!worker) continue;
+      this.queue.delete(task);
+      worker.runningTask = task;
+      worker.compiledGroups.add(task.codeGroup);
+      task.start(worker);
     }
+  }
+
+  /** Returns undefined if waiting for a worker that has compiled `codeGroup` is faster than compiling it again. */
+  private selectWorker(codeGroup: string): PoolWorker | undefined {
+    const warmWorkers = this.workers.filter(({ compiledGroups }) => compiledGroups.has(codeGroup));
+    const idleWarmWorker = warmWorkers.find(({ runningTask }) => !runningTask);
+    if (idleWarmWorker) return idleWarmWorker;
+    const groupTasks = [...this.getRunningTasks(), ...this.queue].filter((task) => task.codeGroup === codeGroup);
+    if (sumBy(groupTasks, ({ durationMs }) => durationMs) < warmWorkers.length * MIN_MS_PER_WORKER) return undefined;
+    return this.workers.find(({ runningTask }) => !runningTask);
   }
 
   private async runOnCallingThread<Input, Output>(task: Task<Input, Output>, input: Input): Promise<Output> {

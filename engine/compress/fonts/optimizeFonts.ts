@@ -18,6 +18,7 @@ const SYMBOL_FONT_PATTERN = /Symbol|Dingbats/;
 const GLYPH_LIST_KEYS = ['CharSet', 'CIDSet'];
 /** The decoded program, its parsed form and the output, relative to the stored size. */
 const MEMORY_PER_STORED_BYTE = 10;
+const STORED_BYTES_PER_MS = 3000;
 
 function createSubsetTag(programBytes: Uint8Array): string {
   const letters = new Array<number>(SUBSET_TAG_LENGTH).fill(0);
@@ -91,6 +92,7 @@ function getStoredLength(programs: EmbeddedProgram[]): number {
 }
 
 async function optimizeGroup(programs: EmbeddedProgram[], flateLevel: number, pool: WorkerPool): Promise<PDFRef[]> {
+  const storedBytes = getStoredLength(programs);
   const outputs = await pool.runTask(
     rewriteFontsTask,
     () => ({
@@ -98,7 +100,7 @@ async function optimizeGroup(programs: EmbeddedProgram[], flateLevel: number, po
       programs: programs.map(({ stream, use }) => ({ data: getStoredData(stream), use })),
       flateLevel,
     }),
-    MEMORY_PER_STORED_BYTE * getStoredLength(programs),
+    { memoryBytes: MEMORY_PER_STORED_BYTE * storedBytes, durationMs: storedBytes / STORED_BYTES_PER_MS },
   );
   const unchangedPrograms = new Set(programs);
   for (const output of outputs) {

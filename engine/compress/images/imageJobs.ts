@@ -8,6 +8,7 @@ import { getArray, getName, getRef, getStream } from '@/engine/pdf/objects';
 import { getReachableObjects } from '@/engine/pdf/reachability';
 import type { ImagePlacement } from './imageSettings';
 import type { ColorConstraint, ImageInput, StreamInput } from './imageTaskTypes';
+import { estimateDurationMs } from './taskCost';
 
 export interface ImageObject {
   ref: PDFRef;
@@ -140,15 +141,9 @@ function getPlacement(
   return { drawnSize, solePageSize, visibleRegion };
 }
 
-/** A task's time grows with both its compressed size and its pixel count. */
-export function getJobWeight({ sourceBytes, input: { image, softMask } }: ImageJob): number {
-  const pixelCount = sumBy(softMask ? [image, softMask] : [image], ({ source }) => source.width * source.height);
-  return sourceBytes + pixelCount / 2;
-}
-
 /** Longest first, so that no worker is left with a long task after the others have finished. */
 export function listImageJobs(document: PDFDocument, usages: Map<PDFRef, ImageUsage>): ImageJob[] {
   return new ImageJobLister(document, usages)
     .listJobs()
-    .sort((first, second) => getJobWeight(second) - getJobWeight(first));
+    .sort((first, second) => estimateDurationMs(second.input) - estimateDurationMs(first.input));
 }

@@ -9,6 +9,7 @@ import { recompressStreamsTask } from './structureTasks';
 const BATCH_BYTES = 32_000;
 /** The decoded data, its rewritten form and the output, relative to the stored size. */
 const MEMORY_PER_STORED_BYTE = 30;
+const STORED_BYTES_PER_MS = 1000;
 const FILTER_ENTRY_LENGTH = '/Filter/FlateDecode'.length;
 
 export function getStoredLength(jobs: StreamJob[]): number {
@@ -38,13 +39,14 @@ function installIfSmaller(job: StreamJob, deflatedBytes: Uint8Array): void {
 }
 
 async function recompressBatch(jobs: StreamJob[], flateLevel: number, pool: WorkerPool): Promise<void> {
+  const storedBytes = getStoredLength(jobs);
   const outputs = await pool.runTask(
     recompressStreamsTask,
     () => ({
       streams: jobs.map(({ streams, rewrite }) => ({ parts: streams.map(getStoredData), rewrite })),
       flateLevel,
     }),
-    MEMORY_PER_STORED_BYTE * getStoredLength(jobs),
+    { memoryBytes: MEMORY_PER_STORED_BYTE * storedBytes, durationMs: storedBytes / STORED_BYTES_PER_MS },
   );
   outputs.forEach((output, index) => output && installIfSmaller(jobs[index], output));
 }

@@ -19,7 +19,7 @@ export function encodeInPool(
     const input = renderImage();
     return markTransferable(input, [input.bitmap.data]);
   };
-  return pool.runTask(encodeImageTask, createInput, width * height * ENCODER_BYTES_PER_PIXEL);
+  return pool.runTask(encodeImageTask, createInput, { memoryBytes: width * height * ENCODER_BYTES_PER_PIXEL });
 }
 
 /** Runs one job per worker at a time. After a failure, waits for the running jobs, so that no file is written later. */

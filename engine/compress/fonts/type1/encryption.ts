@@ -11,14 +11,17 @@ const SEGMENT_MARKER = 0x80;
 const END_SEGMENT_TYPE = 3;
 const SEGMENT_HEADER_LENGTH = 6;
 
-/** Returns the plaintext without its `prefixLength` leading random bytes. */
-export function decryptInPlace(bytes: Uint8Array, initialKey: number, prefixLength: number): Uint8Array {
-  let key = initialKey;
-  for (let index = 0; index < bytes.length; index++) {
+function decryptBytes(bytes: Uint8Array, initialKey: number): void {
+  for (let index = 0, key = initialKey; index < bytes.length; index++) {
     const cipherByte = bytes[index];
     bytes[index] = cipherByte ^ (key >> 8);
     key = (Math.imul(cipherByte + key, KEY_MULTIPLIER) + KEY_INCREMENT) & 0xffff;
   }
+}
+
+/** Returns the plaintext without its `prefixLength` leading random bytes. */
+export function decryptInPlace(bytes: Uint8Array, initialKey: number, prefixLength: number): Uint8Array {
+  decryptBytes(bytes, initialKey);
   return bytes.subarray(prefixLength);
 }
 

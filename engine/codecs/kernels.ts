@@ -1,8 +1,11 @@
-// Every worker compiles the codecs anew, which on a typical document takes as long as running them. V8 compiles a
-// kernel only once if its calls are short, its caller does not inline it, and its arguments are numbers, typed arrays
-// and instances of retained classes.
+// How to write a kernel, the function with a codec's inner loop, so that V8 runs it fast:
+// - Every worker compiles the codecs anew, which on a typical document takes as long as running them. A kernel is
+//   compiled only once if its calls are short, its caller does not inline it, and its arguments are numbers, typed
+//   arrays and instances of retained classes.
+// - Each typed array that a loop uses costs about ten instructions in every iteration, unless it is a module constant.
+//   So scratch buffers are constants, which synchronous code can share, and other arrays are read a word at a time.
 
-const RANGE_LENGTH = 512;
+export const RANGE_LENGTH = 1024;
 const retainedInstances: object[] = [];
 
 /** Calls `kernel` with each index below `count`, followed by `args`. */

@@ -1,6 +1,8 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { Bitmap } from './bitmap';
 import { createBitmap } from './channels';
+import { RANGE_LENGTH, processRanges } from './kernels';
+import { convertFromYcc } from './ycc';
 
 /** A bitmap of one channel. */
 export type Plane = Bitmap;
@@ -11,34 +13,52 @@ export interface PlanarImage extends Size {
   /** True if the first three planes hold the luma and chroma of the first three components, as JPEG defines them. */
   isYcc: boolean;
   /** Resamples `region`, in pixels of the image and possibly fractional, to `size`. The result may be shared. */
-  readPlane(planeIndex: number, size: Size, region: Rect): Plane;
+  readPlanes(planeIndexes: number[], size: Size, region: Rect): Plane[];
 }
 
-const FRACTION_BITS = 16;
-const HALF = 1 << (FRACTION_BITS - 1);
+const MAX_PLANE_COUNT = 4;
+/** One range of pixels, and a table to look its samples up in. */
+const planeSamples = new Uint8Array(RANGE_LENGTH);
+const interleavedSamples = new Uint8Array(MAX_PLANE_COUNT * RANGE_LENGTH);
+const sampleTable = new Uint8Array(256);
 
 export function getBounds({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };
 }
 
-export function lookUpSamples(samples: Uint8Array | Uint16Array, table: Uint8Array, output: Uint8Array): Uint8Array {
-  for (let index = 0; index < samples.length; index++) output[index] = table[samples[index]];
-  return output;
+export function listIndexes(length: number): number[] {
+  return Array.from({ length }, (_, index) => index);
 }
 
-function gatherSamples(samples: Uint8Array, start: number, stride: number, output: Uint8Array): void {
-  for (let index = 0, offset = start; index < output.length; index++, offset += stride) output[index] = samples[offset];
+function lookUpRange(start: number, end: number, samples: Uint8Array): void {
+  planeSamples.set(samples.subarray(start, end));
+  for (let index = 0; index < end - start; index++) planeSamples[index] = sampleTable[planeSamples[index]];
+  samples.set(planeSamples.subarray(0, end - start), start);
 }
 
-function scatterSamples(samples: Uint8Array, start: number, stride: number, output: Uint8Array): void {
-  for (let index = 0, offset = start; index < samples.length; index++, offset += stride)
-    output[offset] = samples[index];
+function gatherRange(start: number, end: number, samples: Uint8Array, stride: number, output: Uint8Array): void {
+  interleavedSamples.set(samples.subarray(start * stride, end * stride));
+  for (let index = 0; index < end - start; index++) planeSamples[index] = interleavedSamples[Math.imul(index, stride)];
+  output.set(planeSamples.subarray(0, end - start), start);
+}
+
+function interleaveRange(start: number, end: number, planes: Uint8Array[], output: Uint8Array): void {
+  const stride = planes.length;
+  for (let planeIndex = 0; planeIndex < stride; planeIndex++) {
+    planeSamples.set(planes[planeIndex].subarray(start, end));
+    for (let index = 0, offset = planeIndex; index < end - start; index++, offset += stride) {
+      interleavedSamples[offset] = planeSamples[index];
+    }
+  }
+  output.set(interleavedSamples.subarray(0, (end - start) * stride), start * stride);
 }
 
 /** Calls `mapValue` once for each of the 256 values, not for each sample. */
 export function mapSamples(samples: Uint8Array, mapValue: (value: number) => number): Uint8Array {
-  const table = Uint8Array.from({ length: 256 }, (_, value) => mapValue(value));
-  return lookUpSamples(samples, table, new Uint8Array(samples.length));
+  for (let value = 0; value < sampleTable.length; value++) sampleTable[value] = mapValue(value);
+  const output = new Uint8Array(samples);
+  processRanges(output.length, lookUpRange, output);
+  return output;
 }
 
 /** `samples` holds `planeCount` interleaved bytes for each pixel. */
@@ -50,83 +70,28 @@ export function extractPlane(
 ): Plane {
   if (planeCount === 1) return { width, height, channelCount: 1, data: samples };
   const plane = createBitmap({ width, height }, 1);
-  gatherSamples(samples, planeIndex, planeCount, plane.data);
+  processRanges(plane.data.length, gatherRange, samples.subarray(planeIndex), planeCount, plane.data);
   return plane;
 }
 
 export function splitPlanes(samples: Uint8Array, size: Size, planeCount: number): Plane[] {
-  return Array.from({ length: planeCount }, (_, planeIndex) => extractPlane(samples, size, planeCount, planeIndex));
+  return listIndexes(planeCount).map((planeIndex) => extractPlane(samples, size, planeCount, planeIndex));
 }
 
 export function interleavePlanes(planes: Plane[]): Bitmap {
   if (planes.length === 1) return planes[0];
   const bitmap = createBitmap(planes[0], planes.length as Bitmap['channelCount']);
-  planes.forEach(({ data }, planeIndex) => scatterSamples(data, planeIndex, planes.length, bitmap.data));
+  const planeData = planes.map(({ data }) => data);
+  processRanges(bitmap.width * bitmap.height, interleaveRange, planeData, bitmap.data);
   return bitmap;
 }
 
-function writeYcc(
-  red: Uint8Array,
-  green: Uint8Array,
-  blue: Uint8Array,
-  luma: Uint8ClampedArray,
-  blueChroma: Uint8ClampedArray,
-  redChroma: Uint8ClampedArray,
-  inversion: number,
-): void {
-  for (let index = 0; index < luma.length; index++) {
-    const r = red[index] ^ inversion;
-    const g = green[index] ^ inversion;
-    const b = blue[index] ^ inversion;
-    luma[index] = (19595 * r + 38470 * g + 7471 * b + HALF) >> FRACTION_BITS;
-    blueChroma[index] = 128 + ((32768 * b - 11059 * r - 21709 * g + HALF) >> FRACTION_BITS);
-    redChroma[index] = 128 + ((32768 * r - 27439 * g - 5329 * b + HALF) >> FRACTION_BITS);
-  }
-}
-
-function writeRgb(
-  luma: Uint8Array,
-  blueChroma: Uint8Array,
-  redChroma: Uint8Array,
-  red: Uint8ClampedArray,
-  green: Uint8ClampedArray,
-  blue: Uint8ClampedArray,
-  inversion: number,
-): void {
-  const sign = inversion ? -1 : 1;
-  for (let index = 0; index < luma.length; index++) {
-    const y = ((luma[index] ^ inversion) << FRACTION_BITS) + HALF;
-    const cb = Math.imul(blueChroma[index] - 128, sign);
-    const cr = Math.imul(redChroma[index] - 128, sign);
-    red[index] = (y + 91881 * cr) >> FRACTION_BITS;
-    green[index] = (y - 22554 * cb - 46802 * cr) >> FRACTION_BITS;
-    blue[index] = (y + 116130 * cb) >> FRACTION_BITS;
-  }
-}
-
-/** With four planes, YCCK inverts the first three components and keeps the fourth. */
-function convertPlanes(planes: Plane[], writeSamples: typeof writeYcc): Plane[] {
-  const converted = planes.slice(0, 3).map((plane) => createBitmap(plane, 1));
-  const [first, second, third] = converted.map(({ data }) => new Uint8ClampedArray(data.buffer));
-  writeSamples(planes[0].data, planes[1].data, planes[2].data, first, second, third, planes.length === 4 ? 0xff : 0);
-  return [...converted, ...planes.slice(3)];
-}
-
-/** Converts RGB to YCbCr, or CMYK to YCCK. */
-export function convertToYcc(planes: Plane[]): Plane[] {
-  return convertPlanes(planes, writeYcc);
-}
-
-function convertFromYcc(planes: Plane[]): Plane[] {
-  return convertPlanes(planes, writeRgb);
-}
-
-export function readPlanes(image: PlanarImage, size: Size, region: Rect): Plane[] {
-  return Array.from({ length: image.planeCount }, (_, index) => image.readPlane(index, size, region));
+export function readAllPlanes(image: PlanarImage, size: Size, region: Rect): Plane[] {
+  return image.readPlanes(listIndexes(image.planeCount), size, region);
 }
 
 /** Returns one plane for each colour component, never luma and chroma. */
 export function readComponents(image: PlanarImage, size: Size = image, region = getBounds(image)): Plane[] {
-  const planes = readPlanes(image, size, region);
+  const planes = readAllPlanes(image, size, region);
   return image.isYcc ? convertFromYcc(planes) : planes;
 }

@@ -1,184 +1,150 @@
+// Both passes filter the four samples of a 32-bit word at once: the even bytes in the two 16-bit lanes of one sum, and
+// the odd bytes in those of another.
 import type { Rect, Size } from '@/domain/geometry';
-import { clampNumber } from '@/domain/numbers';
 import type { Bitmap } from './bitmap';
 import { createBitmap } from './channels';
-import { processIndexes } from './kernels';
-import { extractPlane, getBounds, interleavePlanes, splitPlanes, type PlanarImage, type Plane } from './planes';
+import { LANE_MASK, LANE_ONES, WORD_BYTES, createDataView } from './integers';
+import { extractPlane, getBounds, interleavePlanes, listIndexes, type PlanarImage, type Plane } from './planes';
+import { WEIGHT_BITS, createResampleFilter } from './resampleFilter';
 
-/** For each output sample: `tapCount` fixed-point weights for the source samples from `starts[index]`. */
-interface Filter {
-  tapCount: number;
-  starts: Int32Array;
-  weights: Int16Array;
+/** Keeps a lane positive where the negative weights undershoot black. */
+const LANE_BIAS = 128;
+const INITIAL_SUMS = (LANE_BIAS + 0.5) * (1 << WEIGHT_BITS) * LANE_ONES;
+
+function scaleLanes(word: number, weight: number): number {
+  return Math.imul(word & LANE_MASK, weight);
 }
 
-const KERNEL_RADIUS = 2;
-const UPSAMPLING_SLOPE = -0.5;
-/** Sharpens slightly, which offsets the blur that a viewer's interpolation adds to the smaller image. */
-const DOWNSAMPLING_SLOPE = -0.85;
-const WEIGHT_BITS = 11;
-const OUTPUT_SHIFT = 2 * WEIGHT_BITS;
-const OUTPUT_ROUNDING = 1 << (OUTPUT_SHIFT - 1);
-/** Both passes filter four samples at a time, which loads each weight once for all four. */
-const GROUP_SIZE = 4;
-
-/** Keys' cubic convolution kernel. */
-function evaluateKernel(distance: number, slope: number): number {
-  const x = Math.abs(distance);
-  if (x < 1) return ((slope + 2) * x - slope - 3) * x * x + 1;
-  return x < KERNEL_RADIUS ? slope * (((x - 5) * x + 8) * x - 4) : 0;
+/** Returns each lane's sample, clamped to a byte. */
+function clampLanes(sums: number): number {
+  // Each lane becomes its sample plus 256. Bit 8 is then set if the sample is in range, and bit 9 if it is above.
+  const values = (((sums >>> WEIGHT_BITS) & (511 * LANE_ONES)) + (256 - LANE_BIAS) * LANE_ONES) | 0;
+  return (values & Math.imul((values >> 8) & LANE_ONES, 255)) | Math.imul((values >> 9) & LANE_ONES, 255);
 }
 
-/** Writes the taps of output sample `index`. `values` has room for one value for each tap. */
-function writeTaps(
-  index: number,
-  starts: Int32Array,
+/** Paper, screenshots and chroma mostly repeat, and then need no arithmetic. */
+function isWordRepeated(source: DataView, start: number, stride: number, count: number): boolean {
+  const word = source.getInt32(start, true);
+  let offset = start + Math.imul(count - 1, stride);
+  while (offset > start && source.getInt32(offset, true) === word) offset -= stride;
+  return offset === start;
+}
+
+/** Returns the weighted sum of the `tapCount` words that start at `start`, `stride` bytes apart. */
+function filterWord(
+  source: DataView,
+  start: number,
+  stride: number,
   weights: Int16Array,
-  values: Float64Array,
-  regionStart: number,
-  ratio: number,
-  maxStart: number,
-): void {
-  const center = regionStart + (index + 0.5) * ratio - 0.5;
-  const slope = ratio < 1 ? UPSAMPLING_SLOPE : DOWNSAMPLING_SLOPE;
-  starts[index] = clampNumber(Math.floor(center - values.length * 0.5) + 1, 0, maxStart);
-  let total = 0;
-  for (let tap = 0; tap < values.length; tap++) {
-    values[tap] = evaluateKernel((starts[index] + tap - center) / Math.max(1, ratio), slope);
-    total += values[tap];
+  firstTap: number,
+  tapCount: number,
+): number {
+  if (isWordRepeated(source, start, stride, tapCount)) return source.getInt32(start, true);
+  let evenSums = INITIAL_SUMS;
+  let oddSums = INITIAL_SUMS;
+  for (let tap = firstTap, endTap = tap + tapCount, offset = start; tap < endTap; tap += 2, offset += 2 * stride) {
+    const first = source.getInt32(offset, true);
+    const second = source.getInt32(offset + stride, true);
+    evenSums = (evenSums + scaleLanes(first, weights[tap]) + scaleLanes(second, weights[tap + 1])) | 0;
+    oddSums = (oddSums + scaleLanes(first >> 8, weights[tap]) + scaleLanes(second >> 8, weights[tap + 1])) | 0;
   }
-  // Rounding the running sum makes the weights add up to exactly one, so a flat colour stays the same.
-  for (let tap = 0, offset = index * values.length, sum = 0, assignedSum = 0; tap < values.length; tap++, offset++) {
-    sum += values[tap];
-    weights[offset] = Math.round((sum / total) * (1 << WEIGHT_BITS)) - assignedSum;
-    assignedSum += weights[offset];
-  }
+  return clampLanes(evenSums) | (clampLanes(oddSums) << 8);
 }
 
-function createFilter(sourceLength: number, regionStart: number, regionLength: number, length: number): Filter {
-  const ratio = regionLength / length;
-  const tapCount = Math.min(sourceLength, Math.round(2 * KERNEL_RADIUS * Math.max(1, ratio))) | 0;
-  const [starts, weights] = [new Int32Array(length), new Int16Array(length * tapCount)];
-  processIndexes(
-    length,
-    writeTaps,
-    starts,
-    weights,
-    new Float64Array(tapCount),
-    regionStart,
-    ratio,
-    sourceLength - tapCount,
-  );
-  return { tapCount, starts, weights };
+function scatterWord(word: number, output: Uint8Array, offset: number, stride: number): void {
+  output[offset] = word;
+  output[offset + stride] = word >> 8;
+  output[offset + 2 * stride] = word >> 16;
+  output[offset + 3 * stride] = word >> 24;
 }
 
-/** Paper, screenshots and chroma mostly repeat from row to row, and then need no arithmetic. */
-function isRepeatedDown(source: DataView, offset: number, width: number, rowCount: number): boolean {
-  const samples = source.getInt32(offset, true);
-  let row = 1;
-  while (row < rowCount && source.getInt32((offset += width), true) === samples) row++;
-  return row === rowCount;
-}
-
-/** Writes output row `y`, at the source's width, to every fourth element of `rows`. */
+/** Writes output row `y`, at the source's width, to one byte of each word of `rows`. */
 function filterVertically(
   source: DataView,
-  width: number,
+  rowLength: number,
   tapCount: number,
   starts: Int32Array,
   weights: Int16Array,
   y: number,
-  rows: Int32Array,
+  rows: Uint8Array,
 ): void {
   const firstTap = y * tapCount;
-  const rowOffset = starts[y] * width;
-  const rowIndex = y % GROUP_SIZE;
-  for (let groupX = 0; groupX < width; groupX += GROUP_SIZE) {
-    const x = Math.min(groupX, width - GROUP_SIZE);
-    const isRepeated = isRepeatedDown(source, rowOffset + x, width, tapCount);
-    const endTap = firstTap + (isRepeated ? 1 : tapCount);
-    let sum0 = 0;
-    let sum1 = 0;
-    let sum2 = 0;
-    let sum3 = 0;
-    for (let tap = firstTap, offset = rowOffset + x; tap < endTap; tap++, offset += width) {
-      const samples = source.getInt32(offset, true);
-      const weight = isRepeated ? 1 << WEIGHT_BITS : weights[tap];
-      sum0 = (sum0 + Math.imul(samples & 0xff, weight)) | 0;
-      sum1 = (sum1 + Math.imul((samples >> 8) & 0xff, weight)) | 0;
-      sum2 = (sum2 + Math.imul((samples >> 16) & 0xff, weight)) | 0;
-      sum3 = (sum3 + Math.imul(samples >>> 24, weight)) | 0;
-    }
-    const index = x * GROUP_SIZE + rowIndex;
-    rows[index] = sum0;
-    rows[index + GROUP_SIZE] = sum1;
-    rows[index + 2 * GROUP_SIZE] = sum2;
-    rows[index + 3 * GROUP_SIZE] = sum3;
+  const rowOffset = starts[y] * rowLength;
+  const rowIndex = y % WORD_BYTES;
+  const lastX = Math.max(0, rowLength - WORD_BYTES);
+  for (let wordX = 0; wordX < rowLength; wordX += WORD_BYTES) {
+    const x = Math.min(wordX, lastX);
+    const word = filterWord(source, rowOffset + x, rowLength, weights, firstTap, tapCount);
+    scatterWord(word, rows, x * WORD_BYTES + rowIndex, WORD_BYTES);
   }
 }
 
-/** Filters four interleaved `rows` into four consecutive rows of `output`. */
+/** Filters one channel of the four interleaved `rows` into four consecutive rows of `output`. */
 function filterHorizontally(
-  rows: Int32Array,
+  rows: DataView,
+  channel: number,
+  channelCount: number,
   tapCount: number,
   starts: Int32Array,
   weights: Int16Array,
-  output: Uint8ClampedArray,
+  output: Uint8Array,
 ): void {
   const width = starts.length;
-  for (let x = 0, tap = 0; x < width; x++) {
-    let sum0 = OUTPUT_ROUNDING;
-    let sum1 = OUTPUT_ROUNDING;
-    let sum2 = OUTPUT_ROUNDING;
-    let sum3 = OUTPUT_ROUNDING;
-    for (let index = starts[x] * GROUP_SIZE, endTap = tap + tapCount; tap < endTap; tap++, index += GROUP_SIZE) {
-      const weight = weights[tap];
-      sum0 = (sum0 + Math.imul(rows[index], weight)) | 0;
-      sum1 = (sum1 + Math.imul(rows[index + 1], weight)) | 0;
-      sum2 = (sum2 + Math.imul(rows[index + 2], weight)) | 0;
-      sum3 = (sum3 + Math.imul(rows[index + 3], weight)) | 0;
-    }
-    output[x] = sum0 >> OUTPUT_SHIFT;
-    output[x + width] = sum1 >> OUTPUT_SHIFT;
-    output[x + 2 * width] = sum2 >> OUTPUT_SHIFT;
-    output[x + 3 * width] = sum3 >> OUTPUT_SHIFT;
+  const stride = channelCount * WORD_BYTES;
+  const channelOffset = channel * WORD_BYTES;
+  for (let x = 0, tap = 0; x < width; x++, tap += tapCount) {
+    const start = Math.imul(starts[x], stride) + channelOffset;
+    scatterWord(filterWord(rows, start, stride, weights, tap, tapCount), output, x, width);
   }
 }
 
-/** Repeats each column, so that the plane is at least one group wide. */
-function resampleNarrowPlane(plane: Plane, size: Size, region: Rect): Plane {
-  const data = Uint8Array.from({ length: plane.data.length * GROUP_SIZE }, (_, index) => plane.data[index >> 2]);
-  const widenedRegion = { ...region, x: region.x * GROUP_SIZE, width: region.width * GROUP_SIZE };
-  return resamplePlane({ ...plane, width: plane.width * GROUP_SIZE, data }, size, widenedRegion);
+function padBytes(bytes: Uint8Array, minLength: number): Uint8Array {
+  if (bytes.length >= minLength) return bytes;
+  const padded = new Uint8Array(minLength);
+  padded.set(bytes);
+  return padded;
+}
+
+/** Returns one plane for each of `channels`. `region` is in pixels of `bitmap` and may be fractional. */
+function resampleChannels(bitmap: Bitmap, channels: number[], { width, height }: Size, region: Rect): Plane[] {
+  const { channelCount } = bitmap;
+  const isAligned = Number.isInteger(region.x) && Number.isInteger(region.y);
+  if (isAligned && width === region.width && height === region.height) {
+    const { data } = cropBitmap(bitmap, region);
+    return channels.map((channel) => extractPlane(data, region, channelCount, channel));
+  }
+  const horizontal = createResampleFilter(bitmap.width, region.x, region.width, width);
+  const vertical = createResampleFilter(bitmap.height, region.y, region.height, height);
+  const rowLength = (bitmap.width * channelCount) | 0;
+  // A bitmap narrower than a word, or lower than the filter, is read past its end.
+  const readLength = Math.max(bitmap.height, vertical.tapCount) * rowLength + Math.max(0, WORD_BYTES - rowLength);
+  const source = createDataView(padBytes(bitmap.data, readLength));
+  const rows = new Uint8Array(Math.max(bitmap.width, horizontal.tapCount) * channelCount * WORD_BYTES);
+  const [rowWords, outputRows] = [createDataView(rows), new Uint8Array(width * WORD_BYTES)];
+  const planes = channels.map(() => createBitmap({ width, height }, 1));
+  for (let top = 0; top < height; top += WORD_BYTES) {
+    const bottom = Math.min(height, top + WORD_BYTES);
+    for (let y = top; y < bottom; y++) {
+      filterVertically(source, rowLength, vertical.tapCount, vertical.starts, vertical.weights, y, rows);
+    }
+    channels.forEach((channel, index) => {
+      const { tapCount, starts, weights } = horizontal;
+      filterHorizontally(rowWords, channel, channelCount, tapCount, starts, weights, outputRows);
+      planes[index].data.set(outputRows.subarray(0, (bottom - top) * width), top * width);
+    });
+  }
+  return planes;
 }
 
 /** `region` is in pixels of `plane` and may be fractional. */
-export function resamplePlane(plane: Plane, { width, height }: Size, region = getBounds(plane)): Plane {
-  const isAligned = Number.isInteger(region.x) && Number.isInteger(region.y);
-  if (isAligned && width === region.width && height === region.height) return cropBitmap(plane, region);
-  if (plane.width < GROUP_SIZE) return resampleNarrowPlane(plane, { width, height }, region);
-  const horizontal = createFilter(plane.width, region.x, region.width, width);
-  const vertical = createFilter(plane.height, region.y, region.height, height);
-  const source = new DataView(plane.data.buffer, plane.data.byteOffset, plane.data.length);
-  const rows = new Int32Array(plane.width * GROUP_SIZE);
-  const outputRows = new Uint8ClampedArray(width * GROUP_SIZE);
-  const output = createBitmap({ width, height }, 1);
-  for (let top = 0; top < height; top += GROUP_SIZE) {
-    const bottom = Math.min(height, top + GROUP_SIZE);
-    for (let y = top; y < bottom; y++) {
-      filterVertically(source, plane.width | 0, vertical.tapCount, vertical.starts, vertical.weights, y, rows);
-    }
-    filterHorizontally(rows, horizontal.tapCount, horizontal.starts, horizontal.weights, outputRows);
-    output.data.set(outputRows.subarray(0, (bottom - top) * width), top * width);
-  }
-  return output;
+export function resamplePlane(plane: Plane, size: Size, region = getBounds(plane)): Plane {
+  return resampleChannels(plane, [0], size, region)[0];
 }
 
 /** Returns `bitmap` itself when it already has that size. Alpha is filtered like any other channel. */
 export function resampleBitmap(bitmap: Bitmap, size: Size): Bitmap {
   if (size.width === bitmap.width && size.height === bitmap.height) return bitmap;
-  const planes = splitPlanes(bitmap.data, bitmap, bitmap.channelCount);
-  return interleavePlanes(planes.map((plane) => resamplePlane(plane, size)));
+  return interleavePlanes(resampleChannels(bitmap, listIndexes(bitmap.channelCount), size, getBounds(bitmap)));
 }
 
 /** `rect` is in whole pixels from the top left, and lies inside `bitmap`. */
@@ -194,22 +160,18 @@ export function cropBitmap(bitmap: Bitmap, { x, y, width, height }: Rect): Bitma
   return cropped;
 }
 
-/** Wraps interleaved components. It separates only the rows of the one plane that is being read. */
-export function createInterleavedImage(samples: Uint8Array, { width, height }: Size, planeCount: number): PlanarImage {
-  const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
-    const margin = KERNEL_RADIUS * Math.max(1, region.height / size.height);
-    const top = Math.max(0, Math.floor(region.y - margin));
-    const bottom = Math.min(height, Math.ceil(region.y + region.height + margin));
-    const rows = samples.subarray(top * width * planeCount, bottom * width * planeCount);
-    const plane = extractPlane(rows, { width, height: bottom - top }, planeCount, planeIndex);
-    return resamplePlane(plane, size, { ...region, y: region.y - top });
-  };
-  return { width, height, planeCount, isYcc: false, readPlane };
+/** Wraps interleaved components. */
+export function createInterleavedImage(bitmap: Bitmap): PlanarImage {
+  const { width, height, channelCount } = bitmap;
+  const readPlanes: PlanarImage['readPlanes'] = (indexes, size, region) =>
+    resampleChannels(bitmap, indexes, size, region);
+  return { width, height, planeCount: channelCount, isYcc: false, readPlanes };
 }
 
 /** Wraps colour components that are already decoded. */
 export function createPlanarImage(planes: Plane[]): PlanarImage {
   const [{ width, height }] = planes;
-  const readPlane = (index: number, size: Size, region: Rect): Plane => resamplePlane(planes[index], size, region);
-  return { width, height, planeCount: planes.length, isYcc: false, readPlane };
+  const readPlanes: PlanarImage['readPlanes'] = (indexes, size, region) =>
+    indexes.map((index) => resamplePlane(planes[index], size, region));
+  return { width, height, planeCount: planes.length, isYcc: false, readPlanes };
 }

@@ -15,15 +15,6 @@ export type AnyTask = Task<never, unknown>;
 
 export type TaskServerMethods = Record<string, (input: unknown) => unknown>;
 
-/**
- * V8 discards all optimized code that uses typed arrays when a thread first detaches a buffer, as growing a
- * WebAssembly memory does. Doing that before the first task saves compiling every codec twice.
- */
-function detachFirstBuffer(): void {
-  new WebAssembly.Memory({ initial: 1, maximum: 2 }).grow(1);
-}
-
 export function createTaskServer(tasks: readonly AnyTask[], assets: AssetLoader): RpcHandlers<TaskServerMethods> {
-  detachFirstBuffer();
   return Object.fromEntries(tasks.map((task) => [task.name, (input: unknown) => task.run(input as never, assets)]));
 }

@@ -1,6 +1,7 @@
 import type { Size } from '@/domain/geometry';
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertToYcc, splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { splitPlanes, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { resamplePlane } from '@/engine/codecs/resample';
 import { halvePlane } from '@/engine/images/mrc/blocks';
 import { convertToRgb, scaleToLongEdge, type RgbBitmap } from './rgbBitmap';

@@ -22,7 +22,9 @@ async function scanPage(inputs: ScanInput[], pageIndex: number, { host, pool }: 
     const bytes = await host.readFile(input.imageUri);
     // A worker would add only its start-up time to a single page.
     if (inputs.length === 1) return await scanPageTask.run({ bytes, input }, host);
-    return await pool.runTask(scanPageTask, () => markTransferable({ bytes, input }, [bytes]), { memoryBytes: PAGE_MEMORY_BYTES });
+    return await pool.runTask(scanPageTask, () => markTransferable({ bytes, input }, [bytes]), {
+      memoryBytes: PAGE_MEMORY_BYTES,
+    });
   } catch (error) {
     const { code, message, details } = toSlimleafError(error);
     throw new SlimleafError(code, `image ${pageIndex + 1}: ${message}`, details);

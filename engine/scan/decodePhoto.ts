@@ -23,8 +23,7 @@ function decodeYccPlanes(bytes: Uint8Array): Plane[] {
   const image = openJpegFrame(readJpeg(bytes));
   const chromaSize = divideSize(image, 2);
   const chromaRegion = getBounds({ width: 2 * chromaSize.width, height: 2 * chromaSize.height });
-  const chroma = [1, 2].map((planeIndex) => image.readPlane(planeIndex, chromaSize, chromaRegion));
-  return [image.readPlane(0, image, getBounds(image)), ...chroma];
+  return [...image.readPlanes([0], image, getBounds(image)), ...image.readPlanes([1, 2], chromaSize, chromaRegion)];
 }
 
 /** Rejects as decodeImageFile does. */

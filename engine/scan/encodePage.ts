@@ -4,7 +4,8 @@ import { thresholdBitmap } from '@/engine/codecs/bilevel';
 import type { Bitmap } from '@/engine/codecs/bitmap';
 import { convertToGrey } from '@/engine/codecs/channels';
 import { encodeJpeg, type JpegOptions } from '@/engine/codecs/jpeg/encodeJpeg';
-import { convertToYcc, getBounds, splitPlanes, type PlanarImage } from '@/engine/codecs/planes';
+import { getBounds, splitPlanes, type PlanarImage } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { resampleBitmap, resamplePlane } from '@/engine/codecs/resample';
 import { encodeBilevelImage } from '@/engine/images/bilevelImage';
 import { createJpegImage, type EncodedImage } from '@/engine/images/encodedImage';
@@ -51,7 +52,7 @@ function createYccImage(page: Bitmap): PlanarImage {
     height,
     planeCount: planes.length,
     isYcc: true,
-    readPlane: (index, size) => resamplePlane(planes[index], size),
+    readPlanes: (indexes, size) => indexes.map((index) => resamplePlane(planes[index], size)),
   };
 }
 

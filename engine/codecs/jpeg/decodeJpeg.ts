@@ -53,7 +53,7 @@ export function openJpegFrame(frame: JpegFrame): PlanarImage {
     height: frame.height,
     planeCount: frame.components.length,
     isYcc: hasYccTransform(frame),
-    readPlane: (index, size, region) => decodeComponent(frame, index, size, region),
+    readPlanes: (indexes, size, region) => indexes.map((index) => decodeComponent(frame, index, size, region)),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { convertToYcc, extractPlane, type Plane } from '@/engine/codecs/planes';
+import { extractPlane, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { resamplePlane } from '@/engine/codecs/resample';
 import { selectFineness } from './fineness';
 import { analyzePlane, quantizePlane } from './quantization';

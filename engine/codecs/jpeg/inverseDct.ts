@@ -8,8 +8,16 @@ import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from '
 /** Samples per block edge. Below 8, the transform uses only the lowest frequencies, which downsamples the block. */
 export const OUTPUT_BLOCK_SIZES = [1, 2, 4, 8];
 
+/** A JPEG is at most 65,535 samples wide. */
+const MAX_ROW_BLOCK_COUNT = 8192;
+/** One row of blocks: the values of those that have AC coefficients, and the samples of all. */
+const values = new Float64Array(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
+const samples = new Uint8ClampedArray(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
+/** By zigzag index: the quantization step times the gain of the transform. */
+const factors = new Float64Array(BLOCK_LENGTH);
+
 /** The Arai-Agui-Nakajima inverse DCT of each row or each column, in place. */
-function invertEightValues(values: Float64Array, blockCount: number, stride: number): void {
+function invertEightValues(blockCount: number, stride: number): void {
   for (let line = 0; line < 8 * blockCount; line++) {
     const offset = getLineOffset(line, 8, stride);
     const sum04 = values[offset] + values[offset + 4 * stride];
@@ -37,7 +45,7 @@ function invertEightValues(values: Float64Array, blockCount: number, stride: num
 }
 
 /** The even half of `invertEightValues`. */
-function invertFourValues(values: Float64Array, blockCount: number, stride: number): void {
+function invertFourValues(blockCount: number, stride: number): void {
   for (let line = 0; line < 4 * blockCount; line++) {
     const offset = getLineOffset(line, 4, stride);
     const evenSum = values[offset] + values[offset + 2 * stride];
@@ -51,7 +59,7 @@ function invertFourValues(values: Float64Array, blockCount: number, stride: numb
   }
 }
 
-function invertTwoValues(values: Float64Array, blockCount: number, stride: number): void {
+function invertTwoValues(blockCount: number, stride: number): void {
   for (let line = 0; line < 2 * blockCount; line++) {
     const offset = getLineOffset(line, 2, stride);
     const odd = values[offset + stride];
@@ -68,8 +76,8 @@ const INVERSE_TRANSFORMS = new Map([
 ]);
 const ROUNDED_LEVEL_SHIFT = 128.5;
 
-/** Fills each block of `samples`, which is one row of blocks, with its mean. */
-function paintMeans(dcValues: Int16Array, factors: Float64Array, size: number, samples: Uint8ClampedArray): void {
+/** Fills each block of the row with its mean. */
+function paintMeans(dcValues: Int16Array, size: number): void {
   const width = dcValues.length * size;
   for (let column = 0, offset = 0; column < dcValues.length; column++) {
     const value = (dcValues[column] * factors[0] + ROUNDED_LEVEL_SHIFT) | 0;
@@ -79,13 +87,7 @@ function paintMeans(dcValues: Int16Array, factors: Float64Array, size: number, s
 }
 
 /** Dequantizes the blocks from `start` to before `end` that have AC coefficients, and returns their count. */
-function loadBlocks(
-  blocks: BlockGrid,
-  start: number,
-  end: number,
-  factors: Float64Array,
-  values: Float64Array,
-): number {
+function loadBlocks(blocks: BlockGrid, start: number, end: number): number {
   const { dcValues, acStarts, acCounts, acEntries } = blocks;
   let count = 0;
   for (let blockIndex = start; blockIndex < end; blockIndex++) {
@@ -100,39 +102,47 @@ function loadBlocks(
   return count;
 }
 
-/** Writes the blocks that `loadBlocks` selected. `acCounts` and `samples` are one row of blocks. */
-function paintBlocks(values: Float64Array, acCounts: Uint8Array, size: number, samples: Uint8ClampedArray): void {
+/** `size` is even. */
+function paintBlock(base: number, size: number, start: number, width: number): void {
+  for (let y = 0; y < size; y++) {
+    for (let index = base + BLOCK_SIZE * y, end = index + size, offset = start + y * width; index < end;) {
+      samples[offset++] = values[index++] | 0;
+      samples[offset++] = values[index++] | 0;
+    }
+  }
+}
+
+/** Writes the blocks that `loadBlocks` selected. `acCounts` is one row of blocks. */
+function paintBlocks(acCounts: Uint8Array, size: number): void {
   const width = acCounts.length * size;
   for (let column = 0, base = 0; column < acCounts.length; column++) {
     if (acCounts[column] === 0) continue;
-    for (let y = 0, offset = column * size; y < size; y++, offset += width) {
-      for (let x = 0; x < size; x++) samples[offset + x] = values[base + BLOCK_SIZE * y + x] | 0;
-    }
+    paintBlock(base, size, column * size, width);
     base += BLOCK_LENGTH;
   }
 }
 
 /** `blockRect` is in blocks, and `size` is one of OUTPUT_BLOCK_SIZES. */
 export function decodeBlocks({ blocks, quantizationSteps }: JpegComponent, blockRect: Rect, size: number): Plane {
-  const width = (blockRect.width * size) | 0;
-  const plane = createBitmap({ width, height: blockRect.height * size }, 1);
+  const plane = createBitmap({ width: blockRect.width * size, height: blockRect.height * size }, 1);
   const getGain = (frequency: number): number => getButterflyGain((frequency * BLOCK_SIZE) / size);
-  const factors = Float64Array.from(ZIGZAG_POSITIONS, (position, index) => {
-    return (quantizationSteps[index] * getGain(position >> 3) * getGain(position & 7)) / BLOCK_SIZE;
+  ZIGZAG_POSITIONS.forEach((position, index) => {
+    factors[index] = (quantizationSteps[index] * getGain(position >> 3) * getGain(position & 7)) / BLOCK_SIZE;
   });
   const invertLines = INVERSE_TRANSFORMS.get(size);
-  const values = new Float64Array(blockRect.width * BLOCK_LENGTH);
+  const rowSamples = samples.subarray(0, size * plane.width);
   for (let row = 0; row < blockRect.height; row++) {
-    const samples = new Uint8ClampedArray(plane.data.buffer, row * size * width, size * width);
     const rowStart = ((blockRect.y + row) * blocks.columnCount + blockRect.x) | 0;
     const rowEnd = (rowStart + blockRect.width) | 0;
-    paintMeans(blocks.dcValues.subarray(rowStart, rowEnd), factors, size, samples);
-    if (!invertLines) continue;
-    const blockCount = loadBlocks(blocks, rowStart, rowEnd, factors, values);
-    invertLines(values, blockCount, BLOCK_SIZE);
-    invertLines(values, blockCount, 1);
-    paintBlocks(values, blocks.acCounts.subarray(rowStart, rowEnd), size, samples);
-    values.fill(0, 0, blockCount * BLOCK_LENGTH);
+    paintMeans(blocks.dcValues.subarray(rowStart, rowEnd), size);
+    if (invertLines) {
+      const blockCount = loadBlocks(blocks, rowStart, rowEnd);
+      invertLines(blockCount, BLOCK_SIZE);
+      invertLines(blockCount, 1);
+      paintBlocks(blocks.acCounts.subarray(rowStart, rowEnd), size);
+      values.fill(0, 0, blockCount * BLOCK_LENGTH);
+    }
+    plane.data.set(rowSamples, row * rowSamples.length);
   }
   return plane;
 }

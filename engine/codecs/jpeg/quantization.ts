@@ -3,7 +3,7 @@ import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
 import { measureBlocks, type BlockStatistics } from './blockStatistics';
-import { getButterflyGain, transformBlocks } from './forwardDct';
+import { MAX_RUN_BLOCK_COUNT, getButterflyGain, runValues, transformBlocks } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
 import { getQualityScale } from './quantizationSteps';
 
@@ -22,10 +22,10 @@ const MAX_DEAD_ZONE = 0.7;
 const MIN_AC_NORM = 0.9;
 const MAX_OVERSHOOT = 30;
 const LEVEL_SHIFT = 128;
-/** The values of this many blocks stay in the processor's cache from one stage to the next. */
-const MAX_RUN_BLOCK_COUNT = 128;
 /** Roughly the bits that a coefficient of magnitude 1 takes after each number of zeros. */
 const RUN_BITS = Float64Array.from({ length: BLOCK_LENGTH }, (_, zeroRun) => 3 + 1.8 * Math.log2(1 + zeroRun));
+/** By zigzag index: the reciprocal of the quantization step times the gain of the transform. */
+const factors = new Float64Array(BLOCK_LENGTH);
 
 /** Repeats the last row and column, to fill whole blocks. */
 function padPlane({ width, height, data }: Plane): Plane {
@@ -40,13 +40,7 @@ function padPlane({ width, height, data }: Plane): Plane {
 }
 
 /** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
-function quantizeMeans(
-  start: number,
-  end: number,
-  means: Float32Array,
-  factors: Float64Array,
-  dcValues: Int16Array,
-): void {
+function quantizeMeans(start: number, end: number, means: Float32Array, dcValues: Int16Array): void {
   for (let index = start; index < end; index++) {
     const rounding = 0.5 + 0.499 * (Number(means[index] === 255) - Number(means[index] === 0));
     dcValues[index] = Math.floor((means[index] - LEVEL_SHIFT) * BLOCK_LENGTH * factors[0] + rounding);
@@ -64,37 +58,31 @@ function listDetailedBlocks(variances: Float32Array, minVariance: number, blockI
 }
 
 /** White and black are pushed past their limit: the decoder clips them back, and with them the ringing around text. */
-function loadBlocks(
-  run: Int32Array,
-  samples: Uint8Array,
-  columnCount: number,
-  means: Float32Array,
-  values: Float64Array,
-): void {
-  const width = columnCount * BLOCK_SIZE;
+function overshootSample(sample: number, black: number, white: number): number {
+  if (sample >= 254) return white;
+  return sample === 0 ? black : sample;
+}
+
+/** A row of a block is two of `words`. */
+function loadBlocks(run: Int32Array, words: Int32Array, columnCount: number, means: Float32Array): void {
   for (let position = 0, index = 0; position < run.length; position++) {
     const blockIndex = run[position];
     const white = 255 + Math.min(MAX_OVERSHOOT, (255 - means[blockIndex]) | 0);
     const black = 0 - Math.min(MAX_OVERSHOOT, means[blockIndex] | 0);
     const column = blockIndex % columnCount;
-    const offset = (blockIndex - column) * BLOCK_LENGTH + column * BLOCK_SIZE;
-    for (let sampleIndex = 0; sampleIndex < BLOCK_LENGTH; sampleIndex++) {
-      let sample = samples[offset + (sampleIndex >> 3) * width + (sampleIndex & 7)];
-      if (sample >= 254) sample = white;
-      if (sample === 0) sample = black;
-      values[index++] = sample - LEVEL_SHIFT;
+    const offset = 2 * ((blockIndex - column) * BLOCK_SIZE + column);
+    for (let wordIndex = 0; wordIndex < 2 * BLOCK_SIZE; wordIndex++) {
+      const word = words[offset + (wordIndex & ~1) * columnCount + (wordIndex & 1)];
+      runValues[index++] = overshootSample(word & 0xff, black, white) - LEVEL_SHIFT;
+      runValues[index++] = overshootSample((word >> 8) & 0xff, black, white) - LEVEL_SHIFT;
+      runValues[index++] = overshootSample((word >> 16) & 0xff, black, white) - LEVEL_SHIFT;
+      runValues[index++] = overshootSample(word >>> 24, black, white) - LEVEL_SHIFT;
     }
   }
 }
 
 /** Ends each block where the error removed by its coefficients most exceeds the bits that they take. */
-function quantizeBlocks(
-  run: Int32Array,
-  values: Float64Array,
-  factors: Float64Array,
-  sensitivities: Float32Array,
-  blocks: BlockGrid,
-): void {
+function quantizeBlocks(run: Int32Array, sensitivities: Float32Array, blocks: BlockGrid): void {
   for (let position = 0, base = 0; position < run.length; position++, base += BLOCK_LENGTH) {
     const bitsPerError = BITS_PER_SQUARED_STEP * sensitivities[run[position]] ** SENSITIVITY_EXPONENT;
     const deadZone = Math.min(MAX_DEAD_ZONE, 0.5 + 1 / bitsPerError);
@@ -102,7 +90,7 @@ function quantizeBlocks(
     let end = blocks.acEntryCount;
     let bestEnd = end;
     for (let index = 1, previousIndex = 0, gain = 0; index < BLOCK_LENGTH; index++) {
-      const value = values[base + ZIGZAG_POSITIONS[index]] * factors[index];
+      const value = runValues[base + ZIGZAG_POSITIONS[index]] * factors[index];
       const magnitude = Math.abs(value);
       if (magnitude < deadZone) continue;
       const rounded = (magnitude + 0.5) | 0;
@@ -113,7 +101,7 @@ function quantizeBlocks(
       bestEnd = end;
       gain = 0;
     }
-    blocks.endBlock(run[position], Math.round(values[base] * factors[0]) | 0, bestEnd);
+    blocks.endBlock(run[position], Math.round(runValues[base] * factors[0]) | 0, bestEnd);
   }
 }
 
@@ -128,21 +116,19 @@ export function quantizePlane(
   { padded, means, variances, sensitivities }: AnalyzedPlane,
   steps: Uint16Array,
 ): BlockGrid {
-  const factors = Float64Array.from(
-    ZIGZAG_POSITIONS,
-    (position, index) =>
-      1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]),
-  );
+  ZIGZAG_POSITIONS.forEach((position, index) => {
+    factors[index] = 1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]);
+  });
   const blocks = new BlockGrid({ width: (padded.width / BLOCK_SIZE) | 0, height: (padded.height / BLOCK_SIZE) | 0 });
-  processRanges(blocks.blockCount, quantizeMeans, means, factors, blocks.dcValues);
+  processRanges(blocks.blockCount, quantizeMeans, means, blocks.dcValues);
   const blockIndexes = new Int32Array(blocks.blockCount);
   const detailedCount = listDetailedBlocks(variances, (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH, blockIndexes);
-  const values = new Float64Array(MAX_RUN_BLOCK_COUNT * BLOCK_LENGTH);
+  const words = new Int32Array(padded.data.buffer);
   for (let start = 0; start < detailedCount; start += MAX_RUN_BLOCK_COUNT) {
     const run = blockIndexes.subarray(start, Math.min(detailedCount, start + MAX_RUN_BLOCK_COUNT));
-    loadBlocks(run, padded.data, blocks.columnCount, means, values);
-    transformBlocks(values, run.length);
-    quantizeBlocks(run, values, factors, sensitivities, blocks);
+    loadBlocks(run, words, blocks.columnCount, means);
+    transformBlocks(run.length);
+    quantizeBlocks(run, sensitivities, blocks);
   }
   return blocks;
 }

@@ -1,5 +1,4 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
-import { lookUpSamples } from '@/engine/codecs/planes';
 import { collectColors } from './colorTable';
 import { MAX_PALETTE_COLOR_COUNT, type IndexedBitmap } from './palette';
 
@@ -42,6 +41,11 @@ function addWeights(indices: Uint16Array, width: number, weights: Int32Array): I
     weights[index] += isFlat ? FLAT_PIXEL_WEIGHT : 1;
   }
   return weights;
+}
+
+function lookUpSamples(samples: Uint16Array, table: Uint8Array, output: Uint8Array): Uint8Array {
+  for (let index = 0; index < samples.length; index++) output[index] = table[samples[index]];
+  return output;
 }
 
 function findHeaviestMember(members: Uint16Array, weights: Int32Array): number {

@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
-import { convertToYcc, getBounds, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { getBounds, readComponents, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { createPlanarImage } from '@/engine/codecs/resample';
 import { getDeviceColorSpace, type EncodedImage } from '@/engine/images/encodedImage';
 import { convertToRgb, loadColorTable } from '@/engine/images/pdf/colorTable';
@@ -80,7 +81,7 @@ export class ContinuousEncoder implements StreamEncoder {
   }
 
   private readOpacities(size: Size): Plane {
-    return this.getPlanarImage().readPlane(0, size, getBounds(this.input.source));
+    return this.getPlanarImage().readPlanes([0], size, getBounds(this.input.source))[0];
   }
 
   private getPlanarImage(): PlanarImage {

@@ -1,12 +1,6 @@
 import { MAX_JPEG_LENGTH, encodeJpegPlanes } from '@/engine/codecs/jpeg/encodeJpeg';
-import {
-  convertToYcc,
-  interleavePlanes,
-  mapSamples,
-  readPlanes,
-  type PlanarImage,
-  type Plane,
-} from '@/engine/codecs/planes';
+import { interleavePlanes, mapSamples, readAllPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { getQualityScale } from '@/engine/codecs/jpeg/quantizationSteps';
 import { quantizeColors } from '@/engine/codecs/png/quantizeColors';
 import { createJpegImage, getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
@@ -77,6 +71,6 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
 
 /** Luma and chroma are resampled as they are, with no conversion to components and back. */
 export function encodePlanarImage(image: PlanarImage, geometry: ImageGeometry, options: LossyOptions): EncodedImage {
-  const planes = readPlanes(image, geometry.size, geometry.region);
+  const planes = readAllPlanes(image, geometry.size, geometry.region);
   return image.isYcc ? encodeAsJpeg(planes, true, options) : encodeComponents(planes, options);
 }

@@ -41,20 +41,20 @@ export function sampleRows(data: Uint8Array, height: number): { data: Uint8Array
 export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
   const rows = getStripRows(height);
   if (!rows) return image;
-  const readPlane = (planeIndex: number, size: Size, region: Rect): Plane => {
+  const readPlanes = (planeIndexes: number[], size: Size, region: Rect): Plane[] => {
     const stripSize = { width: size.width, height: size.height / rows.length };
     const scale = region.height / height;
     const strips = rows.map((row) =>
-      image.readPlane(planeIndex, stripSize, { ...region, y: region.y + row * scale, height: STRIP_HEIGHT * scale }),
+      image.readPlanes(planeIndexes, stripSize, { ...region, y: region.y + row * scale, height: STRIP_HEIGHT * scale }),
     );
-    return {
+    return planeIndexes.map((_, index) => ({
       width: size.width,
       height: size.height,
       channelCount: 1,
-      data: concatBytes(strips.map(({ data }) => data)),
-    };
+      data: concatBytes(strips.map((planes) => planes[index].data)),
+    }));
   };
-  return { ...image, readPlane };
+  return { ...image, readPlanes };
 }
 
 /** Estimates the bytes of `encodeImage(image, size)`. */

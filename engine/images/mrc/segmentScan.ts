@@ -1,5 +1,6 @@
 import type { Rect, Size } from '@/domain/geometry';
-import { convertToYcc, mapSamples, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { mapSamples, readAllPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
+import { convertToYcc } from '@/engine/codecs/ycc';
 import { encodeStencilImage } from '@/engine/images/bilevelImage';
 import type { EncodedImage } from '@/engine/images/encodedImage';
 import { MASK_BLOCK_SIZE, divideSize, halvePlane } from './blocks';
@@ -42,9 +43,8 @@ function getInkShare({ data }: Plane): number {
 }
 
 function readYccPlanes(image: PlanarImage, planeIndexes: number[], size: Size, region: Rect): Plane[] {
-  const readPlane = (planeIndex: number): Plane => image.readPlane(planeIndex, size, region);
-  if (image.isYcc || image.planeCount === 1) return planeIndexes.map(readPlane);
-  return convertToYcc([0, 1, 2].map(readPlane)).filter((_, planeIndex) => planeIndexes.includes(planeIndex));
+  if (image.isYcc || image.planeCount === 1) return image.readPlanes(planeIndexes, size, region);
+  return convertToYcc(readAllPlanes(image, size, region)).filter((_, index) => planeIndexes.includes(index));
 }
 
 function invertPlane(plane: Plane): Plane {
@@ -67,7 +67,7 @@ function separateChroma(
 export function readPageClass(image: PlanarImage, { region, maskSize }: SegmentationOptions): PageClass | null {
   // Green is close enough to luma, and a third of the work.
   const planeIndex = image.isYcc || image.planeCount === 1 ? 0 : 1;
-  return classifyPage(image.readPlane(planeIndex, divideSize(maskSize, MASK_BLOCK_SIZE), region));
+  return classifyPage(image.readPlanes([planeIndex], divideSize(maskSize, MASK_BLOCK_SIZE), region)[0]);
 }
 
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */

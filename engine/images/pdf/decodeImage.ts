@@ -124,7 +124,12 @@ function openSamples(samples: Uint8Array, source: ImageSource): PlanarImage {
   const maxValue = 2 ** Math.min(8, bitsPerComponent) - 1;
   if (!palette) {
     const scaled = maxValue === 255 ? values : mapSamples(values, (value) => (value * 255) / maxValue);
-    return createInterleavedImage(scaled, source, componentCount);
+    return createInterleavedImage({
+      width,
+      height,
+      channelCount: componentCount as Bitmap['channelCount'],
+      data: scaled,
+    });
   }
   const [start, end] = source.decodeRanges ?? [0, maxValue];
   const getIndex = (value: number): number =>
@@ -140,5 +145,5 @@ function openSamples(samples: Uint8Array, source: ImageSource): PlanarImage {
 export function openPlanes(image: ContinuousImage, source: ImageSource): PlanarImage {
   if (image.kind === 'jpeg') return openJpegFrame(image.frame);
   if (image.kind === 'samples') return openSamples(image.samples, source);
-  return createInterleavedImage(image.bitmap.data, image.bitmap, image.bitmap.channelCount);
+  return createInterleavedImage(image.bitmap);
 }

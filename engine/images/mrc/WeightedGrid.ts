@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
 import { createBitmap } from '@/engine/codecs/channels';
+import { processIndexes, retainClass } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { divideSize } from './blocks';
 
@@ -26,32 +27,40 @@ export class WeightedGrid {
   private computeMeans(priorWeight: number): Float32Array {
     const { sums, weights, size } = this;
     if (sums.length === 1) return Float32Array.of(weights[0] > 0 ? sums[0] / weights[0] : 0);
-    const coarse = this.halveGrid();
+    const coarse = new WeightedGrid(divideSize(size, 2));
+    processIndexes(size.height, addRowToCoarseGrid, sums, size.width | 0, coarse.sums);
+    processIndexes(size.height, addRowToCoarseGrid, weights, size.width | 0, coarse.weights);
     const priors = coarse.computeMeans(priorWeight);
     const means = new Float32Array(sums.length);
-    for (let y = 0, index = 0; y < size.height; y++) {
-      const nearRow = (y >> 1) * coarse.size.width;
-      const farRow = getFarCell(y, coarse.size.height) * coarse.size.width;
-      for (let x = 0; x < size.width; x++, index++) {
-        const farX = getFarCell(x, coarse.size.width);
-        const nearSum = 3 * priors[nearRow + (x >> 1)] + priors[nearRow + farX];
-        const prior = (3 * nearSum + 3 * priors[farRow + (x >> 1)] + priors[farRow + farX]) / 16;
-        means[index] = (sums[index] + priorWeight * prior) / (weights[index] + priorWeight);
-      }
-    }
+    processIndexes(size.height, computeRowMeans, sums, weights, size.width | 0, priors, priorWeight, means);
     return means;
   }
+}
 
-  private halveGrid(): WeightedGrid {
-    const coarse = new WeightedGrid(divideSize(this.size, 2));
-    for (let y = 0, index = 0; y < this.size.height; y++) {
-      for (let x = 0; x < this.size.width; x++, index++) {
-        const coarseIndex = (y >> 1) * coarse.size.width + (x >> 1);
-        coarse.sums[coarseIndex] += this.sums[index];
-        coarse.weights[coarseIndex] += this.weights[index];
-      }
-    }
-    return coarse;
+retainClass(new WeightedGrid({ width: 0, height: 0 }));
+
+function addRowToCoarseGrid(y: number, values: Float32Array, width: number, coarseValues: Float32Array): void {
+  const coarseOffset = (y >> 1) * ((width + 1) >> 1);
+  for (let x = 0, index = y * width; x < width; x++, index++) coarseValues[coarseOffset + (x >> 1)] += values[index];
+}
+
+function computeRowMeans(
+  y: number,
+  sums: Float32Array,
+  weights: Float32Array,
+  width: number,
+  priors: Float32Array,
+  priorWeight: number,
+  means: Float32Array,
+): void {
+  const coarseWidth = (width + 1) >> 1;
+  const nearRow = (y >> 1) * coarseWidth;
+  const farRow = getFarCell(y, (priors.length / coarseWidth) | 0) * coarseWidth;
+  for (let x = 0, index = y * width; x < width; x++, index++) {
+    const farX = getFarCell(x, coarseWidth);
+    const nearSum = 3 * priors[nearRow + (x >> 1)] + priors[nearRow + farX];
+    const prior = (3 * nearSum + 3 * priors[farRow + (x >> 1)] + priors[farRow + farX]) / 16;
+    means[index] = (sums[index] + priorWeight * prior) / (weights[index] + priorWeight);
   }
 }
 

@@ -2,6 +2,7 @@ import type { Size } from '@/domain/geometry';
 import { getBilevelRowLength } from '@/engine/codecs/bilevel';
 import type { BilevelBitmap } from '@/engine/codecs/bitmap';
 import { createBitmap } from '@/engine/codecs/channels';
+import { WORD_BYTES, createDataView } from '@/engine/codecs/integers';
 import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BLOCK_SHIFT, BLOCK_SIZE, divideSize } from './blocks';
@@ -37,50 +38,41 @@ export function measureCoverage(mask: BilevelBitmap): Plane {
   return coverage;
 }
 
-/** Writes 1 for each sample of row `y` that is covered or has a covered sample among its eight neighbours. */
-function dilateRow(y: number, coverage: Uint8Array, width: number, membership: Uint8Array): void {
+/**
+ * Appends, from `startIndex`, each sample of row `y` that is covered or has a covered sample among its eight
+ * neighbours. Returns the next index.
+ */
+function listRowMembers(y: number, coverage: DataView, width: number, region: InkRegion, startIndex: number): number {
+  const { membership, offsets, blocks } = region;
   const start = y * width;
   const end = start + width;
   const above = y > 0 ? width : 0;
-  const below = end < coverage.length ? width : 0;
-  for (let offset = start; offset < end; offset++) {
-    if ((coverage[offset - above] | coverage[offset] | coverage[offset + below]) === 0) continue;
-    membership[Math.max(start, offset - 1)] = membership[offset] = membership[Math.min(end - 1, offset + 1)] = 1;
-  }
-}
-
-/** Appends the members in row `y` to `offsets` and `blocks` from `startIndex`, and returns the next index. */
-function listRowMembers(
-  y: number,
-  membership: Uint8Array,
-  width: number,
-  offsets: Int32Array,
-  blocks: Int32Array,
-  startIndex: number,
-): number {
+  const below = end < membership.length ? width : 0;
   const firstBlock = (y >> BLOCK_SHIFT) * ((width + BLOCK_SIZE - 1) >> BLOCK_SHIFT);
   let index = startIndex;
-  for (let x = 0, offset = y * width; x < width; x++, offset++) {
-    if (membership[offset] === 0) continue;
-    offsets[index] = offset;
-    blocks[index++] = firstBlock + (x >> BLOCK_SHIFT);
+  for (let wordStart = start, member = start; wordStart < end; wordStart += WORD_BYTES) {
+    const offset = Math.min(wordStart, end - WORD_BYTES);
+    const word = coverage.getInt32(offset - above) | coverage.getInt32(offset) | coverage.getInt32(offset + below);
+    if (word === 0) continue;
+    // Every sample of a word between two covered ones is a neighbour of one of them.
+    const firstCovered = offset + (Math.clz32(word) >> 3);
+    const lastCovered = offset + (Math.clz32(word & -word) >> 3);
+    for (member = Math.max(member, firstCovered - 1); member <= lastCovered + 1 && member < end; member++) {
+      membership[member] = 1;
+      offsets[index] = member;
+      blocks[index++] = firstBlock + ((member - start) >> BLOCK_SHIFT);
+    }
   }
   return index;
 }
 
-function countMembers(membership: Uint8Array): number {
+export function findInkRegion({ width, height, data }: Plane): InkRegion {
+  // The lists have room for every sample, but memory that is never written is not committed.
+  const [offsets, blocks] = [new Int32Array(data.length), new Int32Array(data.length)];
+  const gridSize = divideSize({ width, height }, BLOCK_SIZE);
+  const region = { gridSize, coverage: data, membership: new Uint8Array(data.length), offsets, blocks };
+  const coverage = createDataView(data);
   let count = 0;
-  for (let offset = 0; offset < membership.length; offset++) count += membership[offset];
-  return count;
-}
-
-export function findInkRegion(coverage: Plane): InkRegion {
-  const width = coverage.width | 0;
-  const membership = new Uint8Array(coverage.data.length);
-  processIndexes(coverage.height, dilateRow, coverage.data, width, membership);
-  const offsets = new Int32Array(countMembers(membership));
-  const blocks = new Int32Array(offsets.length);
-  for (let y = 0, index = 0; y < coverage.height; y++)
-    index = listRowMembers(y, membership, width, offsets, blocks, index);
-  return { gridSize: divideSize(coverage, BLOCK_SIZE), coverage: coverage.data, membership, offsets, blocks };
+  for (let y = 0; y < height; y++) count = listRowMembers(y, coverage, width | 0, region, count);
+  return { ...region, offsets: offsets.subarray(0, count), blocks: blocks.subarray(0, count) };
 }

@@ -28,6 +28,8 @@ export interface ScanLayers {
   foreground: Plane[];
 }
 
+/** A whole block must fit in subsampled chroma. */
+const MIN_MASK_LENGTH = 2 * MASK_BLOCK_SIZE;
 /** Of the inked blocks. */
 const MAX_PICTURE_SHARE = 0.1;
 const MAX_LOW_RESOLUTION_PICTURE_SHARE = 0.3;
@@ -73,6 +75,7 @@ export function readPageClass(image: PlanarImage, { region, maskSize }: Segmenta
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */
 export function segmentScan(image: PlanarImage, options: SegmentationOptions): ScanLayers | null {
   const { region, maskSize, isLowResolution } = options;
+  if (Math.min(maskSize.width, maskSize.height) < MIN_MASK_LENGTH) return null;
   const pageClass = readPageClass(image, options);
   if (!pageClass || (pageClass.isTextured && !isLowResolution)) return null;
 

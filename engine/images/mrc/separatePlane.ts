@@ -1,6 +1,7 @@
-import { processRanges } from '@/engine/codecs/kernels';
+import { LANE_MASK, createDataView } from '@/engine/codecs/integers';
+import { processIndexes, processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
-import { BLOCK_SHIFT, BLOCK_SIZE } from './blocks';
+import { BLOCK_SIZE, getBlockStart } from './blocks';
 import { FULL_COVERAGE, type InkRegion } from './inkRegion';
 import { WeightedGrid } from './WeightedGrid';
 
@@ -34,23 +35,38 @@ interface BlockColors {
   paper: Uint8Array;
 }
 
+function sumBytes(word: number): number {
+  const sums = (word & LANE_MASK) + ((word >> 8) & LANE_MASK);
+  return (sums & 0xffff) + (sums >> 16);
+}
+
+function collectPaperRow(
+  row: number,
+  source: DataView,
+  membership: DataView,
+  width: number,
+  height: number,
+  { sums, weights }: WeightedGrid,
+): void {
+  const columnCount = Math.ceil(width / BLOCK_SIZE);
+  const rowOffset = getBlockStart(row, height) * width;
+  for (let column = 0, block = row * columnCount; column < columnCount; column++, block++) {
+    let sum = 0;
+    let counts = 0;
+    for (let y = 0, offset = rowOffset + getBlockStart(column, width); y < BLOCK_SIZE; y++, offset += width) {
+      const paperFlags = membership.getInt32(offset, true) ^ 0x01010101;
+      sum += sumBytes(source.getInt32(offset, true) & Math.imul(paperFlags, 255));
+      counts += paperFlags;
+    }
+    sums[block] = sum;
+    weights[block] = sumBytes(counts);
+  }
+}
+
 function collectPaper({ width, height, data }: Plane, { gridSize, membership }: InkRegion): WeightedGrid {
   const grid = new WeightedGrid(gridSize);
-  const { sums, weights } = grid;
-  for (let y = 0; y < height; y++) {
-    const rowEnd = (y + 1) * width;
-    for (let offset = y * width, block = (y >> BLOCK_SHIFT) * gridSize.width; offset < rowEnd; block++) {
-      let sum = 0;
-      let count = 0;
-      for (const end = Math.min(rowEnd, offset + BLOCK_SIZE); offset < end; offset++) {
-        if (membership[offset] !== 0) continue;
-        sum += data[offset];
-        count++;
-      }
-      sums[block] += sum;
-      weights[block] += count;
-    }
-  }
+  const [source, flags] = [data, membership].map(createDataView);
+  processIndexes(gridSize.height, collectPaperRow, source, flags, width | 0, height | 0, grid);
   return grid;
 }
 
@@ -109,17 +125,6 @@ function sumNeighbourhood(values: Int16Array, offset: number, width: number): nu
   return sum;
 }
 
-function markEdgeBlocks(
-  start: number,
-  end: number,
-  { coverage, offsets, blocks }: InkRegion,
-  hasEdge: Uint8Array,
-): void {
-  for (let index = start; index < end; index++) {
-    if (coverage[offsets[index]] < FULL_COVERAGE) hasEdge[blocks[index]] = 1;
-  }
-}
-
 function markMisfits(
   start: number,
   end: number,
@@ -139,26 +144,22 @@ function markMisfits(
   }
 }
 
-function findMisfits(residuals: Int16Array, width: number, region: InkRegion, colors: BlockColors): Uint8Array {
-  const hasEdge = new Uint8Array(colors.ink.length);
-  const misfits = new Uint8Array(colors.ink.length);
-  processRanges(region.offsets.length, markEdgeBlocks, region, hasEdge);
-  processRanges(region.offsets.length, markMisfits, residuals, width | 0, region, colors, hasEdge, misfits);
-  return misfits;
-}
-
+/** Also sets `hasEdge` for each block that the mask does not cover whole. */
 function computeResiduals(
-  { data }: Plane,
+  start: number,
+  end: number,
+  data: Uint8Array,
   { coverage, offsets, blocks }: InkRegion,
   { ink, paper }: BlockColors,
-): Int16Array {
-  const residuals = new Int16Array(data.length);
-  for (let index = 0; index < offsets.length; index++) {
+  residuals: Int16Array,
+  hasEdge: Uint8Array,
+): void {
+  for (let index = start; index < end; index++) {
     const offset = offsets[index];
     const block = blocks[index];
     residuals[offset] = data[offset] - paper[block] - ((ink[block] - paper[block]) * coverage[offset]) / FULL_COVERAGE;
+    if (coverage[offset] < FULL_COVERAGE) hasEdge[block] = 1;
   }
-  return residuals;
 }
 
 function measureMeanContrast({ blocks }: InkRegion, { ink, paper }: BlockColors): number {
@@ -173,29 +174,41 @@ function measureMeanContrast({ blocks }: InkRegion, { ink, paper }: BlockColors)
 
 /** In a misfit block the background keeps the residual, such as a faint stroke that touches a dark one. */
 function removeInk(
-  source: Plane,
+  start: number,
+  end: number,
   { offsets, blocks }: InkRegion,
   paper: Uint8Array,
   residuals: Int16Array,
   misfits: Uint8Array,
-): Plane {
-  const background = { ...source, data: source.data.slice() };
-  const samples = new Uint8ClampedArray(background.data.buffer);
-  for (let index = 0; index < offsets.length; index++) {
+  samples: Uint8ClampedArray,
+): void {
+  for (let index = start; index < end; index++) {
     samples[offsets[index]] = paper[blocks[index]] + misfits[blocks[index]] * residuals[offsets[index]];
   }
-  return background;
 }
 
 function fitLayers(source: Plane, region: InkRegion, paperGrid: WeightedGrid): SeparatedPlane {
   const paper = paperGrid.interpolateMeans(PAPER_PRIOR_WEIGHT).data;
   const ink = estimateInk(source, region, paper);
   const colors = { ink: ink.data, paper };
-  const residuals = computeResiduals(source, region, colors);
-  const misfits = findMisfits(residuals, source.width, region, colors);
+  const memberCount = region.offsets.length;
+  const residuals = new Int16Array(source.data.length);
+  const [hasEdge, misfits] = [new Uint8Array(paper.length), new Uint8Array(paper.length)];
+  const background = { ...source, data: source.data.slice() };
+  processRanges(memberCount, computeResiduals, source.data, region, colors, residuals, hasEdge);
+  processRanges(memberCount, markMisfits, residuals, source.width | 0, region, colors, hasEdge, misfits);
+  processRanges(
+    memberCount,
+    removeInk,
+    region,
+    paper,
+    residuals,
+    misfits,
+    new Uint8ClampedArray(background.data.buffer),
+  );
   return {
     source,
-    background: removeInk(source, region, paper, residuals, misfits),
+    background,
     ink,
     misfits: { ...ink, data: misfits },
     meanContrast: measureMeanContrast(region, colors),

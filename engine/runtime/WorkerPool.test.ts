@@ -9,7 +9,9 @@ async function measureConcurrency(workerCount: number, memoryBytesPerTask: numbe
   );
   let runningCount = 0;
   const task = { name: 'count', run: (countAtStart: number) => (runningCount--, countAtStart) };
-  const tasks = Array.from({ length: 8 }, () => pool.runTask(task, () => ++runningCount, memoryBytesPerTask));
+  const tasks = Array.from({ length: 8 }, () =>
+    pool.runTask(task, () => ++runningCount, { memoryBytes: memoryBytesPerTask }),
+  );
   return Math.max(...(await Promise.all(tasks)));
 }
 

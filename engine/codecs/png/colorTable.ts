@@ -1,37 +1,49 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { RANGE_LENGTH, retainClass } from '@/engine/codecs/kernels';
 
 const HASH_MULTIPLIER = 0x9e3779b1;
 const EMPTY_SLOT = -1;
 
-/** Fills a hash table with the colours. Returns their count, or null if `colors` has no room for all of them. */
-function indexPixels(
-  data: Uint8Array,
-  channelCount: number,
-  indices: Uint8Array | Uint16Array,
-  slotColors: Int32Array,
-  slotIndices: Uint16Array,
-  colors: Uint8Array,
-): number | null {
-  let colorCount = 0;
-  for (let index = 0, offset = 0, slot = 0; index < indices.length; index++, offset += channelCount) {
-    // A grey value is read three times.
-    const color = (data[offset] << 16) | (data[offset + (channelCount >> 1)] << 8) | data[offset + channelCount - 1];
-    if (slotColors[slot] !== color) {
-      slot = Math.imul(color, HASH_MULTIPLIER) >>> (Math.clz32(slotColors.length) + 1);
-      do slot = (slot + 1) & (slotColors.length - 1);
-      while (slotColors[slot] !== color && slotColors[slot] !== EMPTY_SLOT);
-      if (slotColors[slot] === EMPTY_SLOT) {
-        if (colorCount * channelCount === colors.length) return null;
-        for (let channel = 0; channel < channelCount; channel++) {
-          colors[colorCount * channelCount + channel] = data[offset + channel];
-        }
-        slotColors[slot] = color;
-        slotIndices[slot] = colorCount++;
-      }
-    }
-    indices[index] = slotIndices[slot];
+/** The samples and the colour indexes of one range of pixels. */
+const rangeSamples = new Uint8Array(3 * RANGE_LENGTH);
+const rangeIndices = new Uint16Array(RANGE_LENGTH);
+
+/** A hash table that numbers 24-bit colours in the order in which it first sees them. */
+class ColorTable {
+  readonly colors: number[] = [];
+  private readonly slotColors: Int32Array;
+  private readonly slotIndices: Uint16Array;
+
+  constructor(capacity: number) {
+    this.slotColors = new Int32Array(1 << (33 - Math.clz32(capacity))).fill(EMPTY_SLOT);
+    this.slotIndices = new Uint16Array(this.slotColors.length);
   }
-  return colorCount;
+
+  getIndex(color: number): number {
+    const { slotColors, slotIndices } = this;
+    let slot = Math.imul(color, HASH_MULTIPLIER) >>> (Math.clz32(slotColors.length) + 1);
+    do slot = (slot + 1) & (slotColors.length - 1);
+    while (slotColors[slot] !== color && slotColors[slot] !== EMPTY_SLOT);
+    if (slotColors[slot] === EMPTY_SLOT) {
+      slotColors[slot] = color;
+      slotIndices[slot] = this.colors.push(color) - 1;
+    }
+    return slotIndices[slot];
+  }
+}
+
+retainClass(new ColorTable(0));
+
+function indexRange(pixelCount: number, channelCount: number, table: ColorTable): void {
+  for (let pixel = 0, offset = 0, runColor = EMPTY_SLOT, runIndex = 0; pixel < pixelCount; pixel++) {
+    // A grey value is read three times.
+    const redAndGreen = (rangeSamples[offset] << 8) | rangeSamples[offset + (channelCount >> 1)];
+    offset += channelCount;
+    const color = (redAndGreen << 8) | rangeSamples[offset - 1];
+    if (color !== runColor) runIndex = table.getIndex(color);
+    runColor = color;
+    rangeIndices[pixel] = runIndex;
+  }
 }
 
 /**
@@ -43,10 +55,18 @@ export function collectColors(
   maxColorCount: number,
   indices: Uint8Array | Uint16Array,
 ): Uint8Array | null {
-  const capacity = Math.min(maxColorCount, indices.length);
-  const slotColors = new Int32Array(1 << (33 - Math.clz32(capacity))).fill(EMPTY_SLOT);
-  const slotIndices = new Uint16Array(slotColors.length);
-  const colors = new Uint8Array(capacity * channelCount);
-  const colorCount = indexPixels(data, channelCount, indices, slotColors, slotIndices, colors);
-  return colorCount === null ? null : colors.slice(0, colorCount * channelCount);
+  const table = new ColorTable(Math.min(maxColorCount + RANGE_LENGTH, indices.length));
+  for (let start = 0; start < indices.length; start += RANGE_LENGTH) {
+    const end = Math.min(indices.length, start + RANGE_LENGTH);
+    rangeSamples.set(data.subarray(start * channelCount, end * channelCount));
+    indexRange(end - start, channelCount, table);
+    if (table.colors.length > maxColorCount) return null;
+    indices.set(rangeIndices.subarray(0, end - start), start);
+  }
+  const colors = new Uint8Array(table.colors.length * channelCount);
+  table.colors.forEach((color, index) => {
+    for (let channel = 0; channel < channelCount; channel++)
+      colors[index * channelCount + channel] = color >> (16 - 8 * channel);
+  });
+  return colors;
 }

@@ -7,7 +7,7 @@ import { quantizeColors } from './quantizeColors';
 const SIZE = { width: 128, height: 64 };
 
 function quantizeToBitmap(bitmap: Bitmap, maxError: number) {
-  const { palette, indices, channelCount } = quantizeColors(bitmap, maxError)!;
+  const { palette, indices, channelCount } = quantizeColors(bitmap, [maxError])!;
   return drawBitmap(bitmap, (x, y) => {
     const offset = indices[y * bitmap.width + x] * channelCount;
     return [...palette.subarray(offset, offset + channelCount)];
@@ -39,7 +39,7 @@ describe('quantizeColors', () => {
     expect(
       quantizeColors(
         drawBitmap(SIZE, (x) => [2 * x]),
-        5,
+        [5],
       )?.palette,
     ).toHaveLength(16);
   });
@@ -48,7 +48,7 @@ describe('quantizeColors', () => {
     expect(
       quantizeColors(
         drawBitmap(SIZE, (x, y) => [2 * x, 4 * y, 0]),
-        1,
+        [1],
       ),
     ).toBeNull();
   });

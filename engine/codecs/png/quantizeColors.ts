@@ -1,4 +1,5 @@
 import type { Bitmap } from '@/engine/codecs/bitmap';
+import { processIndexes, processRanges } from '@/engine/codecs/kernels';
 import { collectColors } from './colorTable';
 import { MAX_PALETTE_COLOR_COUNT, type IndexedBitmap } from './palette';
 
@@ -34,18 +35,21 @@ interface ChannelStatistics {
   peakError: number;
 }
 
-function addWeights(indices: Uint16Array, width: number, weights: Int32Array): Int32Array {
-  for (let offset = 0; offset < indices.length; offset++) {
-    const index = indices[offset];
-    const isFlat = offset >= width && indices[offset - 1] === index && indices[offset - width] === index;
-    weights[index] += isFlat ? FLAT_PIXEL_WEIGHT : 1;
+/** A run of one colour is added at once. */
+function addRowWeights(y: number, indices: Uint16Array, width: number, weights: Int32Array): void {
+  const above = y > 0 ? width : 0;
+  for (let offset = y * width, end = offset + width; offset < end;) {
+    const index = indices[offset++];
+    let weight = 1;
+    for (; offset < end && indices[offset] === index; offset++) {
+      weight += indices[offset - above] === index ? FLAT_PIXEL_WEIGHT : 1;
+    }
+    weights[index] += weight;
   }
-  return weights;
 }
 
-function lookUpSamples(samples: Uint16Array, table: Uint8Array, output: Uint8Array): Uint8Array {
-  for (let index = 0; index < samples.length; index++) output[index] = table[samples[index]];
-  return output;
+function mapIndices(start: number, end: number, indices: Uint16Array, table: Uint8Array, output: Uint8Array): void {
+  for (let offset = start; offset < end; offset++) output[offset] = table[indices[offset]];
 }
 
 function findHeaviestMember(members: Uint16Array, weights: Int32Array): number {
@@ -158,19 +162,23 @@ function clusterColors(histogram: Histogram, maxSquaredError: number, maxPeakErr
 
 /**
  * Maps a grey or RGB bitmap, without dithering, to the fewest colours whose root mean square error per channel is
- * at most `maxError`. Returns null if 256 colours are not enough.
+ * within the first of `maxErrors` that 256 colours can meet. Returns null if they meet none.
  */
-export function quantizeColors(bitmap: Bitmap, maxError: number): IndexedBitmap | null {
+export function quantizeColors(bitmap: Bitmap, maxErrors: number[]): IndexedBitmap | null {
   const { width, height, channelCount } = bitmap;
   const sourceIndices = new Uint16Array(width * height);
   const colors = collectColors(bitmap, MAX_SOURCE_COLOR_COUNT, sourceIndices);
   if (!colors) return null;
-  const weights = addWeights(sourceIndices, width | 0, new Int32Array(colors.length / channelCount));
-  const maxSquaredError = maxError ** 2 * bitmap.data.length;
-  const clusters = clusterColors({ channelCount, colors, weights }, maxSquaredError, maxError * PEAK_ERROR_FACTOR);
+  const histogram = { channelCount, colors, weights: new Int32Array(colors.length / channelCount) };
+  processIndexes(height, addRowWeights, sourceIndices, width | 0, histogram.weights);
+  let clusters: Cluster[] | null = null;
+  for (const maxError of maxErrors) {
+    clusters ??= clusterColors(histogram, maxError ** 2 * bitmap.data.length, maxError * PEAK_ERROR_FACTOR);
+  }
   if (!clusters) return null;
-  const paletteIndices = new Uint8Array(weights.length);
+  const paletteIndices = new Uint8Array(histogram.weights.length);
   clusters.forEach(({ members }, clusterIndex) => members.forEach((member) => (paletteIndices[member] = clusterIndex)));
-  const indices = lookUpSamples(sourceIndices, paletteIndices, new Uint8Array(sourceIndices.length));
+  const indices = new Uint8Array(sourceIndices.length);
+  processRanges(indices.length, mapIndices, sourceIndices, paletteIndices, indices);
   return { width, height, channelCount, palette: Uint8Array.from(clusters.flatMap(({ color }) => color)), indices };
 }

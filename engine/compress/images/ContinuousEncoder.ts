@@ -19,11 +19,16 @@ import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 /** One way to encode the image with loss. Given strips of the image, it gives a sample for an estimate. */
 interface LossyMethod {
   size: Size;
+  /** An earlier method is usually smaller, so this one is run only if its estimate is smaller still. */
+  isUnlikely?: boolean;
   encodeImage(image: PlanarImage, size: Size): Promise<Encoding | null>;
 }
 
 /** Resampling adds colours to a screenshot, so one with up to this many times the pixels is often smaller without it. */
 const MAX_UNRESAMPLED_AREA_RATIO = 2.5;
+const MAX_LIKELY_UNRESAMPLED_AREA_RATIO = 1.5;
+/** Less than the dictionary of an image. */
+const NEGLIGIBLE_BYTES = 100;
 
 /** Encodes an image of more than one bit per pixel. */
 export class ContinuousEncoder implements StreamEncoder {
@@ -62,8 +67,9 @@ export class ContinuousEncoder implements StreamEncoder {
     const scan = canBeScan(this.decoded, this.input) && encodeScan(this.getPlanarImage(), geometry, settings);
     if (scan) return scan;
     let smallest: Encoding | null = null;
-    for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
-      const encoding = await encodeImage(this.getPlanarImage(), size);
+    for (const method of this.listMethods(geometry, settings)) {
+      if (smallest && !(await this.canBeSmaller(method, smallest))) continue;
+      const encoding = await method.encodeImage(this.getPlanarImage(), method.size);
       if (getEncodingBytes(encoding) < getEncodingBytes(smallest)) smallest = encoding;
     }
     return smallest;
@@ -78,6 +84,12 @@ export class ContinuousEncoder implements StreamEncoder {
       smallestBytes = Math.min(smallestBytes, await estimateFromStrips(this.getPlanarImage(), size, encodeImage));
     }
     return smallestBytes;
+  }
+
+  private async canBeSmaller({ size, encodeImage, isUnlikely }: LossyMethod, encoding: Encoding): Promise<boolean> {
+    const bytes = getEncodingBytes(encoding);
+    if (bytes < NEGLIGIBLE_BYTES) return false;
+    return !isUnlikely || (await estimateFromStrips(this.getPlanarImage(), size, encodeImage)) < bytes;
   }
 
   private readOpacities(size: Size): Plane {
@@ -109,23 +121,21 @@ export class ContinuousEncoder implements StreamEncoder {
     const isScan =
       canBeScan(this.decoded, this.input) && isDownsampledPage(this.getPlanarImage(), { region, size }, settings);
     const options = this.getOptions(settings, isScan);
-    const methods: LossyMethod[] = [
-      {
-        size,
-        encodeImage: async (image, readSize) =>
-          this.createEncoding(encodePlanarImage(image, { region, size: readSize }, options)),
-      },
-    ];
-    const fullSize = { width: Math.round(region.width), height: Math.round(region.height) };
-    const areaRatio = (fullSize.width * fullSize.height) / (size.width * size.height);
-    if (options.canBeGraphic && options.canUsePalette && areaRatio > 1 && areaRatio <= MAX_UNRESAMPLED_AREA_RATIO) {
-      methods.push({
-        size: fullSize,
-        encodeImage: async (image, readSize) =>
-          this.createEncoding(encodeAsGraphic(readComponents(image, readSize, region), options)),
-      });
-    }
-    return methods;
+    const resampled: LossyMethod = {
+      size,
+      encodeImage: async (image, readSize) =>
+        this.createEncoding(encodePlanarImage(image, { region, size: readSize }, options)),
+    };
+    const unresampled: LossyMethod = {
+      size: { width: Math.round(region.width), height: Math.round(region.height) },
+      encodeImage: async (image, readSize) =>
+        this.createEncoding(encodeAsGraphic(readComponents(image, readSize, region), options)),
+    };
+    const areaRatio = (unresampled.size.width * unresampled.size.height) / (size.width * size.height);
+    const canSkipResampling = areaRatio > 1 && areaRatio <= MAX_UNRESAMPLED_AREA_RATIO;
+    if (!options.canBeGraphic || !options.canUsePalette || !canSkipResampling) return [resampled];
+    if (areaRatio > MAX_LIKELY_UNRESAMPLED_AREA_RATIO) return [resampled, unresampled];
+    return [unresampled, { ...resampled, isUnlikely: true }];
   }
 
   /** A palette is applied together with its /Decode array. Any other stays in the output's dictionary. */

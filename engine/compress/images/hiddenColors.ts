@@ -1,24 +1,28 @@
+import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
+import { isUniformPlane } from './classifyImage';
 
 /** In pixels: where most of the weight of the resampling filter ends when it reduces an image to a quarter. */
 const SPREAD_DISTANCE = 4;
 
-function listVisibleEdge({ width, data: opacities }: Plane): number[] {
-  const indexes: number[] = [];
-  for (let index = width; index < opacities.length - width; index++) {
-    if (opacities[index] === 0) continue;
-    const isInside =
-      opacities[index - 1] && opacities[index + 1] && opacities[index - width] && opacities[index + width];
-    if (!isInside) indexes.push(index);
+function addEdgeIndexes(start: number, end: number, opacities: Uint8Array, width: number, indexes: number[]): void {
+  for (let index = Math.max(start, width); index < end && index + width < opacities.length; index++) {
+    const minNeighbour = Math.min(
+      opacities[index - 1],
+      opacities[index + 1],
+      opacities[index - width],
+      opacities[index + width],
+    );
+    if (minNeighbour === 0 && opacities[index] !== 0) indexes.push(index);
   }
-  return indexes;
 }
 
 /** Returns pairs of pixel indexes, outward from the visible edge: a known pixel, then its transparent neighbour. */
 function listSpreadPairs(mask: Plane): number[] {
   const isKnown = mask.data.slice();
   const pairs: number[] = [];
-  let frontier = listVisibleEdge(mask);
+  let frontier: number[] = [];
+  processRanges(mask.data.length, addEdgeIndexes, mask.data, mask.width | 0, frontier);
   for (let distance = 0; distance < SPREAD_DISTANCE; distance++) {
     const nextFrontier: number[] = [];
     for (const offset of [-1, 1, -mask.width, mask.width]) {
@@ -34,12 +38,15 @@ function listSpreadPairs(mask: Plane): number[] {
   return pairs;
 }
 
+function fillTransparent(start: number, end: number, opacities: Uint8Array, value: number, data: Uint8Array): void {
+  for (let index = start; index < end; index++) {
+    if (opacities[index] === 0) data[index] = value;
+  }
+}
+
 function fillPlane(plane: Plane, opacities: Uint8Array, pairs: number[]): Plane {
   const data = plane.data.slice();
-  const distantValue = data[pairs[0]];
-  for (let index = 0; index < data.length; index++) {
-    if (opacities[index] === 0) data[index] = distantValue;
-  }
+  processRanges(data.length, fillTransparent, opacities, data[pairs[0]], data);
   for (let index = 0; index < pairs.length; index += 2) data[pairs[index + 1]] = data[pairs[index]];
   return { ...plane, data };
 }
@@ -49,6 +56,7 @@ function fillPlane(plane: Plane, opacities: Uint8Array, pairs: number[]): Plane 
  * a visible pixel nearby or, farther away, one constant colour that costs nothing to encode.
  */
 export function replaceHiddenColors(planes: Plane[], mask: Plane): Plane[] {
+  if (planes.every(isUniformPlane)) return planes;
   const pairs = listSpreadPairs(mask);
   return pairs.length === 0 ? planes : planes.map((plane) => fillPlane(plane, mask.data, pairs));
 }

@@ -7,6 +7,7 @@ import { createJpegImage, getEncodedLength, type EncodedImage } from '@/engine/i
 import { encodeDirectImage, encodeIndexedImage } from '@/engine/images/flateImage';
 import { isGraphicPlane, isNeutralChroma, isUniformPlane } from './classifyImage';
 import type { ImageGeometry } from './imageSettings';
+import { extrapolateSampleBytes, sampleRows } from './sampling';
 
 export interface LossyOptions {
   quality: number;
@@ -45,9 +46,7 @@ export function encodeAsGraphic(
   if (!canBeGraphic || !canQuantize || !components.every(isGraphicPlane)) return null;
   const bitmap = interleavePlanes(components);
   const errorScale = Math.sqrt(getQualityScale(quality));
-  const indexed =
-    quantizeColors(bitmap, PALETTE_ERRORS.aimed * errorScale) ??
-    quantizeColors(bitmap, PALETTE_ERRORS.max * errorScale);
+  const indexed = quantizeColors(bitmap, [PALETTE_ERRORS.aimed * errorScale, PALETTE_ERRORS.max * errorScale]);
   if (!indexed) return null;
   if (canUsePalette) return encodeIndexedImage(indexed);
   return encodeDirectImage({ ...bitmap, data: mapSamples(indexed.indices, (index) => indexed.palette[index]) });
@@ -64,9 +63,15 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
   if (components.length === 2 || Math.max(width, height) > MAX_JPEG_LENGTH)
     return encodeDirectImage(interleavePlanes(components));
   const isYcc = components.length > 1 && options.canUseYcc;
-  const jpeg = encodeAsJpeg(isYcc ? convertToYcc(components) : components, isYcc, options);
+  const encodeJpeg = (planes: Plane[]): EncodedImage =>
+    encodeAsJpeg(isYcc ? convertToYcc(planes) : planes, isYcc, options);
   const flate = encodeAsGraphic(components, options);
-  return flate && getEncodedLength(flate) <= GRAPHIC_PALETTE_PREFERENCE * getEncodedLength(jpeg) ? flate : jpeg;
+  if (!flate) return encodeJpeg(components);
+  // A palette that beats the estimate from a sample is sure to be preferred, so the whole JPEG is not needed.
+  const sample = encodeJpeg(components.map((plane) => ({ ...plane, ...sampleRows(plane.data, height) })));
+  if (getEncodedLength(flate) <= extrapolateSampleBytes(sample, sample.height / height)) return flate;
+  const jpeg = sample.height === height ? sample : encodeJpeg(components);
+  return getEncodedLength(flate) <= GRAPHIC_PALETTE_PREFERENCE * getEncodedLength(jpeg) ? flate : jpeg;
 }
 
 /** Luma and chroma are resampled as they are, with no conversion to components and back. */

@@ -2,9 +2,9 @@
 import type { Rect, Size } from '@/domain/geometry';
 import type { PlanarImage, Plane } from '@/engine/codecs/planes';
 import { getSamplePosition } from '@/engine/codecs/samplePosition';
+import { getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
 import { concatBytes } from '@/engine/runtime/bytes';
 import type { Encoding } from './imageTaskTypes';
-import { getEncodingBytes } from './streamEncoder';
 
 /** Roughly the headers and tables of a JPEG, which do not grow with the image. */
 const JPEG_OVERHEAD_BYTES = 400;
@@ -57,6 +57,14 @@ export function sampleStrips(image: PlanarImage, height: number): PlanarImage {
   return { ...image, readPlanes };
 }
 
+/** Returns the bytes of the whole image, of which `sample` encodes `fraction` of the rows. */
+export function extrapolateSampleBytes(sample: EncodedImage, fraction: number): number {
+  const { filter, data } = sample;
+  const variableBytes =
+    filter === 'DCTDecode' ? Math.max(0, data.length - JPEG_OVERHEAD_BYTES) : data.length * FLATE_SAMPLE_CORRECTION;
+  return getEncodedLength(sample) + variableBytes * (1 / fraction - 1);
+}
+
 /** Estimates the bytes of `encodeImage(image, size)`. */
 export async function estimateFromStrips(
   image: PlanarImage,
@@ -65,9 +73,5 @@ export async function estimateFromStrips(
 ): Promise<number> {
   const height = getSampledHeight(size.height);
   const encoding = await encodeImage(sampleStrips(image, size.height), { width: size.width, height });
-  if (!encoding) return Infinity;
-  const [{ filter, data }] = encoding.layers;
-  const variableBytes =
-    filter === 'DCTDecode' ? Math.max(0, data.length - JPEG_OVERHEAD_BYTES) : data.length * FLATE_SAMPLE_CORRECTION;
-  return getEncodingBytes(encoding) + variableBytes * (size.height / height - 1);
+  return encoding ? extrapolateSampleBytes(encoding.layers[0], height / size.height) : Infinity;
 }

@@ -45,7 +45,7 @@ export function encodeJpegPlanes(planes: Plane[], isYcc: boolean, options: JpegO
     const chromaKind = isFullSize(plane) ? 'chroma' : 'subsampledChroma';
     const kind = isChroma ? chromaKind : (options.content ?? 'photo');
     const quantizationSteps = createQuantizationSteps(kind, options.quality, fineness);
-    const blocks = quantizePlane(analyses[index], quantizationSteps);
+    const blocks = quantizePlane(plane, analyses[index], quantizationSteps);
     return { id: index + 1, horizontalSampling: sampling, verticalSampling: sampling, quantizationSteps, blocks };
   });
   const hasJfifMarker = planes.length === 1 || (planes.length === 3 && isYcc);

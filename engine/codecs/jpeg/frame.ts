@@ -3,6 +3,8 @@ import type { BlockGrid } from './BlockGrid';
 
 export const BLOCK_SIZE = 8;
 export const BLOCK_LENGTH = 64;
+/** A JPEG is at most 65,535 samples wide. */
+export const MAX_ROW_BLOCK_COUNT = 8192;
 
 /** The row-major position of each coefficient, in zigzag order. */
 export const ZIGZAG_POSITIONS = Uint8Array.from([

@@ -3,13 +3,11 @@ import { createBitmap } from '@/engine/codecs/channels';
 import type { Plane } from '@/engine/codecs/planes';
 import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
 import { getButterflyGain, getLineOffset } from './forwardDct';
-import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
+import { BLOCK_LENGTH, BLOCK_SIZE, MAX_ROW_BLOCK_COUNT, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
 
 /** Samples per block edge. Below 8, the transform uses only the lowest frequencies, which downsamples the block. */
 export const OUTPUT_BLOCK_SIZES = [1, 2, 4, 8];
 
-/** A JPEG is at most 65,535 samples wide. */
-const MAX_ROW_BLOCK_COUNT = 8192;
 /** One row of blocks: the values of those that have AC coefficients, and the samples of all. */
 const values = new Float64Array(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
 const samples = new Uint8ClampedArray(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);

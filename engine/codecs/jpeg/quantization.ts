@@ -1,15 +1,10 @@
-import { createBitmap } from '@/engine/codecs/channels';
-import { processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
+import { loadBlockRow, rowWords } from './blockRows';
 import { measureBlocks, type BlockStatistics } from './blockStatistics';
 import { MAX_RUN_BLOCK_COUNT, getButterflyGain, runValues, transformBlocks } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
 import { getQualityScale } from './quantizationSteps';
-
-interface AnalyzedPlane extends BlockStatistics {
-  padded: Plane;
-}
 
 /** The squared error of one step, in a block where it shows fully, is worth this many bits. */
 const BITS_PER_SQUARED_STEP = 65;
@@ -26,32 +21,28 @@ const LEVEL_SHIFT = 128;
 const RUN_BITS = Float64Array.from({ length: BLOCK_LENGTH }, (_, zeroRun) => 3 + 1.8 * Math.log2(1 + zeroRun));
 /** By zigzag index: the reciprocal of the quantization step times the gain of the transform. */
 const factors = new Float64Array(BLOCK_LENGTH);
-
-/** Repeats the last row and column, to fill whole blocks. */
-function padPlane({ width, height, data }: Plane): Plane {
-  const roundUp = (length: number): number => (BLOCK_SIZE * Math.ceil(length / BLOCK_SIZE)) | 0;
-  const padded = createBitmap({ width: roundUp(width), height: roundUp(height) }, 1);
-  for (let y = 0; y < padded.height; y++) {
-    const end = Math.min(y + 1, height) * width;
-    padded.data.set(data.subarray(end - width, end), y * padded.width);
-    padded.data.fill(data[end - 1], y * padded.width + width, (y + 1) * padded.width);
-  }
-  return padded;
-}
+/** The indexes of the blocks in `runValues`. */
+const runIndexes = new Int32Array(MAX_RUN_BLOCK_COUNT);
 
 /** Rounds white and black outward, so that they stay exact: an image's background must match the page around it. */
-function quantizeMeans(start: number, end: number, means: Float32Array, dcValues: Int16Array): void {
-  for (let index = start; index < end; index++) {
-    const rounding = 0.5 + 0.499 * (Number(means[index] === 255) - Number(means[index] === 0));
-    dcValues[index] = Math.floor((means[index] - LEVEL_SHIFT) * BLOCK_LENGTH * factors[0] + rounding);
-  }
+function quantizeMean(mean: number): number {
+  const rounding = 0.5 + 0.499 * (Number(mean === 255) - Number(mean === 0));
+  return Math.floor((mean - LEVEL_SHIFT) * BLOCK_LENGTH * factors[0] + rounding);
 }
 
-/** Writes the indexes of the blocks that are not flat to `blockIndexes`, and returns their count. */
-function listDetailedBlocks(variances: Float32Array, minVariance: number, blockIndexes: Int32Array): number {
+/** Codes the blocks from `start` to before `end` as flat. Lists those that are not in `runIndexes`, and counts them. */
+function selectDetailedBlocks(
+  start: number,
+  end: number,
+  means: Float32Array,
+  variances: Float32Array,
+  minVariance: number,
+  dcValues: Int16Array,
+): number {
   let count = 0;
-  for (let index = 0; index < variances.length; index++) {
-    blockIndexes[count] = index;
+  for (let index = start; index < end; index++) {
+    dcValues[index] = quantizeMean(means[index]);
+    runIndexes[count] = index;
     count += variances[index] < minVariance ? 0 : 1;
   }
   return count;
@@ -63,16 +54,14 @@ function overshootSample(sample: number, black: number, white: number): number {
   return sample === 0 ? black : sample;
 }
 
-/** A row of a block is two of `words`. */
-function loadBlocks(run: Int32Array, words: Int32Array, columnCount: number, means: Float32Array): void {
-  for (let position = 0, index = 0; position < run.length; position++) {
-    const blockIndex = run[position];
+function loadBlocks(runLength: number, columnCount: number, means: Float32Array): void {
+  for (let position = 0, index = 0; position < runLength; position++) {
+    const blockIndex = runIndexes[position];
     const white = 255 + Math.min(MAX_OVERSHOOT, (255 - means[blockIndex]) | 0);
     const black = 0 - Math.min(MAX_OVERSHOOT, means[blockIndex] | 0);
-    const column = blockIndex % columnCount;
-    const offset = 2 * ((blockIndex - column) * BLOCK_SIZE + column);
+    const offset = 2 * (blockIndex % columnCount);
     for (let wordIndex = 0; wordIndex < 2 * BLOCK_SIZE; wordIndex++) {
-      const word = words[offset + (wordIndex & ~1) * columnCount + (wordIndex & 1)];
+      const word = rowWords[offset + (wordIndex & ~1) * columnCount + (wordIndex & 1)];
       runValues[index++] = overshootSample(word & 0xff, black, white) - LEVEL_SHIFT;
       runValues[index++] = overshootSample((word >> 8) & 0xff, black, white) - LEVEL_SHIFT;
       runValues[index++] = overshootSample((word >> 16) & 0xff, black, white) - LEVEL_SHIFT;
@@ -82,9 +71,9 @@ function loadBlocks(run: Int32Array, words: Int32Array, columnCount: number, mea
 }
 
 /** Ends each block where the error removed by its coefficients most exceeds the bits that they take. */
-function quantizeBlocks(run: Int32Array, sensitivities: Float32Array, blocks: BlockGrid): void {
-  for (let position = 0, base = 0; position < run.length; position++, base += BLOCK_LENGTH) {
-    const bitsPerError = BITS_PER_SQUARED_STEP * sensitivities[run[position]] ** SENSITIVITY_EXPONENT;
+function quantizeBlocks(runLength: number, sensitivities: Float32Array, blocks: BlockGrid): void {
+  for (let position = 0, base = 0; position < runLength; position++, base += BLOCK_LENGTH) {
+    const bitsPerError = BITS_PER_SQUARED_STEP * sensitivities[runIndexes[position]] ** SENSITIVITY_EXPONENT;
     const deadZone = Math.min(MAX_DEAD_ZONE, 0.5 + 1 / bitsPerError);
     const entries = blocks.beginBlock();
     let end = blocks.acEntryCount;
@@ -101,34 +90,32 @@ function quantizeBlocks(run: Int32Array, sensitivities: Float32Array, blocks: Bl
       bestEnd = end;
       gain = 0;
     }
-    blocks.endBlock(run[position], Math.round(runValues[base] * factors[0]) | 0, bestEnd);
+    blocks.endBlock(runIndexes[position], Math.round(runValues[base] * factors[0]) | 0, bestEnd);
   }
 }
 
-export function analyzePlane(plane: Plane, quality: number): AnalyzedPlane {
-  const padded = padPlane(plane);
-  const maskingVariance = MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT;
-  return { padded, ...measureBlocks(padded, maskingVariance) };
+export function analyzePlane(plane: Plane, quality: number): BlockStatistics {
+  return measureBlocks(plane, MASKING_VARIANCE * Math.max(1, getQualityScale(quality)) ** MASKING_EXPONENT);
 }
 
 /** `steps` is in zigzag order. */
-export function quantizePlane(
-  { padded, means, variances, sensitivities }: AnalyzedPlane,
-  steps: Uint16Array,
-): BlockGrid {
+export function quantizePlane(plane: Plane, statistics: BlockStatistics, steps: Uint16Array): BlockGrid {
+  const { means, variances, sensitivities } = statistics;
   ZIGZAG_POSITIONS.forEach((position, index) => {
     factors[index] = 1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]);
   });
-  const blocks = new BlockGrid({ width: (padded.width / BLOCK_SIZE) | 0, height: (padded.height / BLOCK_SIZE) | 0 });
-  processRanges(blocks.blockCount, quantizeMeans, means, blocks.dcValues);
-  const blockIndexes = new Int32Array(blocks.blockCount);
-  const detailedCount = listDetailedBlocks(variances, (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH, blockIndexes);
-  const words = new Int32Array(padded.data.buffer);
-  for (let start = 0; start < detailedCount; start += MAX_RUN_BLOCK_COUNT) {
-    const run = blockIndexes.subarray(start, Math.min(detailedCount, start + MAX_RUN_BLOCK_COUNT));
-    loadBlocks(run, words, blocks.columnCount, means);
-    transformBlocks(run.length);
-    quantizeBlocks(run, sensitivities, blocks);
+  const [width, height] = [plane.width, plane.height].map((length) => Math.ceil(length / BLOCK_SIZE) | 0);
+  const blocks = new BlockGrid({ width, height });
+  const minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;
+  for (let row = 0; row < height; row++) {
+    loadBlockRow(plane, row);
+    for (let start = row * width, rowEnd = start + width; start < rowEnd; start += MAX_RUN_BLOCK_COUNT) {
+      const end = Math.min(rowEnd, start + MAX_RUN_BLOCK_COUNT);
+      const runLength = selectDetailedBlocks(start, end, means, variances, minVariance, blocks.dcValues);
+      loadBlocks(runLength, width, means);
+      transformBlocks(runLength);
+      quantizeBlocks(runLength, sensitivities, blocks);
+    }
   }
   return blocks;
 }

@@ -1,5 +1,5 @@
 import { createBitmap } from '@/engine/codecs/channels';
-import { processRanges } from '@/engine/codecs/kernels';
+import { RANGE_LENGTH, processRanges } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { areBytesEqual, concatBytes, encodeLatin1 } from '@/engine/runtime/bytes';
 import type { AssetLoader } from '@/engine/runtime/host';
@@ -19,6 +19,14 @@ const WEIGHT_BITS = 8;
 /** A sort key has a weight in its high bits and a stride in the others. */
 const STRIDE_BITS = 20;
 const STRIDE_MASK = (1 << STRIDE_BITS) - 1;
+
+/** For each component and sample value: the offset of the grid point below it, then its sort key. */
+const axisTable = new Int32Array(MAX_COMPONENT_COUNT * 256 * 2);
+/** The sort keys of one pixel, followed by a zero. */
+const keys = new Int32Array(MAX_COMPONENT_COUNT + 1);
+/** One range of pixels, with a component in each byte, and their colours. */
+const pixels = new Int32Array(RANGE_LENGTH);
+const [reds, greens, blues] = [0, 1, 2].map(() => new Uint8Array(RANGE_LENGTH));
 
 /** The images of a document mostly share one colour space. */
 let cachedTable: { key: Uint8Array; table: ColorTable } | null = null;
@@ -56,17 +64,15 @@ export async function loadColorTable(source: ImageSource, assets: AssetLoader): 
   return cachedTable.table;
 }
 
-/** For each component and sample value: the offset of the grid point below it, then its sort key. */
-function createAxisTable(gridLength: number, componentCount: number): Int32Array {
-  const table = new Int32Array(MAX_COMPONENT_COUNT * 256 * 2);
+function fillAxisTable(gridLength: number, componentCount: number): void {
+  axisTable.fill(0);
   for (let index = 0; index < componentCount * 256; index++) {
     const stride = 3 * gridLength ** (index >> 8);
     const position = ((index & 0xff) * (gridLength - 1)) / 255;
     const cell = Math.min(gridLength - 2, Math.floor(position));
-    table[2 * index] = cell * stride;
-    table[2 * index + 1] = (Math.round((position - cell) * (1 << WEIGHT_BITS)) << STRIDE_BITS) | stride;
+    axisTable[2 * index] = cell * stride;
+    axisTable[2 * index + 1] = (Math.round((position - cell) * (1 << WEIGHT_BITS)) << STRIDE_BITS) | stride;
   }
-  return table;
 }
 
 /** Moves the larger of two keys to `first`, without a branch. */
@@ -78,19 +84,9 @@ function sortKeyPair(keys: Int32Array, first: number, second: number): void {
 }
 
 /** Simplex interpolation: from the grid point below a colour, steps along the axes in order of decreasing weight. */
-function interpolateColors(
-  start: number,
-  end: number,
-  pixels: Int32Array,
-  axisTable: Int32Array,
-  colors: Uint8Array,
-  reds: Uint8Array,
-  greens: Uint8Array,
-  blues: Uint8Array,
-): void {
-  const keys = new Int32Array(MAX_COMPONENT_COUNT + 1);
-  for (let index = start, red = 0, green = 0, blue = 0; index < end; index++) {
-    if (index === start || pixels[index] !== pixels[index - 1]) {
+function interpolateColors(pixelCount: number, colors: Uint8Array): void {
+  for (let index = 0, red = 0, green = 0, blue = 0; index < pixelCount; index++) {
+    if (index === 0 || pixels[index] !== pixels[index - 1]) {
       let offset = 0;
       for (let component = 0; component < MAX_COMPONENT_COUNT; component++) {
         const entry = 2 * (256 * component + ((pixels[index] >> (8 * component)) & 0xff));
@@ -114,15 +110,20 @@ function interpolateColors(
   }
 }
 
-function packComponent(samples: Uint8Array, component: number, pixels: Int32Array): void {
+function packComponent(samples: Uint8Array, component: number): void {
   for (let index = 0; index < samples.length; index++) pixels[index] |= samples[index] << (8 * component);
 }
 
 export function convertToRgb(planes: Plane[], { gridLength, colors }: ColorTable): Plane[] {
-  const pixels = new Int32Array(planes[0].data.length);
-  planes.forEach(({ data }, component) => packComponent(data, component, pixels));
-  const [red, green, blue] = [0, 1, 2].map(() => createBitmap(planes[0], 1));
-  const axisTable = createAxisTable(gridLength, planes.length);
-  processRanges(pixels.length, interpolateColors, pixels, axisTable, colors, red.data, green.data, blue.data);
-  return [red, green, blue];
+  const rgbPlanes = [0, 1, 2].map(() => createBitmap(planes[0], 1));
+  fillAxisTable(gridLength, planes.length);
+  processRanges(planes[0].data.length, (start, end) => {
+    pixels.fill(0);
+    planes.forEach(({ data }, component) => packComponent(data.subarray(start, end), component));
+    interpolateColors(end - start, colors);
+    [reds, greens, blues].forEach((samples, index) =>
+      rgbPlanes[index].data.set(samples.subarray(0, end - start), start),
+    );
+  });
+  return rgbPlanes;
 }

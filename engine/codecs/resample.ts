@@ -58,10 +58,12 @@ function scatterWord(word: number, output: Uint8Array, offset: number, stride: n
   output[offset + 3 * stride] = word >> 24;
 }
 
-/** Writes output row `y`, at the source's width, to one byte of each word of `rows`. */
+/** Writes output row `y`, at the source's width and from byte `startX` to `endX`, to one byte of each word of `rows`. */
 function filterVertically(
   source: DataView,
   rowLength: number,
+  startX: number,
+  endX: number,
   tapCount: number,
   starts: Int32Array,
   weights: Int16Array,
@@ -72,7 +74,7 @@ function filterVertically(
   const rowOffset = starts[y] * rowLength;
   const rowIndex = y % WORD_BYTES;
   const lastX = Math.max(0, rowLength - WORD_BYTES);
-  for (let wordX = 0; wordX < rowLength; wordX += WORD_BYTES) {
+  for (let wordX = startX; wordX < endX; wordX += WORD_BYTES) {
     const x = Math.min(wordX, lastX);
     const word = filterWord(source, rowOffset + x, rowLength, weights, firstTap, tapCount);
     scatterWord(word, rows, x * WORD_BYTES + rowIndex, WORD_BYTES);
@@ -116,6 +118,8 @@ function resampleChannels(bitmap: Bitmap, channels: number[], { width, height }:
   const horizontal = createResampleFilter(bitmap.width, region.x, region.width, width);
   const vertical = createResampleFilter(bitmap.height, region.y, region.height, height);
   const rowLength = (bitmap.width * channelCount) | 0;
+  const startX = horizontal.starts[0] * channelCount;
+  const endX = Math.min(rowLength, (horizontal.starts[width - 1] + horizontal.tapCount) * channelCount);
   // A bitmap narrower than a word, or lower than the filter, is read past its end.
   const readLength = Math.max(bitmap.height, vertical.tapCount) * rowLength + Math.max(0, WORD_BYTES - rowLength);
   const source = createDataView(padBytes(bitmap.data, readLength));
@@ -125,7 +129,7 @@ function resampleChannels(bitmap: Bitmap, channels: number[], { width, height }:
   for (let top = 0; top < height; top += WORD_BYTES) {
     const bottom = Math.min(height, top + WORD_BYTES);
     for (let y = top; y < bottom; y++) {
-      filterVertically(source, rowLength, vertical.tapCount, vertical.starts, vertical.weights, y, rows);
+      filterVertically(source, rowLength, startX, endX, vertical.tapCount, vertical.starts, vertical.weights, y, rows);
     }
     channels.forEach((channel, index) => {
       const { tapCount, starts, weights } = horizontal;

@@ -10,16 +10,20 @@ type TaskThread = Thread<TaskServerMethods>;
 /** Resolves to null when no worker can start; the pool then runs that worker's tasks on the calling thread. */
 export type StartTaskThread = () => Promise<TaskThread | null>;
 
-export interface TaskCost {
+export interface SchedulingHints {
   /** The peak. A task over the pool's budget runs alone. */
   memoryBytes: number;
   /** On a worker that has already compiled the task's code. Without it, the task takes any idle worker. */
   durationMs?: number;
   /** Equal for tasks that run the same code. The default is the task's name. */
   codeGroup?: string;
+  /** The task prefers the worker that last ran one with this key, because that has kept data for it. */
+  affinityKey?: string;
 }
 
-interface PendingTask extends Required<TaskCost> {
+interface PendingTask extends SchedulingHints {
+  durationMs: number;
+  codeGroup: string;
   start: (worker: PoolWorker) => void;
   reject: (error: Error) => void;
 }
@@ -29,6 +33,7 @@ interface PoolWorker {
   thread?: Promise<TaskThread | null>;
   runningTask: PendingTask | null;
   compiledGroups: Set<string>;
+  affinityKey?: string;
 }
 
 /** Each worker compiles a code group for itself. That pays only if it leaves each this much of the group's work. */
@@ -57,9 +62,13 @@ export class WorkerPool {
   }
 
   /** `createInput` is called when the task starts, so that a queued task holds no copy of its data. */
-  async runTask<Input, Output>(task: Task<Input, Output>, createInput: () => Input, cost: TaskCost): Promise<Output> {
+  async runTask<Input, Output>(
+    task: Task<Input, Output>,
+    createInput: () => Input,
+    hints: SchedulingHints,
+  ): Promise<Output> {
     const worker = await new Promise<PoolWorker>((start, reject) => {
-      this.queue.add({ durationMs: Infinity, codeGroup: task.name, ...cost, start, reject });
+      this.queue.add({ durationMs: Infinity, codeGroup: task.name, ...hints, start, reject });
       this.startQueuedTasks();
     });
     let thread: TaskThread | null = null;
@@ -93,23 +102,26 @@ export class WorkerPool {
       if (runningTasks.length === this.workers.length) return;
       const neededBytes = sumBy([...runningTasks, task], ({ memoryBytes }) => memoryBytes);
       if (runningTasks.length > 0 && neededBytes > this.limits.memoryBudgetBytes) return;
-      const worker = this.selectWorker(task.codeGroup);
+      const worker = this.selectWorker(task);
       if (!worker) continue;
       this.queue.delete(task);
       worker.runningTask = task;
       worker.compiledGroups.add(task.codeGroup);
+      worker.affinityKey = task.affinityKey ?? worker.affinityKey;
       task.start(worker);
     }
   }
 
   /** Returns undefined if waiting for a worker that has compiled `codeGroup` is faster than compiling it again. */
-  private selectWorker(codeGroup: string): PoolWorker | undefined {
+  private selectWorker({ codeGroup, affinityKey }: PendingTask): PoolWorker | undefined {
+    const idleWorkers = this.workers.filter(({ runningTask }) => !runningTask);
+    if (affinityKey) return idleWorkers.find((worker) => worker.affinityKey === affinityKey) ?? idleWorkers[0];
     const warmWorkers = this.workers.filter(({ compiledGroups }) => compiledGroups.has(codeGroup));
     const idleWarmWorker = warmWorkers.find(({ runningTask }) => !runningTask);
     if (idleWarmWorker) return idleWarmWorker;
     const groupTasks = [...this.getRunningTasks(), ...this.queue].filter((task) => task.codeGroup === codeGroup);
     if (sumBy(groupTasks, ({ durationMs }) => durationMs) < warmWorkers.length * MIN_MS_PER_WORKER) return undefined;
-    return this.workers.find(({ runningTask }) => !runningTask);
+    return idleWorkers[0];
   }
 
   private async runOnCallingThread<Input, Output>(task: Task<Input, Output>, input: Input): Promise<Output> {

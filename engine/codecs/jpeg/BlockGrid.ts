@@ -52,6 +52,7 @@ export class BlockGrid {
     const sample = new BlockGrid({ width, height: Math.ceil(blockCount / width) }, this.acEntries);
     for (let run = 0; run < sample.rowCount; run++) {
       const start = Math.floor(getSamplePosition(run, sample.rowCount) * (this.blockCount - width));
+      sample.dcValues.set(this.dcValues.subarray(start, start + width), run * width);
       sample.acStarts.set(this.acStarts.subarray(start, start + width), run * width);
       sample.acCounts.set(this.acCounts.subarray(start, start + width), run * width);
     }

@@ -20,6 +20,14 @@ function repeatEdges({ width, height, data }: Plane, unpaddedWidth: number, unpa
   for (let y = unpaddedHeight; y < height; y++) data.copyWithin(y * width, (y - 1) * width, y * width);
 }
 
+/** `sampleCounts` is the output's samples per block along each axis. An exact match needs no resampling. */
+function selectBlockSize(sampleCounts: number[], isChroma: boolean): number {
+  const oversampling = MIN_OVERSAMPLING[isChroma ? 'chroma' : 'other'];
+  const isSufficient = (size: number): boolean =>
+    sampleCounts.every((count) => size === count || size >= count * oversampling);
+  return OUTPUT_BLOCK_SIZES.find(isSufficient) ?? BLOCK_SIZE;
+}
+
 function decodeComponent(frame: JpegFrame, index: number, size: Size, region: Rect): Plane {
   const component = frame.components[index];
   const isChroma = hasYccTransform(frame) && (index === 1 || index === 2);
@@ -27,9 +35,7 @@ function decodeComponent(frame: JpegFrame, index: number, size: Size, region: Re
   const [blocksPerColumn, blocksPerRow] = [scale.width / BLOCK_SIZE, scale.height / BLOCK_SIZE];
   const [left, top] = [region.x * blocksPerColumn, region.y * blocksPerRow];
   const [width, height] = [region.width * blocksPerColumn, region.height * blocksPerRow];
-  const minBlockSize =
-    Math.max(size.width / width, size.height / height) * MIN_OVERSAMPLING[isChroma ? 'chroma' : 'other'];
-  const blockSize = OUTPUT_BLOCK_SIZES.find((candidate) => candidate >= minBlockSize) ?? BLOCK_SIZE;
+  const blockSize = selectBlockSize([size.width / width, size.height / height], isChroma);
   const [x, y] = [Math.floor(left), Math.floor(top)];
   const right = Math.min(Math.ceil(left + width), frame.width * blocksPerColumn);
   const bottom = Math.min(Math.ceil(top + height), frame.height * blocksPerRow);

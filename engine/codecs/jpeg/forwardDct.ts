@@ -1,4 +1,4 @@
-import { BLOCK_LENGTH, BLOCK_SIZE } from './frame';
+import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
 
 /** The values of this many blocks stay in the processor's cache from one stage to the next. */
 export const MAX_RUN_BLOCK_COUNT = 32;
@@ -12,9 +12,15 @@ export function getLineOffset(line: number, linesPerBlock: number, stride: numbe
   );
 }
 
-/** The factor by which the butterflies below scale one axis of a coefficient. Quantization divides it out. */
-export function getButterflyGain(frequency: number): number {
+/** The factor by which the butterflies below scale one axis of a coefficient. */
+function getButterflyGain(frequency: number): number {
   return frequency === 0 ? 1 : Math.SQRT2 * Math.cos((frequency * Math.PI) / 16);
+}
+
+/** Returns, in zigzag order, the gains of a transform of `size` samples a side. Quantization accounts for them. */
+export function createTransformGains(size: number): Float64Array {
+  const getGain = (frequency: number): number => getButterflyGain((frequency * BLOCK_SIZE) / size);
+  return Float64Array.from(ZIGZAG_POSITIONS, (position) => getGain(position >> 3) * getGain(position & 7));
 }
 
 /** The Arai-Agui-Nakajima DCT of each row or each column, in place. */

@@ -2,11 +2,12 @@ import type { Rect } from '@/domain/geometry';
 import { createBitmap } from '@/engine/codecs/channels';
 import type { Plane } from '@/engine/codecs/planes';
 import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
-import { getButterflyGain, getLineOffset } from './forwardDct';
+import { createTransformGains, getLineOffset } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, MAX_ROW_BLOCK_COUNT, ZIGZAG_POSITIONS, type JpegComponent } from './frame';
 
 /** Samples per block edge. Below 8, the transform uses only the lowest frequencies, which downsamples the block. */
 export const OUTPUT_BLOCK_SIZES = [1, 2, 4, 8];
+const TRANSFORM_GAINS = OUTPUT_BLOCK_SIZES.map(createTransformGains);
 
 /** One row of blocks: the values of those that have AC coefficients, and the samples of all. */
 const values = new Float64Array(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
@@ -123,10 +124,9 @@ function paintBlocks(acCounts: Uint8Array, size: number): void {
 /** `blockRect` is in blocks, and `size` is one of OUTPUT_BLOCK_SIZES. */
 export function decodeBlocks({ blocks, quantizationSteps }: JpegComponent, blockRect: Rect, size: number): Plane {
   const plane = createBitmap({ width: blockRect.width * size, height: blockRect.height * size }, 1);
-  const getGain = (frequency: number): number => getButterflyGain((frequency * BLOCK_SIZE) / size);
-  ZIGZAG_POSITIONS.forEach((position, index) => {
-    factors[index] = (quantizationSteps[index] * getGain(position >> 3) * getGain(position & 7)) / BLOCK_SIZE;
-  });
+  const gains = TRANSFORM_GAINS[OUTPUT_BLOCK_SIZES.indexOf(size)];
+  for (let index = 0; index < BLOCK_LENGTH; index++)
+    factors[index] = (quantizationSteps[index] * gains[index]) / BLOCK_SIZE;
   const invertLines = INVERSE_TRANSFORMS.get(size);
   const rowSamples = samples.subarray(0, size * plane.width);
   for (let row = 0; row < blockRect.height; row++) {

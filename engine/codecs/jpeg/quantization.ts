@@ -2,7 +2,7 @@ import type { Plane } from '@/engine/codecs/planes';
 import { BlockGrid, INDEX_BITS } from './BlockGrid';
 import { loadBlockRow, rowWords } from './blockRows';
 import { measureBlocks, type BlockStatistics } from './blockStatistics';
-import { MAX_RUN_BLOCK_COUNT, getButterflyGain, runValues, transformBlocks } from './forwardDct';
+import { MAX_RUN_BLOCK_COUNT, createTransformGains, runValues, transformBlocks } from './forwardDct';
 import { BLOCK_LENGTH, BLOCK_SIZE, ZIGZAG_POSITIONS } from './frame';
 import { getQualityScale } from './quantizationSteps';
 
@@ -19,6 +19,7 @@ const MAX_OVERSHOOT = 30;
 const LEVEL_SHIFT = 128;
 /** Roughly the bits that a coefficient of magnitude 1 takes after each number of zeros. */
 const RUN_BITS = Float64Array.from({ length: BLOCK_LENGTH }, (_, zeroRun) => 3 + 1.8 * Math.log2(1 + zeroRun));
+const TRANSFORM_GAINS = createTransformGains(BLOCK_SIZE);
 /** By zigzag index: the reciprocal of the quantization step times the gain of the transform. */
 const factors = new Float64Array(BLOCK_LENGTH);
 /** The indexes of the blocks in `runValues`. */
@@ -101,9 +102,8 @@ export function analyzePlane(plane: Plane, quality: number): BlockStatistics {
 /** `steps` is in zigzag order. */
 export function quantizePlane(plane: Plane, statistics: BlockStatistics, steps: Uint16Array): BlockGrid {
   const { means, variances, sensitivities } = statistics;
-  ZIGZAG_POSITIONS.forEach((position, index) => {
-    factors[index] = 1 / (BLOCK_SIZE * getButterflyGain(position >> 3) * getButterflyGain(position & 7) * steps[index]);
-  });
+  for (let index = 0; index < BLOCK_LENGTH; index++)
+    factors[index] = 1 / (BLOCK_SIZE * TRANSFORM_GAINS[index] * steps[index]);
   const [width, height] = [plane.width, plane.height].map((length) => Math.ceil(length / BLOCK_SIZE) | 0);
   const blocks = new BlockGrid({ width, height });
   const minVariance = (MIN_AC_NORM * steps[1]) ** 2 / BLOCK_LENGTH;

@@ -1,5 +1,6 @@
 import { processRanges } from '@/engine/codecs/kernels';
 import { concatBytes, encodeLatin1, getTotalLength } from '@/engine/runtime/bytes';
+import type { BlockGrid } from './BlockGrid';
 import { BLOCK_LENGTH, MARKERS, type JpegFrame } from './frame';
 import { selectAcBands, writeAcBand } from './progressiveEncoder';
 import { getScanOrder, type Band } from './scan';
@@ -12,6 +13,7 @@ const ADOBE_PREFIX = [...encodeLatin1('Adobe'), 0, 100, 0, 0, 0, 0];
 const DC_TABLE_IDS = [0, 1, 1, 0];
 const DC_BAND: Band = { start: 0, end: 0, shift: 0, isRefinement: false };
 const FULL_AC_BAND: Band = { start: 1, end: BLOCK_LENGTH - 1, shift: 0, isRefinement: false };
+const DC_SAMPLE_BLOCK_COUNT = 2000;
 
 function formatQuantizationTable(steps: Uint16Array, tableId: number): number[] {
   const isWide = steps.some((step) => step > 0xff);
@@ -95,12 +97,17 @@ export function writeJpeg(frame: JpegFrame, optimizesScans = true): Uint8Array {
   ]);
 }
 
-/** Estimates the length of `writeJpeg(frame)` from a sample of the AC coefficients. */
+function estimateDcLength(writer: ScanWriter, blocks: BlockGrid): number {
+  const { dcValues, blockCount } = blocks.sampleBlocks(Math.min(DC_SAMPLE_BLOCK_COUNT, blocks.blockCount));
+  for (let index = 1; index < blockCount; index++) writer.writeValue(dcValues[index] - dcValues[index - 1], 0, 0);
+  return writer.measureScan(blocks.blockCount / blockCount);
+}
+
+/** Estimates the length of `writeJpeg(frame)` from a sample of the blocks. */
 export function estimateJpegLength(frame: JpegFrame): number {
   const writer = new ScanWriter();
-  const exactLength = getTotalLength([...createHeaderSegments(frame), ...createDcSegments(writer, frame)]);
   return frame.components.reduce(
-    (total, { blocks }) => total + selectAcBands(writer, blocks).estimatedBytes,
-    exactLength,
+    (total, { blocks }) => total + estimateDcLength(writer, blocks) + selectAcBands(writer, blocks).estimatedBytes,
+    getTotalLength(createHeaderSegments(frame)),
   );
 }

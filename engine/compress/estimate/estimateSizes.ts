@@ -4,8 +4,9 @@ import { sumBy } from '@/domain/compress/sums';
 import type { PdfSource } from '@/domain/pdf';
 import { measureFixedBytes } from '@/engine/compress/compressionPass';
 import { analyzeContent } from '@/engine/compress/content/analyzeContent';
-import { listImageJobs, type ImageJob } from '@/engine/compress/images/imageJobs';
-import { getImageSettings, isWorthLoss } from '@/engine/compress/images/imageSettings';
+import { listImageJobs } from '@/engine/compress/images/imageJobs';
+import { getImageSettings, isWorthLoss, type ImageSettings } from '@/engine/compress/images/imageSettings';
+import { groupJobs, guessOutputBytes, type JobGroup } from '@/engine/compress/images/jobGroups';
 import { estimateImage } from '@/engine/compress/images/runImageTasks';
 import { optimizeStructure } from '@/engine/compress/structure/optimizeStructure';
 import { deduplicateObjects } from '@/engine/pdf/deduplicate';
@@ -13,39 +14,25 @@ import { loadPdf } from '@/engine/pdf/storage';
 import type { OperationContext } from '@/engine/runtime/operation';
 import type { WorkerPool } from '@/engine/runtime/WorkerPool';
 
-/** One sampled image stands for `weight` times its own bytes. */
-interface SampledJob {
-  job: ImageJob;
-  weight: number;
+type PresetBytes = Record<NamedPreset, number>;
+
+const SAMPLED_IMAGE_COUNT = 8;
+const LOSSY_PRESETS = ['print', 'standard', 'screen', 'micro'] as const;
+
+function getPresetImageSettings(preset: NamedPreset): ImageSettings | null {
+  return getImageSettings(getPresetSettings(preset));
 }
 
-const SAMPLE_COUNT = 16;
-const PRESET_SETTINGS = NAMED_PRESETS.map((preset) => getImageSettings(getPresetSettings(preset)));
-
-/** Divides the jobs, in order of size, into groups of at least an equal share of the bytes, and takes the median of each. */
-function sampleJobs(unsortedJobs: ImageJob[]): SampledJob[] {
-  const jobs = unsortedJobs.toSorted((first, second) => second.sourceBytes - first.sourceBytes);
-  const minGroupBytes = sumBy(jobs, (job) => job.sourceBytes) / SAMPLE_COUNT;
-  const sample: SampledJob[] = [];
-  for (let start = 0, end = 1, groupBytes = 0; end <= jobs.length; end++) {
-    groupBytes += jobs[end - 1].sourceBytes;
-    if (groupBytes < minGroupBytes && end < jobs.length) continue;
-    const job = jobs[(start + end - 1) >> 1];
-    sample.push({ job, weight: groupBytes / Math.max(1, job.sourceBytes) });
-    [start, groupBytes] = [end, 0];
-  }
-  return sample;
-}
-
-/** Returns one size for each named preset. */
-async function estimatePresetBytes(pool: WorkerPool, { job, weight }: SampledJob): Promise<number[]> {
-  const settingsList = PRESET_SETTINGS.filter((settings) => settings !== null);
-  const { losslessBytes, lossyBytes } = await estimateImage(pool, job, settingsList);
-  return PRESET_SETTINGS.map((settings) => {
-    if (!settings) return weight * losslessBytes;
-    const bytes = lossyBytes[settingsList.indexOf(settings)];
-    return weight * (isWorthLoss(bytes, losslessBytes, settings) ? bytes : losslessBytes);
+async function estimateGroupBytes(pool: WorkerPool, { representative, jobs }: JobGroup): Promise<PresetBytes> {
+  const scaleToGroup = (bytes: number, settings: ImageSettings | null): number =>
+    (bytes * sumBy(jobs, (job) => guessOutputBytes(job, settings))) / guessOutputBytes(representative, settings);
+  const settingsList = LOSSY_PRESETS.flatMap((preset) => getPresetImageSettings(preset) ?? []);
+  const { losslessBytes, lossyBytes } = await estimateImage(pool, representative, settingsList);
+  const [print, standard, screen, micro] = settingsList.map((settings, index) => {
+    const isLossy = isWorthLoss(lossyBytes[index], losslessBytes, settings);
+    return scaleToGroup(isLossy ? lossyBytes[index] : losslessBytes, settings);
   });
+  return { lossless: scaleToGroup(losslessBytes, null), print, standard, screen, micro };
 }
 
 export async function estimateSizes(source: PdfSource, context: OperationContext): Promise<SizeEstimates> {
@@ -60,16 +47,17 @@ export async function estimateSizes(source: PdfSource, context: OperationContext
     context,
   );
   const jobs = listImageJobs(file.document, analysis.images);
+  const groups = groupJobs(jobs, SAMPLED_IMAGE_COUNT, getPresetImageSettings('standard'));
   const [imageSizes, fixedBytes] = await Promise.all([
-    Promise.all(sampleJobs(jobs).map((sampledJob) => estimatePresetBytes(context.pool, sampledJob))),
+    Promise.all(groups.map((group) => estimateGroupBytes(context.pool, group))),
     structureOptimization.then(() => measureFixedBytes(file, jobs)),
   ]);
-  const entries = NAMED_PRESETS.map((preset, index) => {
-    const bytes = Math.round(fixedBytes + sumBy(imageSizes, (sizes) => sizes[index]));
+  const entries = NAMED_PRESETS.map((preset) => {
+    const bytes = Math.round(fixedBytes + sumBy(imageSizes, (sizes) => sizes[preset]));
     return [preset, Math.min(bytes, file.bytes.length)];
   });
   return {
     imageCount: jobs.filter((job) => job.isPicture).length,
-    presetBytes: Object.fromEntries(entries) as Record<NamedPreset, number>,
+    presetBytes: Object.fromEntries(entries) as PresetBytes,
   };
 }

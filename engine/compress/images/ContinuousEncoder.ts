@@ -12,11 +12,12 @@ import type { ImageGeometry, ImageSettings } from './imageSettings';
 import type { Encoding, StreamInput } from './imageTaskTypes';
 import { encodeLosslessly, estimateLosslessBytes } from './losslessEncoding';
 import { encodeAsGraphic, encodeComponents, encodePlanarImage, type LossyOptions } from './lossyEncoding';
-import { estimateFromStrips } from './sampling';
-import { canBeScan, encodeScan, estimateScanBytes, isDownsampledPage } from './scanEncoding';
+import { extrapolateSampleBytes, sampleTiles } from './sampling';
+import { ScanEncoder } from './ScanEncoder';
+import { canBeScan } from './scanPlan';
 import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
-/** One way to encode the image with loss. Given strips of the image, it gives a sample for an estimate. */
+/** One way to encode the image with loss. Given tiles of the image, it gives a sample for an estimate. */
 interface LossyMethod {
   size: Size;
   /** An earlier method is usually smaller, so this one is run only if its estimate is smaller still. */
@@ -34,6 +35,8 @@ const NEGLIGIBLE_BYTES = 100;
 export class ContinuousEncoder implements StreamEncoder {
   readonly kind = 'continuous';
   private planarImage: PlanarImage | undefined;
+  private scanEncoder: ScanEncoder | undefined;
+  private losslessEstimate: number | undefined;
 
   constructor(
     private readonly decoded: ContinuousImage,
@@ -60,11 +63,11 @@ export class ContinuousEncoder implements StreamEncoder {
   }
 
   estimateLosslessBytes(): number {
-    return estimateLosslessBytes(this.decoded, this.input);
+    return (this.losslessEstimate ??= estimateLosslessBytes(this.decoded, this.input));
   }
 
   async encodeLossily(geometry: ImageGeometry, settings: ImageSettings): Promise<Encoding | null> {
-    const scan = canBeScan(this.decoded, this.input) && encodeScan(this.getPlanarImage(), geometry, settings);
+    const scan = this.getScanEncoder()?.encodeLayers(geometry, settings);
     if (scan) return scan;
     let smallest: Encoding | null = null;
     for (const method of this.listMethods(geometry, settings)) {
@@ -76,20 +79,25 @@ export class ContinuousEncoder implements StreamEncoder {
   }
 
   async estimateLossyBytes(geometry: ImageGeometry, settings: ImageSettings): Promise<number> {
-    const scanBytes =
-      canBeScan(this.decoded, this.input) && estimateScanBytes(this.getPlanarImage(), geometry, settings);
+    const scanBytes = this.getScanEncoder()?.estimateBytes(geometry, settings);
     if (scanBytes) return scanBytes;
     let smallestBytes = Infinity;
-    for (const { size, encodeImage } of this.listMethods(geometry, settings)) {
-      smallestBytes = Math.min(smallestBytes, await estimateFromStrips(this.getPlanarImage(), size, encodeImage));
+    for (const method of this.listMethods(geometry, settings)) {
+      smallestBytes = Math.min(smallestBytes, await this.estimateMethodBytes(method));
     }
     return smallestBytes;
   }
 
-  private async canBeSmaller({ size, encodeImage, isUnlikely }: LossyMethod, encoding: Encoding): Promise<boolean> {
+  private async estimateMethodBytes({ size, encodeImage }: LossyMethod): Promise<number> {
+    const sample = sampleTiles(this.getPlanarImage(), size);
+    const encoding = await encodeImage(sample.image, sample.size);
+    return encoding ? extrapolateSampleBytes(encoding.layers[0], sample.fraction) : Infinity;
+  }
+
+  private async canBeSmaller(method: LossyMethod, encoding: Encoding): Promise<boolean> {
     const bytes = getEncodingBytes(encoding);
     if (bytes < NEGLIGIBLE_BYTES) return false;
-    return !isUnlikely || (await estimateFromStrips(this.getPlanarImage(), size, encodeImage)) < bytes;
+    return !method.isUnlikely || (await this.estimateMethodBytes(method)) < bytes;
   }
 
   private readOpacities(size: Size): Plane {
@@ -104,7 +112,13 @@ export class ContinuousEncoder implements StreamEncoder {
     return this.planarImage;
   }
 
-  private listMethods({ region, size }: ImageGeometry, settings: ImageSettings): LossyMethod[] {
+  private getScanEncoder(): ScanEncoder | undefined {
+    if (canBeScan(this.decoded, this.input)) this.scanEncoder ??= new ScanEncoder(this.getPlanarImage());
+    return this.scanEncoder;
+  }
+
+  private listMethods(geometry: ImageGeometry, settings: ImageSettings): LossyMethod[] {
+    const { region, size } = geometry;
     const { source, constraint } = this.input;
     const { model } = source.colorSpace;
     const makesGrey = settings.grayscale && model !== 'grey' && constraint !== 'direct';
@@ -118,13 +132,10 @@ export class ContinuousEncoder implements StreamEncoder {
     }
     if (this.decoded.kind === 'pixels' && this.decoded.isConverted) return [];
 
-    const isScan =
-      canBeScan(this.decoded, this.input) && isDownsampledPage(this.getPlanarImage(), { region, size }, settings);
-    const options = this.getOptions(settings, isScan);
+    const options = this.getOptions(settings, this.getScanEncoder()?.isDownsampledPage(geometry, settings));
     const resampled: LossyMethod = {
       size,
-      encodeImage: async (image, readSize) =>
-        this.createEncoding(encodePlanarImage(image, { region, size: readSize }, options)),
+      encodeImage: async (image, readSize) => this.createEncoding(encodePlanarImage(image, readSize, region, options)),
     };
     const unresampled: LossyMethod = {
       size: { width: Math.round(region.width), height: Math.round(region.height) },

@@ -50,6 +50,7 @@ export class ImageCompressor {
   private readonly cropRegion: Rect | null;
   /** The streams of a group are all lossy or all lossless, because they must cover the same region or pixels. */
   private readonly groups: StreamEncoder[][];
+  private readonly losslessCandidates = new Map<StreamEncoder[], Candidate[]>();
 
   constructor(
     private readonly input: ImageInput,
@@ -117,7 +118,8 @@ export class ImageCompressor {
     const beatsBound = (getBound: (encoder: StreamEncoder) => number): boolean =>
       isWorthLoss(lossyBytes, sumBy(group, getBound), settings);
     if (isMadeGrey || beatsBound(getLosslessFloor) || beatsBound(estimateLosslessFloor)) return lossy;
-    const lossless = group.map((encoder) => selectLossless(encoder, false));
+    const lossless = this.losslessCandidates.get(group) ?? group.map((encoder) => selectLossless(encoder, false));
+    this.losslessCandidates.set(group, lossless);
     return isWorthLoss(
       lossyBytes,
       sumBy(lossless, ({ sizeBytes }) => sizeBytes),

@@ -7,10 +7,14 @@ import { getDeviceColorSpace } from '@/engine/images/encodedImage';
 import type { ImageSource } from '@/engine/images/pdf/imageSource';
 import type { ImageGeometry } from './imageSettings';
 import type { Encoding, StreamInput } from './imageTaskTypes';
-import { sampleRows } from './sampling';
+import { sampleRows, type SampleShape } from './sampling';
 import { getEncodingBytes, type StreamEncoder } from './streamEncoder';
 
 const POLARITY_SAMPLE_PERIOD = 31;
+/** The coder mispredicts the first rows of each strip, so the strips are high. */
+const STRIPS: SampleShape = { fraction: 1 / 14, minCount: 10, height: 32 };
+/** It also has less data to adapt to. */
+const SAMPLE_CORRECTION = 0.82;
 
 function isMostlySet({ data }: BilevelBitmap): boolean {
   let balance = 0;
@@ -37,10 +41,10 @@ export function createBilevelEncoder(bitmap: BilevelBitmap, input: StreamInput):
   const { source } = input;
   const isResampled = ({ size }: ImageGeometry): boolean => size.width < bitmap.width || size.height < bitmap.height;
   const estimateBytes = ({ width, height }: Size): number => {
-    const sample = { width: bitmap.width, ...sampleRows(bitmap.data, bitmap.height) };
+    const sample = { width: bitmap.width, ...sampleRows(bitmap.data, bitmap.height, STRIPS) };
     const fraction = sample.height / bitmap.height;
     const size = { width, height: Math.max(1, Math.round(height * fraction)) };
-    return getEncodingBytes(encodeBilevel(sample, source, size)) / fraction;
+    return getEncodingBytes(encodeBilevel(sample, source, size)) * (1 + SAMPLE_CORRECTION * (1 / fraction - 1));
   };
   return {
     input,

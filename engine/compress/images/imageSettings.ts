@@ -28,6 +28,8 @@ export interface ImagePlacement {
 export interface ImageGeometry {
   /** The part to keep, in pixels of the source. */
   region: Rect;
+  /** Of `region`, in points, as the DPI ceiling counts it. */
+  drawnSize: Size;
   size: Size;
 }
 
@@ -85,7 +87,8 @@ export function getImageGeometry(
   cropRegion: Rect | null,
   settings: ImageSettings,
 ): ImageGeometry {
-  const dpi = image.isBilevel ? settings.bilevelDpi : settings.dpi * getDrawnScale(placement, settings);
+  const dpi = image.isBilevel ? settings.bilevelDpi : settings.dpi;
+  const drawnScale = image.isBilevel ? 1 : getDrawnScale(placement, settings);
   const tolerance = image.isBilevel && !settings.hasTargetSize ? BILEVEL_DPI_TOLERANCE : DPI_TOLERANCE;
   const toPixels = (fraction: number, pixelCount: number): number => Math.fround(fraction * pixelCount);
   const region = cropRegion
@@ -96,11 +99,15 @@ export function getImageGeometry(
         height: toPixels(cropRegion.height, image.height),
       }
     : getBounds(image);
+  const drawnSize = {
+    width: placement.drawnSize.width * drawnScale * (cropRegion?.width ?? 1),
+    height: placement.drawnSize.height * drawnScale * (cropRegion?.height ?? 1),
+  };
   const getLength = (axis: keyof Size): number => {
-    const scale = (placement.drawnSize[axis] * dpi) / POINTS_PER_INCH / image[axis];
+    const scale = (drawnSize[axis] * dpi) / POINTS_PER_INCH / region[axis];
     return Math.max(1, Math.round(region[axis] * (scale * tolerance < 1 ? scale : 1)));
   };
-  return { region, size: { width: getLength('width'), height: getLength('height') } };
+  return { region, drawnSize, size: { width: getLength('width'), height: getLength('height') } };
 }
 
 export function isWorthLoss(lossyBytes: number, losslessBytes: number, { hasTargetSize }: ImageSettings): boolean {

@@ -26,6 +26,8 @@ export interface ImageInput<Source = ImageSource> {
   hasMatte: boolean;
   /** Null if it is unknown: the image then loses nothing. */
   placement: ImagePlacement | null;
+  /** The worker keeps the decoded image for a later task with the same key. */
+  retentionKey?: string;
 }
 
 export interface Encoding {

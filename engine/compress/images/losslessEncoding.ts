@@ -2,16 +2,11 @@ import type { Bitmap } from '@/engine/codecs/bitmap';
 import { encodeFlate } from '@/engine/codecs/flate';
 import { estimateJpegLength, writeJpeg } from '@/engine/codecs/jpeg/writeJpeg';
 import { MAX_PALETTE_COLOR_COUNT, indexColors } from '@/engine/codecs/png/palette';
-import {
-  createJpegImage,
-  getDeviceColorSpace,
-  getEncodedLength,
-  type EncodedImage,
-} from '@/engine/images/encodedImage';
+import { createJpegImage, getDeviceColorSpace, type EncodedImage } from '@/engine/images/encodedImage';
 import { encodeDirectImage, encodeFlateImage, encodeIndexedImage } from '@/engine/images/flateImage';
 import { unpackSamples, type ContinuousImage } from '@/engine/images/pdf/decodeImage';
 import type { Encoding, StreamInput } from './imageTaskTypes';
-import { FLATE_SAMPLE_CORRECTION, sampleRows } from './sampling';
+import { extrapolateSampleBytes, sampleRows } from './sampling';
 
 function findMaxValue(values: Uint8Array): number {
   let max = 0;
@@ -60,5 +55,5 @@ export function estimateLosslessBytes(image: ContinuousImage, input: StreamInput
   if (image.kind === 'jpeg') return estimateJpegLength(image.frame);
   const { data, height } = sampleRows(image.samples, input.source.height);
   const encoded = encodeSamples(data, { ...input, source: { ...input.source, height } });
-  return getEncodedLength(encoded) + encoded.data.length * FLATE_SAMPLE_CORRECTION * (input.source.height / height - 1);
+  return extrapolateSampleBytes(encoded, height / input.source.height);
 }

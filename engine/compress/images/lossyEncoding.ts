@@ -1,3 +1,4 @@
+import type { Rect, Size } from '@/domain/geometry';
 import { MAX_JPEG_LENGTH, encodeJpegPlanes } from '@/engine/codecs/jpeg/encodeJpeg';
 import { interleavePlanes, mapSamples, readAllPlanes, type PlanarImage, type Plane } from '@/engine/codecs/planes';
 import { convertToYcc } from '@/engine/codecs/ycc';
@@ -6,7 +7,6 @@ import { quantizeColors } from '@/engine/codecs/png/quantizeColors';
 import { createJpegImage, getEncodedLength, type EncodedImage } from '@/engine/images/encodedImage';
 import { encodeDirectImage, encodeIndexedImage } from '@/engine/images/flateImage';
 import { isGraphicPlane, isNeutralChroma, isUniformPlane } from './classifyImage';
-import type { ImageGeometry } from './imageSettings';
 import { extrapolateSampleBytes, sampleRows } from './sampling';
 
 export interface LossyOptions {
@@ -75,7 +75,7 @@ export function encodeComponents(components: Plane[], options: LossyOptions): En
 }
 
 /** Luma and chroma are resampled as they are, with no conversion to components and back. */
-export function encodePlanarImage(image: PlanarImage, geometry: ImageGeometry, options: LossyOptions): EncodedImage {
-  const planes = readAllPlanes(image, geometry.size, geometry.region);
+export function encodePlanarImage(image: PlanarImage, size: Size, region: Rect, options: LossyOptions): EncodedImage {
+  const planes = readAllPlanes(image, size, region);
   return image.isYcc ? encodeAsJpeg(planes, true, options) : encodeComponents(planes, options);
 }

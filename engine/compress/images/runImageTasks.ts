@@ -7,7 +7,7 @@ import type { ImageJob, ImageObject } from './imageJobs';
 import type { ImageSettings } from './imageSettings';
 import { compressImageTask, estimateImageTask } from './imageTasks';
 import type { CompressedImage, ImageEstimate, ImageInput } from './imageTaskTypes';
-import { estimateTaskCost } from './taskCost';
+import { getSchedulingHints } from './taskCost';
 
 function copySource({ stream }: ImageObject, description: ImageDescription): ImageSource {
   try {
@@ -34,7 +34,7 @@ function runImageTask<Options, Output>(
     const views = softMask ? [image.source.data, softMask.source.data] : [image.source.data];
     return markTransferable({ ...input, ...options, image, softMask }, views);
   };
-  return pool.runTask(task, createInput, estimateTaskCost(input, job.documentImageBytes));
+  return pool.runTask(task, createInput, getSchedulingHints(input, job.documentImageBytes));
 }
 
 export function compressImage(

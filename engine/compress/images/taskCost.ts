@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/compress/sums';
 import type { ImageDescription } from '@/engine/images/pdf/imageSource';
-import type { TaskCost } from '@/engine/runtime/WorkerPool';
+import type { SchedulingHints } from '@/engine/runtime/WorkerPool';
 import type { ImageInput, StreamInput } from './imageTaskTypes';
 
 /** Roughly the peak working memory for each byte of decoded samples. */
@@ -36,11 +36,21 @@ export function estimateDurationMs(input: ImageInput<ImageDescription>): number 
   return sumBy(listStreams(input), estimateStreamMs);
 }
 
-export function estimateTaskCost(input: ImageInput<ImageDescription>, documentImageBytes: number): TaskCost {
+export function estimateDecodedBytes(input: ImageInput<ImageDescription>): number {
+  return sumBy(listStreams(input), ({ source, sourceBytes }) => {
+    const sampleCount = source.width * source.height * source.colorSpace.componentCount;
+    return source.filter === 'DCTDecode'
+      ? sampleCount / 8 + sourceBytes * COMPRESSED_MEMORY_FACTOR
+      : (sampleCount * source.bitsPerComponent) / 8;
+  });
+}
+
+export function getSchedulingHints(input: ImageInput<ImageDescription>, documentImageBytes: number): SchedulingHints {
   const documentCharge = Math.min(MAX_DOCUMENT_CHARGE_BYTES, documentImageBytes * DOCUMENT_SHARE);
   return {
     memoryBytes: sumBy(listStreams(input), estimateStreamMemory) + documentCharge,
     durationMs: estimateDurationMs(input),
     codeGroup: input.image.source.filter ?? 'FlateDecode',
+    affinityKey: input.retentionKey,
   };
 }

@@ -12,6 +12,8 @@ const MIN_QUALITY = 30;
 const MAX_QUALITY = 95;
 /** Text masks and 1-bit images get 300 DPI where other images get 108, and 100 DPI at the lowest level. */
 const BILEVEL_DPI_FACTOR = 100 / MIN_DPI;
+const SEARCH_GRID_LENGTH = 16;
+const SEARCH_TOLERANCE = 0.001;
 
 function interpolateGeometrically(start: number, end: number, fraction: number): number {
   return start * (end / start) ** fraction;
@@ -46,4 +48,16 @@ export function interpolateAtLevel(levels: number[], values: number[], level: nu
   if (index <= 0) return values[index === 0 ? 0 : values.length - 1];
   const fraction = (level - levels[index - 1]) / (levels[index] - levels[index - 1]);
   return interpolateGeometrically(values[index - 1], values[index], fraction);
+}
+
+/**
+ * `low` is taken to fit, and `high` not to. A size can fall where an image changes its codec, so this steps down from
+ * `high` on ever finer grids, where bisection could end below that point.
+ */
+export function findHighestLevel(low: number, high: number, isFitting: (level: number) => boolean): number {
+  const step = (high - low) / SEARCH_GRID_LENGTH;
+  let index = SEARCH_GRID_LENGTH - 1;
+  while (index > 0 && !isFitting(low + index * step)) index--;
+  const level = low + index * step;
+  return step < SEARCH_TOLERANCE ? level : findHighestLevel(level, level + step, isFitting);
 }

@@ -73,10 +73,13 @@ export function readPageClass(image: PlanarImage, { region, maskSize }: Segmenta
 }
 
 /** Splits a grey, RGB or YCC scan into layers. Returns null if a JPEG would show the page better. */
-export function segmentScan(image: PlanarImage, options: SegmentationOptions): ScanLayers | null {
+export function segmentScan(
+  image: PlanarImage,
+  options: SegmentationOptions,
+  pageClass = readPageClass(image, options),
+): ScanLayers | null {
   const { region, maskSize, isLowResolution } = options;
   if (Math.min(maskSize.width, maskSize.height) < MIN_MASK_LENGTH) return null;
-  const pageClass = readPageClass(image, options);
   if (!pageClass || (pageClass.isTextured && !isLowResolution)) return null;
 
   const [luma] = readYccPlanes(image, [0], maskSize, region);

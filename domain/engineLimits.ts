@@ -12,5 +12,5 @@ export interface EngineLimits {
 export const DESKTOP_ENGINE_LIMITS: EngineLimits = {
   maxFileBytes: MAX_DESKTOP_FILE_BYTES,
   workerCount: 8,
-  memoryBudgetBytes: 480 * BYTES_PER_MEGABYTE,
+  memoryBudgetBytes: 600 * BYTES_PER_MEGABYTE,
 };

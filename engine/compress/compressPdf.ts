@@ -80,7 +80,6 @@ export async function compressPdf(
   assertCompressionSettings(settings);
   const tracker = new ProgressTracker(reportProgress, targetBytes !== null);
   tracker.startStep('reading');
-  pool.startWorkers();
 
   const file = await loadPdfForRewrite(host, request);
   const originalBytes = file.bytes.length;

@@ -36,7 +36,6 @@ async function estimateGroupBytes(pool: WorkerPool, { representative, jobs }: Jo
 }
 
 export async function estimateSizes(source: PdfSource, context: OperationContext): Promise<SizeEstimates> {
-  context.pool.startWorkers();
   const file = await loadPdf(context.host, source);
   deduplicateObjects(file.document);
   const analysis = await analyzeContent(file.document, context.signal);

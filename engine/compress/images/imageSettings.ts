@@ -40,6 +40,9 @@ const A3_AREA = 842 * 1191;
 const DPI_TOLERANCE = 1.02;
 /** Resampling 1-bit text by less than this makes strokes uneven and saves little. */
 const BILEVEL_DPI_TOLERANCE = 1.4;
+/** A JPEG decodes at these scales with no resampling, so a scale within the tolerance of one becomes exactly that. */
+const EXACT_SCALES = [1 / 2, 1 / 4];
+const EXACT_SCALE_TOLERANCE = 0.005;
 /** A crop costs a wrapping form XObject, so it must remove a good part of the image. */
 const MAX_CROPPED_AREA = 0.85;
 /** Keeps the pixels that a viewer interpolates with at the edge of a clip. */
@@ -105,7 +108,8 @@ export function getImageGeometry(
   };
   const getLength = (axis: keyof Size): number => {
     const scale = (drawnSize[axis] * dpi) / POINTS_PER_INCH / region[axis];
-    return Math.max(1, Math.round(region[axis] * (scale * tolerance < 1 ? scale : 1)));
+    const exactScale = EXACT_SCALES.find((other) => Math.abs(other / scale - 1) < EXACT_SCALE_TOLERANCE);
+    return Math.max(1, Math.round(region[axis] * (scale * tolerance < 1 ? (exactScale ?? scale) : 1)));
   };
   return { region, drawnSize, size: { width: getLength('width'), height: getLength('height') } };
 }

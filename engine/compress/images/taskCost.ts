@@ -8,8 +8,8 @@ const MEMORY_FACTORS = { DCTDecode: 1, FlateDecode: 3, JPXDecode: 9, CCITTFaxDec
 /** Sparse DCT coefficients take about this many times the bytes of their JPEG. */
 const COMPRESSED_MEMORY_FACTOR = 12;
 /** A large document itself takes memory. Charging part of it to every task makes fewer of them run at once. */
-const DOCUMENT_SHARE = 0.8;
-const MAX_DOCUMENT_CHARGE_BYTES = 140_000_000;
+const DOCUMENT_SHARE = 1.1;
+const MAX_DOCUMENT_CHARGE_BYTES = 200_000_000;
 
 const MS_PER_MEGAPIXEL = { DCTDecode: 30, FlateDecode: 120, JPXDecode: 250, CCITTFaxDecode: 25, JBIG2Decode: 40 };
 const BILEVEL_MS_PER_MEGAPIXEL = 15;

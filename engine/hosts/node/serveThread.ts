@@ -12,12 +12,15 @@ import { startNodeThread, type NodeThreadData } from './nodeThread';
 
 const GUNZIP_CHUNK_BYTES = 1 << 20;
 
-const { moduleName, buildDirectory } = workerData as NodeThreadData;
+const { role, moduleName, buildDirectory } = workerData as NodeThreadData;
 const host = createNodeHost(async (name) =>
   gunzipSync(await readFile(path.join(buildDirectory, 'resources/engine', getPackedFileName(name))), {
     chunkSize: GUNZIP_CHUNK_BYTES,
   }),
 );
+const pool = new WorkerPool(NODE_LIMITS, host, () => startNodeThread({ role: 'tasks', moduleName, buildDirectory }));
+// Every compression needs the workers, so they start while the module's own code is still loading.
+if (role === 'operations' && moduleName === 'compress') pool.startWorkers();
 
 function serveParentThread(server: RpcHandlers<RpcMethods>): void {
   const port = parentPort as MessagePort;
@@ -26,7 +29,6 @@ function serveParentThread(server: RpcHandlers<RpcMethods>): void {
 }
 
 export function serveOperations(handlers: AnyOperationHandlers): void {
-  const pool = new WorkerPool(NODE_LIMITS, host, () => startNodeThread({ role: 'tasks', moduleName, buildDirectory }));
   serveParentThread(createOperationServer(handlers, { host, pool, limits: NODE_LIMITS }));
 }
 

@@ -1,16 +1,18 @@
 import { CHUNK_BYTES, sliceChunk } from '@/domain/engineProtocol';
 import { areBytesEqual } from '@/engine/runtime/bytes';
-import { readInChunks, writeInChunks } from './chunkedTransfer';
+import { decodeChunk, readInChunks, writeInChunks } from './chunkedTransfer';
 
 const FILE = new Uint8Array(5 * CHUNK_BYTES + 7).map((_, index) => index % 251);
 
 describe('readInChunks', () => {
   it('assembles the file', async () => {
-    expect(areBytesEqual(await readInChunks(async (position) => sliceChunk(FILE, position)), FILE)).toBe(true);
+    expect(areBytesEqual(await readInChunks(async (position) => decodeChunk(sliceChunk(FILE, position))), FILE)).toBe(
+      true,
+    );
   });
 
   it('refuses a file over the limit after one chunk', async () => {
-    const readChunk = jest.fn(async (position) => sliceChunk(FILE, position));
+    const readChunk = jest.fn(async (position) => decodeChunk(sliceChunk(FILE, position)));
     await expect(readInChunks(readChunk, 1_000_000)).rejects.toMatchObject({
       code: 'fileTooLarge',
       details: { limit: 1 },
@@ -19,14 +21,16 @@ describe('readInChunks', () => {
   });
 
   it('fails on a short read instead of leaving a gap', async () => {
-    await expect(readInChunks(async () => ({ base64: btoa('abc'), sizeBytes: 10 }))).rejects.toThrow('expected 10');
+    await expect(readInChunks(async () => decodeChunk({ base64: btoa('abc'), sizeBytes: 10 }))).rejects.toThrow(
+      'expected 10',
+    );
   });
 });
 
 describe('writeInChunks', () => {
   it('never sends more than one chunk in a message', async () => {
     const lengths: number[] = [];
-    await writeInChunks([FILE], async (_, base64) => void lengths.push(atob(base64).length));
+    await writeInChunks([FILE], async (_, chunk) => void lengths.push(chunk.length));
     expect(lengths).toEqual([...Array(5).fill(CHUNK_BYTES), 7]);
   });
 });

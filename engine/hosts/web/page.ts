@@ -3,7 +3,7 @@ import type { EngineAppMethods } from '@/domain/engineProtocol';
 import type { ModuleName, OperationServerMethods } from '@/domain/operations';
 import { RpcPeer, markTransferable, type RpcHandlers, type RpcMessage } from '@/domain/rpc';
 import { ModuleScheduler, type ModuleThread } from '@/engine/runtime/ModuleScheduler';
-import { readInChunks } from './chunkedTransfer';
+import { decodeChunk, encodeChunk, readInChunks } from './chunkedTransfer';
 import { removeWorkerGlobal } from './removeWorkerGlobal';
 import { canStartWorker, createScriptUrl, startPageThread, startWorkerThread, type PageMethods } from './webThread';
 
@@ -26,7 +26,7 @@ function memoizeLoader<Value>(loadValue: (name: string) => Promise<Value>): (nam
 }
 
 const loadCompressedAsset = memoizeLoader((name) =>
-  readInChunks((position) => app.call('readAssetChunk', { name, position })),
+  readInChunks((position) => app.call('readAssetChunk', { name, position }).then(decodeChunk)),
 );
 
 async function loadAsset(name: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -39,8 +39,9 @@ const loadScriptUrl = memoizeLoader(async (moduleName) => createScriptUrl(await 
 
 const pageHandlers: RpcHandlers<PageMethods> = {
   loadAsset,
-  readFileChunk: (request) => app.call('readFileChunk', request),
-  writeFileChunk: (request) => app.call('writeFileChunk', request),
+  readFileChunk: (request) => app.call('readFileChunk', request).then(decodeChunk),
+  writeFileChunk: ({ uri, position, chunk }) =>
+    app.call('writeFileChunk', { uri, position, base64: encodeChunk(chunk) }),
 };
 
 async function startModuleThread(moduleName: ModuleName): Promise<ModuleThread> {

@@ -1,5 +1,5 @@
 import type { EngineLimits } from '@/domain/engineLimits';
-import type { RpcPeer } from '@/domain/rpc';
+import { markTransferable, type RpcPeer } from '@/domain/rpc';
 import type { EngineHost } from '@/engine/runtime/host';
 import { createOperationServer, type AnyOperationHandlers } from '@/engine/runtime/operation';
 import { createTaskServer, type AnyTask } from '@/engine/runtime/task';
@@ -19,7 +19,9 @@ function serveOperations(port: MessagePort, handlers: AnyOperationHandlers, limi
     loadAsset: (name) => page.call('loadAsset', name),
     readFile: (uri) => readInChunks((position) => page.call('readFileChunk', { uri, position }), limits.maxFileBytes),
     writeFile: (uri, chunks) =>
-      writeInChunks(chunks, (position, base64) => page.call('writeFileChunk', { uri, position, base64 })),
+      writeInChunks(chunks, (position, chunk) =>
+        page.call('writeFileChunk', markTransferable({ uri, position, chunk }, [chunk])),
+      ),
   };
   const startTaskThread: StartTaskThread = async () =>
     (await canStartWorker())

@@ -1,8 +1,8 @@
 import type { EngineLimits } from '@/domain/engineLimits';
-import type { FileTransferMethods } from '@/domain/engineProtocol';
 import { SlimleafError } from '@/domain/errors';
 import { RpcPeer, type RpcHandlers, type RpcMethods } from '@/domain/rpc';
 import type { Thread } from '@/engine/runtime/thread';
+import type { DecodedChunk } from './chunkedTransfer';
 
 /** The first message that a module bundle receives. It carries the port for all the others. */
 export type StartMessage = { role: 'operations'; limits: EngineLimits } | { role: 'tasks' };
@@ -12,7 +12,10 @@ export type AssetMethods = {
 };
 
 /** The methods that the page serves to a module's thread. */
-export type PageMethods = AssetMethods & FileTransferMethods;
+export type PageMethods = AssetMethods & {
+  readFileChunk(request: { uri: string; position: number }): DecodedChunk;
+  writeFileChunk(request: { uri: string; position: number; chunk: Uint8Array }): void;
+};
 
 const HANDSHAKE_TIMEOUT_MS = 4000;
 const HANDSHAKE_SCRIPT = 'onmessage = () => postMessage(null);';

@@ -1,5 +1,6 @@
 import type { Rect } from '@/domain/geometry';
 import { createBitmap } from '@/engine/codecs/channels';
+import { processIndexes } from '@/engine/codecs/kernels';
 import type { Plane } from '@/engine/codecs/planes';
 import { INDEX_BITS, INDEX_MASK, type BlockGrid } from './BlockGrid';
 import { createTransformGains, getLineOffset } from './forwardDct';
@@ -11,7 +12,10 @@ const TRANSFORM_GAINS = OUTPUT_BLOCK_SIZES.map(createTransformGains);
 
 /** One row of blocks: the values of those that have AC coefficients, and the samples of all. */
 const values = new Float64Array(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
-const samples = new Uint8ClampedArray(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
+const samples = new Uint8Array(MAX_ROW_BLOCK_COUNT * BLOCK_LENGTH);
+const sampleView = new DataView(samples.buffer);
+/** The column of each block in `values`. */
+const blockColumns = new Int32Array(MAX_ROW_BLOCK_COUNT);
 /** By zigzag index: the quantization step times the gain of the transform. */
 const factors = new Float64Array(BLOCK_LENGTH);
 
@@ -75,49 +79,53 @@ const INVERSE_TRANSFORMS = new Map([
 ]);
 const ROUNDED_LEVEL_SHIFT = 128.5;
 
+/** Has no branch, because the ringing around text would make one unpredictable. */
+function clampSample(value: number): number {
+  const sample = value | 0;
+  return ((sample & ~(sample >> 31)) | ((255 - sample) >> 31)) & 0xff;
+}
+
 /** Fills each block of the row with its mean. */
 function paintMeans(dcValues: Int16Array, size: number): void {
   const width = dcValues.length * size;
-  for (let column = 0, offset = 0; column < dcValues.length; column++) {
-    const value = (dcValues[column] * factors[0] + ROUNDED_LEVEL_SHIFT) | 0;
-    for (let x = 0; x < size; x++) samples[offset++] = value;
+  for (let column = 0, offset = 0; column < dcValues.length; column++, offset += size) {
+    // Below a size of 8, the next block overwrites the excess.
+    const word = Math.imul(clampSample(dcValues[column] * factors[0] + ROUNDED_LEVEL_SHIFT), 0x01010101);
+    sampleView.setInt32(offset, word, true);
+    sampleView.setInt32(offset + 4, word, true);
   }
   for (let y = 0; y < size; y++) samples.copyWithin(y * width, 0, width);
 }
 
-/** Dequantizes the blocks from `start` to before `end` that have AC coefficients, and returns their count. */
-function loadBlocks(blocks: BlockGrid, start: number, end: number): number {
+/** Dequantizes the blocks from `start` to before `end` that have AC coefficients up to `lastIndex`, and counts them. */
+function loadBlocks(blocks: BlockGrid, start: number, end: number, lastIndex: number): number {
   const { dcValues, acStarts, acCounts, acEntries } = blocks;
   let count = 0;
   for (let blockIndex = start; blockIndex < end; blockIndex++) {
     if (acCounts[blockIndex] === 0) continue;
-    const base = count++ * BLOCK_LENGTH;
-    values[base] = dcValues[blockIndex] * factors[0] + ROUNDED_LEVEL_SHIFT;
-    for (let offset = acStarts[blockIndex], acEnd = offset + acCounts[blockIndex]; offset < acEnd; offset++) {
+    const base = count * BLOCK_LENGTH;
+    const acStart = acStarts[blockIndex];
+    let offset = acStart;
+    for (const acEnd = acStart + acCounts[blockIndex]; offset < acEnd; offset++) {
       const index = acEntries[offset] & INDEX_MASK;
+      if (index > lastIndex) break;
       values[base + ZIGZAG_POSITIONS[index]] = (acEntries[offset] >> INDEX_BITS) * factors[index];
     }
+    if (offset === acStart) continue;
+    values[base] = dcValues[blockIndex] * factors[0] + ROUNDED_LEVEL_SHIFT;
+    blockColumns[count++] = blockIndex - start;
   }
   return count;
 }
 
-/** `size` is even. */
-function paintBlock(base: number, size: number, start: number, width: number): void {
-  for (let y = 0; y < size; y++) {
-    for (let index = base + BLOCK_SIZE * y, end = index + size, offset = start + y * width; index < end;) {
-      samples[offset++] = values[index++] | 0;
-      samples[offset++] = values[index++] | 0;
+/** Writes line `y` of the `blockCount` blocks that `loadBlocks` selected. `size` is even. */
+function paintLine(y: number, blockCount: number, size: number, width: number): void {
+  for (let x = 0; x < size; x += 2) {
+    const lineOffset = y * width + x;
+    for (let position = 0, index = y * BLOCK_SIZE + x; position < blockCount; position++, index += BLOCK_LENGTH) {
+      const pair = clampSample(values[index]) | (clampSample(values[index + 1]) << 8);
+      sampleView.setUint16(lineOffset + Math.imul(blockColumns[position], size), pair, true);
     }
-  }
-}
-
-/** Writes the blocks that `loadBlocks` selected. `acCounts` is one row of blocks. */
-function paintBlocks(acCounts: Uint8Array, size: number): void {
-  const width = acCounts.length * size;
-  for (let column = 0, base = 0; column < acCounts.length; column++) {
-    if (acCounts[column] === 0) continue;
-    paintBlock(base, size, column * size, width);
-    base += BLOCK_LENGTH;
   }
 }
 
@@ -128,16 +136,17 @@ export function decodeBlocks({ blocks, quantizationSteps }: JpegComponent, block
   for (let index = 0; index < BLOCK_LENGTH; index++)
     factors[index] = (quantizationSteps[index] * gains[index]) / BLOCK_SIZE;
   const invertLines = INVERSE_TRANSFORMS.get(size);
+  const lastIndex = ZIGZAG_POSITIONS.indexOf((size - 1) * (BLOCK_SIZE + 1));
   const rowSamples = samples.subarray(0, size * plane.width);
   for (let row = 0; row < blockRect.height; row++) {
     const rowStart = ((blockRect.y + row) * blocks.columnCount + blockRect.x) | 0;
     const rowEnd = (rowStart + blockRect.width) | 0;
     paintMeans(blocks.dcValues.subarray(rowStart, rowEnd), size);
     if (invertLines) {
-      const blockCount = loadBlocks(blocks, rowStart, rowEnd);
+      const blockCount = loadBlocks(blocks, rowStart, rowEnd, lastIndex);
       invertLines(blockCount, BLOCK_SIZE);
       invertLines(blockCount, 1);
-      paintBlocks(blocks.acCounts.subarray(rowStart, rowEnd), size);
+      processIndexes(size, paintLine, blockCount, size, plane.width | 0);
       values.fill(0, 0, blockCount * BLOCK_LENGTH);
     }
     plane.data.set(rowSamples, row * rowSamples.length);

@@ -63,11 +63,12 @@ function listNeighbourhood(block: number, { width }: Size): number[] {
 }
 
 /** A picture grows from its misfits through inked blocks only, so a caption beside it stays in the mask. */
-function findPictureBlocks(misfits: Plane, inked: Uint8Array, rule: PictureRule): Set<number> {
-  const centers = findDenseBlocks(misfits.data, misfits, rule.radius, rule.minMisfitCount);
+function findPictureBlocks(misfits: Plane, centers: Uint8Array, inked: Uint8Array, rule: PictureRule): Set<number> {
   const bounds = findDenseBlocks(centers, misfits, rule.margin, 1);
   const blocks = new Set<number>();
-  for (let block = 0; block < centers.length; block++) if (centers[block] && misfits.data[block]) blocks.add(block);
+  for (let block = centers.indexOf(1); block >= 0; block = centers.indexOf(1, block + 1)) {
+    if (misfits.data[block]) blocks.add(block);
+  }
   for (const block of blocks) {
     if (inked[block] === 0) continue;
     for (const neighbour of listNeighbourhood(block, misfits)) if (bounds[neighbour]) blocks.add(neighbour);
@@ -87,10 +88,12 @@ function restoreBackground({ source, background }: SeparatedPlane, column: numbe
 /** Changes `mask` and the backgrounds of `planes` in place. Returns the share of the inked blocks that it moved. */
 export function movePicturesToBackground(mask: BilevelBitmap, planes: SeparatedPlane[], rule: PictureRule): number {
   const misfits = mergeMisfits(planes);
+  const centers = findDenseBlocks(misfits.data, misfits, rule.radius, rule.minMisfitCount);
+  if (!centers.includes(1)) return 0;
   const inked = findInkedBlocks(mask, misfits);
   const isRestored = new Uint8Array(inked.length);
   let movedCount = 0;
-  for (const block of findPictureBlocks(misfits, inked, rule)) {
+  for (const block of findPictureBlocks(misfits, centers, inked, rule)) {
     if (inked[block] === 0) continue;
     movedCount++;
     const top = Math.floor(block / misfits.width) * MASK_BLOCK_SIZE;

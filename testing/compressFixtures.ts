@@ -50,6 +50,13 @@ export function createPhotoPdf(pageCount = 1) {
   return createImagePdf((context, seed) => addJpegImage(context, drawPhoto(SIZE_AT_300_DPI, { seed })), { pageCount });
 }
 
+/** Each page is a small photo of another size and graininess. */
+export function createVariedPhotoPdf(pageCount: number) {
+  const drawPage = (seed: number) =>
+    drawPhoto({ width: 120 + 3 * seed, height: 160 }, { seed, grain: 4 + 5 * (seed % 7) });
+  return createImagePdf((context, seed) => addJpegImage(context, drawPage(seed)), { pageCount, pageLength: 54 });
+}
+
 export async function compressBytes(
   bytes: Uint8Array,
   settings: CompressionSettings = getPresetSettings('standard'),

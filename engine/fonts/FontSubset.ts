@@ -1,4 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
 import { PDFString, type PDFContext, type PDFRef } from 'pdf-lib';
 import { encodeUint16s } from '@/engine/fonts/binary';
 import { createFlateStream } from '@/engine/pdf/streams';
@@ -6,18 +5,13 @@ import { encodeLatin1 } from '@/engine/runtime/bytes';
 import type { Font } from './Font';
 import { subsetFont } from './subsetFont';
 import { formatHexCode, formatToUnicodeCMap } from './toUnicode';
+import { createSubsetTag } from './subsetTag';
 
 export const GLYPH_UNITS_PER_EM = 1000;
 const SYMBOLIC_FLAG = 1 << 2;
 const ITALIC_FLAG = 1 << 6;
 /** /StemV is required, but viewers read it only to substitute a font that is not embedded. */
 const NOMINAL_STEM_WIDTH = 80;
-const SUBSET_TAG_LENGTH = 6;
-
-function createSubsetTag(cidToGlyphIdMap: Uint8Array): string {
-  const letterCodes = sha256(cidToGlyphIdMap).map((byte) => 'A'.charCodeAt(0) + (byte % 26));
-  return String.fromCharCode(...letterCodes.subarray(0, SUBSET_TAG_LENGTH));
-}
 
 /**
  * The glyphs of one font that a document uses, written as a Type 0 font. Each pair of glyph and text has its own CID,

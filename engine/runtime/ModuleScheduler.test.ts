@@ -29,6 +29,14 @@ describe('ModuleScheduler', () => {
     expect(await outcome).toBe('cancelled');
   });
 
+  it('runs the first operation on a preloaded thread', async () => {
+    const countedStart = jest.fn(startThread);
+    const scheduler = new ModuleScheduler(countedStart);
+    await scheduler.preloadModule('view');
+    await scheduler.run('view.renderPage', {});
+    expect(countedStart).toHaveBeenCalledTimes(1);
+  });
+
   it("reuses a module's thread until it has been idle", async () => {
     const countedStart = jest.fn(startThread);
     const scheduler = new ModuleScheduler(countedStart);

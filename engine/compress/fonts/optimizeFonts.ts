@@ -1,6 +1,7 @@
 import { PDFName, type PDFDict, type PDFRef } from 'pdf-lib';
 import { createDeflatedStream, getStoredData } from '@/engine/compress/structure/storedData';
 import { rewriteFontsTask } from '@/engine/compress/structure/structureTasks';
+import { createSubsetTag } from '@/engine/fonts/subsetTag';
 import { getEntry, getName } from '@/engine/pdf/objects';
 import { createFlateStream } from '@/engine/pdf/streams';
 import { getTotalLength } from '@/engine/runtime/bytes';
@@ -10,7 +11,6 @@ import { PROGRAM_KEYS, type EmbeddedProgram, type ProgramUser } from './embedded
 import type { DeflatedProgram } from './GlyphUse';
 
 const SUBSET_TAG_PATTERN = /^[A-Z]{6}\+/;
-const SUBSET_TAG_LENGTH = 6;
 /** Viewers know the encodings and metrics of these fonts by name. */
 const STANDARD_TYPE1_PATTERN = /^(?:Arial|Courier|Helvetica|Times)/;
 const SYMBOL_FONT_PATTERN = /Symbol|Dingbats/;
@@ -19,12 +19,6 @@ const GLYPH_LIST_KEYS = ['CharSet', 'CIDSet'];
 /** The decoded program, its parsed form and the output, relative to the stored size. */
 const MEMORY_PER_STORED_BYTE = 10;
 const STORED_BYTES_PER_MS = 3000;
-
-function createSubsetTag(programBytes: Uint8Array): string {
-  const letters = new Array<number>(SUBSET_TAG_LENGTH).fill(0);
-  programBytes.forEach((byte, index) => (letters[index % SUBSET_TAG_LENGTH] += byte));
-  return String.fromCharCode(...letters.map((sum) => 'A'.charCodeAt(0) + (sum % 26)));
-}
 
 /** The tag tells an editor that the program lacks glyphs. A font without widths gets them by its name, which stays. */
 function addSubsetTag({ font, descendant, descriptor }: ProgramUser, tag: string): void {

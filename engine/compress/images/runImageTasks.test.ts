@@ -22,7 +22,7 @@ async function captureFirstTask(bytes: Uint8Array) {
   const runTask = jest.spyOn(pool, 'runTask').mockResolvedValue(undefined);
   const [job] = listImageJobs((await parsePdf(bytes)).document, new Map());
   await compressImage(pool, job, null);
-  const [, createInput, memoryBytes] = runTask.mock.calls[0];
+  const [, createInput, { memoryBytes }] = runTask.mock.calls[0];
   return { job, input: createInput() as ImageInput, memoryBytes };
 }
 

@@ -1,7 +1,21 @@
 import { PDFDocument } from 'pdf-lib';
 import { MAX_TARGET_PASS_COUNT, getTargetSettings } from '@/domain/compress/settings';
-import { compressBytes, createPhotoPdf, measurePageDifference } from '@/testing/compressFixtures';
+import { decodeImage } from '@/engine/images/pdf/decodeImage';
+import {
+  addJpegImage,
+  compressBytes,
+  createImagePdf,
+  createPhotoPdf,
+  createVariedPhotoPdf,
+  measurePageDifference,
+} from '@/testing/compressFixtures';
 import { encryptPdf } from '@/testing/pdfFixtures';
+import { SCAN_POINTS, createScan, drawDigits } from '@/testing/scannedPageFixtures';
+
+jest.mock('@/engine/images/pdf/decodeImage', () => {
+  const actual = jest.requireActual('@/engine/images/pdf/decodeImage');
+  return { ...actual, decodeImage: jest.fn(actual.decodeImage) };
+});
 
 let photoPdf: Uint8Array;
 beforeAll(async () => {
@@ -32,6 +46,34 @@ describe('a reachable target', () => {
     const { result } = await compressBytes(photoPdf, getTargetSettings(0.1));
     expect(result.chosenDpi).toBe(300);
     expect(result.chosenQuality).toBeLessThan(95);
+  });
+});
+
+describe('a document with more images than are probed', () => {
+  it.each([0.06, 0.15])('uses at least 95%% of %f MB', async (megabytes) => {
+    const { output } = await compressBytes(await createVariedPhotoPdf(50), getTargetSettings(megabytes));
+    expect(output.length).toBeLessThanOrEqual(megabytes * 1_000_000);
+    expect(output.length).toBeGreaterThanOrEqual(megabytes * 950_000);
+  });
+});
+
+describe('a scan of one page', () => {
+  let scanPdf: Uint8Array;
+  beforeAll(async () => {
+    const scan = await createScan(drawDigits, 12);
+    scanPdf = await createImagePdf((context) => addJpegImage(context, scan), { pageLength: SCAN_POINTS });
+  });
+
+  it('is decoded once for the probe and all passes', async () => {
+    jest.mocked(decodeImage).mockClear();
+    await compressBytes(scanPdf, getTargetSettings(0.05));
+    expect(decodeImage).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not show in the document that is compressed next', async () => {
+    await compressBytes(scanPdf, getTargetSettings(0.05));
+    const { output } = await compressBytes(photoPdf, getTargetSettings(0.2));
+    expect(await measurePageDifference(photoPdf, output, 600)).toBeLessThan(5);
   });
 });
 

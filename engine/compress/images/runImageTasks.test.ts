@@ -1,9 +1,13 @@
+import { getPresetSettings } from '@/domain/compress/settings';
 import { encodeFlate } from '@/engine/codecs/flate';
 import { parsePdf } from '@/engine/pdf/parsePdf';
 import { addImage, compressBytes, createImagePdf, createPhotoPdf, listImages } from '@/testing/compressFixtures';
+import { installedAssets } from '@/testing/memoryHost';
 import { drawPhoto } from '@/testing/photoFixtures';
 import { createTestContext } from '@/testing/testEngine';
 import { listImageJobs } from './imageJobs';
+import { getImageSettings } from './imageSettings';
+import { compressImageTask } from './imageTasks';
 import type { ImageInput } from './imageTaskTypes';
 import { compressImage } from './runImageTasks';
 
@@ -40,5 +44,25 @@ describe('memory', () => {
   it('reduces a 1,200 DPI page to 300 DPI', async () => {
     const { output } = await compressBytes(await createFinePage());
     expect(await listImages(output)).toMatchObject([{ width: 2400, height: 2400, bitsPerComponent: 1 }]);
+  });
+});
+
+describe('a retained image', () => {
+  /** The second task has no image data, so only the decoded image of the first can give it an encoding. */
+  async function compressTwice(firstKey: string, secondKey: string) {
+    const placement = { drawnSize: { width: 144, height: 144 }, solePageSize: null, visibleRegion: null };
+    const input = { ...(await captureFirstTask(await createPhotoPdf())).input, placement };
+    const settings = getImageSettings(getPresetSettings('standard'));
+    await compressImageTask.run({ ...input, settings, retentionKey: firstKey }, installedAssets);
+    const image = { ...input.image, source: { ...input.image.source, data: new Uint8Array() } };
+    return compressImageTask.run({ ...input, image, settings, retentionKey: secondKey }, installedAssets);
+  }
+
+  it('is not decoded again for a task with the same key', async () => {
+    expect((await compressTwice('1/0', '1/0')).image).not.toBeNull();
+  });
+
+  it('is not used for a task with another key', async () => {
+    expect((await compressTwice('2/0', '3/0')).image).toBeNull();
   });
 });

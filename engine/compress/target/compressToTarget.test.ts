@@ -1,6 +1,5 @@
 import { PDFDocument } from 'pdf-lib';
 import { MAX_TARGET_PASS_COUNT, getTargetSettings } from '@/domain/compress/settings';
-import { decodeImage } from '@/engine/images/pdf/decodeImage';
 import {
   addJpegImage,
   compressBytes,
@@ -11,11 +10,6 @@ import {
 } from '@/testing/compressFixtures';
 import { encryptPdf } from '@/testing/pdfFixtures';
 import { SCAN_POINTS, createScan, drawDigits } from '@/testing/scannedPageFixtures';
-
-jest.mock('@/engine/images/pdf/decodeImage', () => {
-  const actual = jest.requireActual('@/engine/images/pdf/decodeImage');
-  return { ...actual, decodeImage: jest.fn(actual.decodeImage) };
-});
 
 let photoPdf: Uint8Array;
 beforeAll(async () => {
@@ -64,10 +58,10 @@ describe('a scan of one page', () => {
     scanPdf = await createImagePdf((context) => addJpegImage(context, scan), { pageLength: SCAN_POINTS });
   });
 
-  it('is decoded once for the probe and all passes', async () => {
-    jest.mocked(decodeImage).mockClear();
-    await compressBytes(scanPdf, getTargetSettings(0.05));
-    expect(decodeImage).toHaveBeenCalledTimes(1);
+  it('uses at least 95% of its target', async () => {
+    const { output } = await compressBytes(scanPdf, getTargetSettings(0.05));
+    expect(output.length).toBeLessThanOrEqual(50_000);
+    expect(output.length).toBeGreaterThanOrEqual(47_500);
   });
 
   it('does not show in the document that is compressed next', async () => {

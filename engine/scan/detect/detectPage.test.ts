@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { getQuadDistance, isConvexQuad, scaleQuad } from '@/domain/scan/quad';
 import { createPhoto } from '@/engine/scan/Photo';
+import { drawBitmap } from '@/testing/drawBitmap';
 import {
   BLANK_PRINT,
   DESKS,
@@ -67,6 +68,15 @@ test.each<[string, Texture]>([
   ['a white text box on cream paper', createBoxedPrint([255, 255, 255], [245, 240, 220])],
 ])('does not crop to %s on a page that fills the photo', (_name, print) => {
   expect(detectInScene({ print, height: 1.1, rotation: 0, tilt: 0 })).toBeNull();
+});
+
+test('does not crop a flatbed scan to its picture when only a small logo lies outside it', () => {
+  const scan = drawBitmap({ width: 420, height: 600 }, (x, y) => {
+    if (Math.hypot(x - 60, y - 50) < 25) return [200, 30, 30];
+    const isInPicture = x > 90 && x < 330 && y > 130 && y < 470;
+    return isInPicture ? textPrint((x - 90) / 240, (y - 130) / 340).map((value) => 0.85 * value) : [255, 255, 255];
+  });
+  expect(detectPage(createPhoto(scan))).toBeNull();
 });
 
 test('returns a convex quadrilateral or null for a photo of any shape', () => {

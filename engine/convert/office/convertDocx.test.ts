@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { PDFDocument } from 'pdf-lib';
 import { convertFiles, readLinks, readWords, repeatLines } from '@/testing/conversion';
 import { createSolidJpeg, createZip } from '@/testing/conversionFixtures';
 import { setUpOfficeEnvironment } from '@/testing/officeEnvironment';
@@ -13,6 +14,7 @@ import {
   formatParagraph,
   formatRun,
 } from '@/testing/officeFixtures';
+import { getPixel, renderPdfPage } from '@/testing/pdfInspection';
 
 beforeAll(setUpOfficeEnvironment);
 
@@ -113,6 +115,17 @@ describe('convertDocx', () => {
     const body = '<w:p/><w:sectPr><w:headerReference w:type="default" r:id="header"/></w:sectPr>';
     const bytes = createDocx(body, { parts: { header: formatParagraph('Acme') } });
     expect((await convertFiles({ 'letterhead.docx': bytes })).text).toBe('Acme');
+  });
+
+  it('draws a VML line between its end points', async () => {
+    const style =
+      'position:absolute;z-index:1;mso-position-horizontal-relative:page;mso-position-vertical-relative:page';
+    const line = `<v:line xmlns:v="urn:schemas-microsoft-com:vml" style="${style}" from="300pt,400pt" to="400pt,400pt" strokeweight="6pt"/>`;
+    const { bytes } = await convertFiles({
+      'form.docx': createDocx(`<w:p><w:r><w:pict>${line}</w:pict></w:r>${formatRun('Form')}</w:p>`),
+    });
+    const [{ width }] = (await PDFDocument.load(bytes)).getPages().map((page) => page.getSize());
+    expect(getPixel(await renderPdfPage(bytes, { widthPixels: Math.round(width) }), 350, 400)[0]).toBe(0);
   });
 
   it('refuses a truncated document part', async () => {

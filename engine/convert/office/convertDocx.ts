@@ -3,8 +3,10 @@ import { createDocumentError, type ConversionContext, type Converter } from '@/e
 import type { PdfFile } from '@/engine/pdf/PdfFile';
 import { hasLayoutLoss } from './layoutLosses';
 import { OfficePackage } from './OfficePackage';
+import { CONTENT_PART_PATH, rewriteContentParts } from './word/contentParts';
 import { replaceEquations } from './word/equations';
 import { layOutDocx } from './word/layOutDocx';
+import { UNPLACED_LINE, placeLines } from './word/vmlLines';
 import { MAIN_PART_PATH } from './word/WordDocument';
 
 /** What only the layout of @silurus/ooxml reproduces. */
@@ -20,8 +22,6 @@ const COMPLEX_LAYOUT_PATTERNS = [
   /<w:cols [^>]*w:num="[2-9]|<w:textDirection w:val="(tb|bt)/,
 ];
 
-/** The parts that hold content, as opposed to styles that the document may not use. */
-const CONTENT_PART_PATH = /^word\/(document|header|footer|footnotes|endnotes)\d*\.xml$/;
 const METAFILE_RELATIONSHIP = /\.[ew]m[fz]"/i;
 const NON_LATIN_NUMBER_FORMAT = /<w:numFmt w:val="(?!bullet"|none"|decimal(Zero)?"|(lower|upper)(Letter|Roman)")/;
 const TEXT_OR_PICTURE = /<\w+:(t|blip)[ >]/;
@@ -71,8 +71,11 @@ async function tryDrawDocx(
 export const convertDocx: Converter = async (bytes, context) => {
   let officePackage = new OfficePackage(bytes);
   if (officePackage.hasMatch(EQUATION, CONTENT_PART_PATH)) {
-    officePackage = new OfficePackage(replaceEquations(bytes));
+    officePackage = new OfficePackage(rewriteContentParts(bytes, replaceEquations));
     context.omissions.add('equations');
+  }
+  if (officePackage.hasMatch(UNPLACED_LINE, CONTENT_PART_PATH)) {
+    officePackage = new OfficePackage(rewriteContentParts(officePackage.bytes, placeLines));
   }
   const bodyXml = officePackage.getPart(MAIN_PART_PATH) ?? '';
   // The XML parser accepts a truncated part, which would silently drop the rest of the text.

@@ -1,13 +1,11 @@
 // Neither Word layout typesets Office Math, so equations are rewritten as runs of linear text, such as (a+b)/2.
 import type { Element } from 'domhandler';
-import { unzipSync, zipSync } from 'fflate';
 import { parseDocument } from 'htmlparser2';
 import { getChild, getChildren, getTextContent } from '@/engine/convert/xml';
 
 type Script = 'baseline' | 'subscript' | 'superscript';
 
 const EQUATION = /<m:(oMathPara|oMath)[ >].*?<\/m:\1>/gs;
-const CONTENT_PART_PATH = /^word\/[^/]+\.xml$/;
 const SINGLE_TERM = /^(.|\d*)$/u;
 
 /** `xmlText` is already escaped, because the equation is parsed without decoding entities. */
@@ -69,11 +67,7 @@ function formatEquation(xml: string): string {
   return formatElement(equation, 'baseline');
 }
 
-/** Returns a copy of a Word file that has text in place of each equation. */
-export function replaceEquations(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
-  const entries = unzipSync(bytes);
-  for (const path of Object.keys(entries).filter((name) => CONTENT_PART_PATH.test(name))) {
-    entries[path] = new TextEncoder().encode(new TextDecoder().decode(entries[path]).replace(EQUATION, formatEquation));
-  }
-  return new Uint8Array(zipSync(entries, { level: 0 }));
+/** Returns `xml` with text in place of each equation. */
+export function replaceEquations(xml: string): string {
+  return xml.replace(EQUATION, formatEquation);
 }

@@ -14,6 +14,7 @@ type CoreErrorCode =
   | 'fileNotFound'
   | 'fileAccessDenied'
   | 'fileExists'
+  | 'emptyDirectory'
   | 'storageFull'
   | 'keychainUnavailable'
   | 'unsupportedFile'

@@ -1,5 +1,5 @@
 import { CONVERTIBLE_EXTENSIONS } from '@/domain/convert/formats';
-import type { FilePicker } from '@/services/device/FilePicker';
+import { assertDirectoryHasFiles, type FilePicker } from '@/services/device/FilePicker';
 import type { FileStore } from '@/services/device/FileStore';
 import { copyDomFiles } from './domFiles';
 
@@ -36,7 +36,13 @@ export function createDomFilePicker(fileStore: FileStore): FilePicker {
       copyDomFiles(fileStore, await showFileDialog({ accept: ACCEPTED_TYPES[types], multiple: allowsMultiple })),
     pickPhotos: async ({ allowsMultiple }) =>
       copyDomFiles(fileStore, await showFileDialog({ accept: PHOTO_TYPES, multiple: allowsMultiple })),
-    pickDirectoryFiles: async () =>
-      copyDomFiles(fileStore, (await showFileDialog({ webkitdirectory: true })).filter(isVisibleChild)),
+    pickDirectoryFiles: async () => {
+      const descendants = await showFileDialog({ webkitdirectory: true });
+      // A directory with no descendant at all gives the same result as a cancelled dialog.
+      if (descendants.length === 0) return [];
+      const files = descendants.filter(isVisibleChild);
+      assertDirectoryHasFiles(files.length);
+      return copyDomFiles(fileStore, files);
+    },
   };
 }

@@ -119,6 +119,10 @@ describe('picking a directory', () => {
     expect(files.map(({ name }) => name)).toEqual(['Part 2.pdf', 'Part 10.pdf']);
   });
 
+  it('rejects a directory without visible files', async () => {
+    await expect(pickDirectoryOf(['.DS_Store'])).rejects.toMatchObject({ code: 'emptyDirectory' });
+  });
+
   it('copies a PDF but not a video', async () => {
     const files = await pickDirectoryOf(['A.pdf', 'B.mov']);
     expect(files.map(({ uri }) => new File(uri).exists)).toEqual([true, false]);

@@ -5,7 +5,7 @@ import { mayBePdf } from '@/domain/batch/batchJob';
 import { CONVERTIBLE_MIME_TYPES, isHeicFile } from '@/domain/convert/formats';
 import { splitFileName } from '@/domain/fileNames';
 import { PDF_MIME_TYPE } from '@/domain/pdf';
-import type { FilePicker, PickedFile } from '@/services/device/FilePicker';
+import { assertDirectoryHasFiles, type FilePicker, type PickedFile } from '@/services/device/FilePicker';
 import type { FileStore } from '@/services/device/FileStore';
 import { TemporaryFiles } from '@/services/TemporaryFiles';
 import { copyExternalFiles, listDirectoryFiles, pickDirectory } from './externalFiles';
@@ -59,6 +59,7 @@ export function createPhoneFilePicker(fileStore: FileStore): FilePicker {
       const files = (await listDirectoryFiles(directory))
         .filter(({ name }) => !name.startsWith('.'))
         .sort((first, second) => collator.compare(first.name, second.name));
+      assertDirectoryHasFiles(files.length);
       // A directory such as Downloads can hold gigabytes of videos, which Batch only lists as skipped.
       return copyExternalFiles(files, temporaryFiles, mayBePdf);
     },

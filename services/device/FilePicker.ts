@@ -1,3 +1,5 @@
+import { SlimleafError } from '@/domain/errors';
+
 /** A copy of a user's file in the app's cache directory. Whoever receives it moves or deletes it. */
 export interface PickedFile {
   uri: string;
@@ -14,6 +16,13 @@ export interface FilePicker {
   /** `convertible` also offers every type that opens as a PDF. */
   pickFiles(types: 'pdf' | 'convertible' | 'any', options: PickOptions): Promise<PickedFile[]>;
   pickPhotos(options: PickOptions): Promise<PickedFile[]>;
-  /** The visible files directly inside a directory that the user chooses. Those of other types than PDF may have no copy. */
+  /**
+   * The visible files directly inside a directory that the user chooses. Those of other types than PDF may have no copy.
+   * Rejects with `emptyDirectory` if there are none.
+   */
   pickDirectoryFiles(): Promise<PickedFile[]>;
+}
+
+export function assertDirectoryHasFiles(fileCount: number): void {
+  if (fileCount === 0) throw new SlimleafError('emptyDirectory', 'the directory has no visible file');
 }

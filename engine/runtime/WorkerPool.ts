@@ -56,9 +56,9 @@ export class WorkerPool {
     return Math.max(1, this.limits.workerCount);
   }
 
-  /** Starts the workers ahead of the first task, so that their start-up overlaps the caller's own work. */
-  startWorkers(): void {
-    for (const worker of this.workers) void this.getThread(worker);
+  /** Starts `count` workers ahead of the first task, so that their start-up overlaps the caller's own work. */
+  startWorkers(count: number): void {
+    for (const worker of this.workers.slice(0, count)) void this.getThread(worker);
   }
 
   /** `createInput` is called when the task starts, so that a queued task holds no copy of its data. */

@@ -4,9 +4,15 @@ import path from 'node:path';
 import { Script } from 'node:vm';
 import { buildSync, type BuildOptions } from 'esbuild';
 import type { ModuleName } from '@/domain/operations';
-import { SINGLE_SCRIPT_MODULES, getThreadScriptPaths, type ThreadRole } from '@/engine/hosts/node/threadScripts';
+import {
+  SCRIPT_WORKER_FILE_NAME,
+  SINGLE_SCRIPT_MODULES,
+  getThreadScriptPaths,
+  type ThreadRole,
+} from '@/engine/hosts/node/threadScripts';
 import { ENGINE_MODULES } from '@/engine/modules';
 import { CLI_DIRECTORY, ENGINE_PAGE_DIRECTORY, PROJECT_DIRECTORY } from './paths';
+import { recordCodeCaches } from './recordCodeCaches';
 
 /** CommonJS dependencies call `require` for Node's built-in modules, and an ES module has none of its own. */
 const REQUIRE_BANNER =
@@ -29,8 +35,7 @@ function buildThreadScript(moduleName: ModuleName, role: ThreadRole): void {
     import { ${functionName} } from './hosts/node/serveThread';
     import { ${exportName} } from './${moduleName}/${exportName}';
     ${functionName}(${exportName});`;
-  const { script, codeCache } = getThreadScriptPaths(moduleName, role);
-  const outfile = path.join(CLI_DIRECTORY, script);
+  const { script: outfile, codeCache } = getThreadScriptPaths({ moduleName, role, buildDirectory: CLI_DIRECTORY });
   buildSync({
     ...COMMON_OPTIONS,
     stdin: { contents, resolveDir: path.join(PROJECT_DIRECTORY, 'engine') },
@@ -41,37 +46,49 @@ function buildThreadScript(moduleName: ModuleName, role: ThreadRole): void {
     define: { 'import.meta.url': 'bundleUrl' },
     supported: { 'dynamic-import': false },
   });
-  writeFileSync(path.join(CLI_DIRECTORY, codeCache), new Script(readFileSync(outfile, 'utf8')).createCachedData());
+  writeFileSync(codeCache, new Script(readFileSync(outfile, 'utf8')).createCachedData());
 }
 
-rmSync(CLI_DIRECTORY, { recursive: true, force: true });
-buildSync({
-  ...COMMON_OPTIONS,
-  entryPoints: { slimleaf: 'cli/main.ts', worker: 'engine/hosts/node/worker.ts' },
-  outdir: CLI_DIRECTORY,
-  outExtension: { '.js': '.mjs' },
-  chunkNames: 'chunks/[name]-[hash]',
-  banner: { js: REQUIRE_BANNER },
-  splitting: true,
-  format: 'esm',
-  loader: { '.node': 'copy' },
-});
-buildSync({
-  ...COMMON_OPTIONS,
-  entryPoints: ['engine/hosts/node/scriptWorker.ts'],
-  outdir: CLI_DIRECTORY,
-  outExtension: { '.js': '.cjs' },
-  format: 'cjs',
-});
-for (const moduleName of SINGLE_SCRIPT_MODULES) {
-  buildThreadScript(moduleName, 'operations');
-  if (ENGINE_MODULES[moduleName].importTasks) buildThreadScript(moduleName, 'tasks');
+function buildCommands(): void {
+  buildSync({
+    ...COMMON_OPTIONS,
+    entryPoints: { slimleaf: 'cli/main.ts', worker: 'engine/hosts/node/worker.ts' },
+    outdir: CLI_DIRECTORY,
+    outExtension: { '.js': '.mjs' },
+    chunkNames: 'chunks/[name]-[hash]',
+    banner: { js: REQUIRE_BANNER },
+    splitting: true,
+    format: 'esm',
+    loader: { '.node': 'copy' },
+  });
 }
 
-// The commands and the desktop window read the same compressed fonts and WebAssembly.
-const resourceDirectory = path.join(CLI_DIRECTORY, 'resources');
-cpSync(path.join(PROJECT_DIRECTORY, 'platform/desktop/dist'), resourceDirectory, { recursive: true });
-cpSync(ENGINE_PAGE_DIRECTORY, path.join(resourceDirectory, 'engine'), {
-  recursive: true,
-  filter: (source) => !source.endsWith('.ts'),
-});
+function buildScriptWorker(entryPoint: string): void {
+  const outfile = path.join(CLI_DIRECTORY, SCRIPT_WORKER_FILE_NAME);
+  buildSync({ ...COMMON_OPTIONS, entryPoints: [entryPoint], outfile, format: 'cjs' });
+}
+
+/** The commands and the desktop window read the same compressed fonts and WebAssembly. */
+function copyResources(): void {
+  const resourceDirectory = path.join(CLI_DIRECTORY, 'resources');
+  cpSync(path.join(PROJECT_DIRECTORY, 'platform/desktop/dist'), resourceDirectory, { recursive: true });
+  cpSync(ENGINE_PAGE_DIRECTORY, path.join(resourceDirectory, 'engine'), {
+    recursive: true,
+    filter: (source) => !source.endsWith('.ts'),
+  });
+}
+
+async function buildCli(): Promise<void> {
+  rmSync(CLI_DIRECTORY, { recursive: true, force: true });
+  buildCommands();
+  for (const moduleName of SINGLE_SCRIPT_MODULES) {
+    buildThreadScript(moduleName, 'operations');
+    if (ENGINE_MODULES[moduleName].importTasks) buildThreadScript(moduleName, 'tasks');
+  }
+  copyResources();
+  buildScriptWorker('scripts/codeCacheWorker.ts');
+  await recordCodeCaches();
+  buildScriptWorker('engine/hosts/node/scriptWorker.ts');
+}
+
+void buildCli();

@@ -1,18 +1,10 @@
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { SlimleafError } from '@/domain/errors';
-import type { ModuleName } from '@/domain/operations';
 import { RpcPeer, type RpcMethods } from '@/domain/rpc';
 import { ModuleScheduler } from '@/engine/runtime/ModuleScheduler';
 import type { Thread } from '@/engine/runtime/thread';
-import { getThreadEntryPath, type ThreadRole } from './threadScripts';
-
-export interface NodeThreadData {
-  role: ThreadRole;
-  moduleName: ModuleName;
-  /** The directory of the build, which holds the threads' scripts and `resources/`. */
-  buildDirectory: string;
-}
+import { getThreadEntryPath, type NodeThreadData } from './threadScripts';
 
 /** Tasks allocate typed arrays rather than objects, so the default young generation wastes about 25 MB a worker. */
 const TASK_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 6 };

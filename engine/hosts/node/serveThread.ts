@@ -8,7 +8,8 @@ import { createOperationServer, type AnyOperationHandlers } from '@/engine/runti
 import { createTaskServer, type AnyTask } from '@/engine/runtime/task';
 import { WorkerPool } from '@/engine/runtime/WorkerPool';
 import { NODE_LIMITS, createNodeHost } from './nodeHost';
-import { startNodeThread, type NodeThreadData } from './nodeThread';
+import { startNodeThread } from './nodeThread';
+import type { NodeThreadData } from './threadScripts';
 
 const GUNZIP_CHUNK_BYTES = 1 << 20;
 /** As many as a typical document keeps busy. */

@@ -1,8 +1,8 @@
 // Entry point of the worker threads that load their module in chunks.
 import { workerData } from 'node:worker_threads';
 import { importHandlers, importTasks } from '@/engine/modules';
-import type { NodeThreadData } from './nodeThread';
 import { serveOperations, serveTasks } from './serveThread';
+import type { NodeThreadData } from './threadScripts';
 import { installWebWorker } from './webWorker';
 
 installWebWorker();

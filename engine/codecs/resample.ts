@@ -58,7 +58,7 @@ function scatterWord(word: number, output: Uint8Array, offset: number, stride: n
   output[offset + 3 * stride] = word >> 24;
 }
 
-/** Writes output row `y`, at the source's width and from byte `startX` to `endX`, to one byte of each word of `rows`. */
+/** Filters the source's bytes from `startX` to `endX` for output row `y`, into one byte of each word of `rows`. */
 function filterVertically(
   source: DataView,
   rowLength: number,

@@ -1,7 +1,7 @@
 import type { CompressProgress, CompressStep } from '@/domain/compress/operations';
 import { sumBy } from '@/domain/compress/sums';
 import type { ImageJob } from './images/imageJobs';
-import { estimateDurationMs } from './images/taskCost';
+import { estimateDurationMs } from './images/schedulingHints';
 
 const STEP_START_FRACTIONS: Record<CompressStep, number> = { reading: 0, images: 0.05, writing: 0.95 };
 

@@ -97,13 +97,18 @@ export class WorkerPool {
   }
 
   private startQueuedTasks(): void {
+    const waitingGroups = new Set<string>();
     for (const task of this.queue) {
+      if (waitingGroups.has(task.codeGroup)) continue;
       const runningTasks = this.getRunningTasks();
       if (runningTasks.length === this.workers.length) return;
       const neededBytes = sumBy([...runningTasks, task], ({ memoryBytes }) => memoryBytes);
       if (runningTasks.length > 0 && neededBytes > this.limits.memoryBudgetBytes) return;
       const worker = this.selectWorker(task);
-      if (!worker) continue;
+      if (!worker) {
+        waitingGroups.add(task.codeGroup);
+        continue;
+      }
       this.queue.delete(task);
       worker.runningTask = task;
       worker.compiledGroups.add(task.codeGroup);

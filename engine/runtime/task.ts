@@ -4,7 +4,8 @@ import type { AssetLoader } from './host';
 /**
  * CPU-bound work for the worker pool. `engine/MODULE/tasks.ts` exports, as `tasks`, those that the module runs.
  * Input and output are structured-cloned, which copies the whole buffer behind a typed array: `slice()` a view of a
- * large buffer, and pass large arrays through `markTransferable`.
+ * large buffer, and pass large inputs through `markTransferable`.
+ * Do not transfer an output: V8 then checks every typed array access in that worker.
  */
 export interface Task<Input, Output> {
   name: string;

@@ -17,8 +17,8 @@ export interface FilePicker {
   pickFiles(types: 'pdf' | 'convertible' | 'any', options: PickOptions): Promise<PickedFile[]>;
   pickPhotos(options: PickOptions): Promise<PickedFile[]>;
   /**
-   * The visible files directly inside a directory that the user chooses. Those of other types than PDF may have no copy.
-   * Rejects with `emptyDirectory` if there are none.
+   * The visible files directly inside a directory that the user chooses. Those of other types than PDF may have no
+   * copy. Rejects with `emptyDirectory` if there are none.
    */
   pickDirectoryFiles(): Promise<PickedFile[]>;
 }

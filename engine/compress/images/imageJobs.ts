@@ -1,5 +1,4 @@
 import { PDFStream, type PDFDocument, type PDFRef } from 'pdf-lib';
-import { sumBy } from '@/domain/compress/sums';
 import type { ImageUsage } from '@/engine/compress/content/analyzeContent';
 import type { ImageDescription } from '@/engine/images/pdf/imageSource';
 import { describeImage } from '@/engine/images/pdf/readImageSource';
@@ -8,7 +7,7 @@ import { getArray, getName, getRef, getStream } from '@/engine/pdf/objects';
 import { getReachableObjects } from '@/engine/pdf/reachability';
 import type { ImagePlacement } from './imageSettings';
 import type { ColorConstraint, ImageInput, StreamInput } from './imageTaskTypes';
-import { estimateDurationMs } from './taskCost';
+import { estimateDurationMs } from './schedulingHints';
 
 export interface ImageObject {
   ref: PDFRef;

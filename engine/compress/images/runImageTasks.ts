@@ -7,7 +7,7 @@ import type { ImageJob, ImageObject } from './imageJobs';
 import type { ImageSettings } from './imageSettings';
 import { compressImageTask, estimateImageTask } from './imageTasks';
 import type { CompressedImage, ImageEstimate, ImageInput } from './imageTaskTypes';
-import { getSchedulingHints } from './taskCost';
+import { getSchedulingHints } from './schedulingHints';
 
 function copySource({ stream }: ImageObject, description: ImageDescription): ImageSource {
   try {

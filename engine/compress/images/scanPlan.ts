@@ -14,7 +14,7 @@ interface ScanPlan {
 
 const MIN_MASK_DPI = 120;
 const MAX_MASK_DPI = 300;
-/** A source, or half of it, up to this much finer than the mask is thresholded as it is, which is sharper and faster. */
+/** A source at full or half scale that is up to this much finer than the mask is not resampled: that is sharper. */
 const MASK_DPI_TOLERANCE = 1.15;
 /** A mask adds nothing unless the source has this much more resolution than a JPEG would keep. */
 const MIN_REDUCTION = 1.25;

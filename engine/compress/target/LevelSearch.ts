@@ -91,7 +91,7 @@ export class LevelSearch {
     return sumBy(this.space.models, ({ jobIndex }) => images[jobIndex].sizeBytes) + 1;
   }
 
-  /** How fast the real size fell between the last two oversized passes, relative to the model, on a logarithmic scale. */
+  /** The logarithmic slope of the real size between the last two oversized passes, relative to the model's. */
   private getSlopeRatio(): number {
     const [higher, lower] = this.oversizedOutputs.slice(-2);
     if (this.fitting || !lower) return 1;

@@ -1,6 +1,6 @@
 import { sumBy } from '@/domain/compress/sums';
 import type { ImageJob } from '@/engine/compress/images/imageJobs';
-import { estimateDurationMs, estimateDecodedBytes } from '@/engine/compress/images/taskCost';
+import { estimateDurationMs, estimateDecodedBytes } from '@/engine/compress/images/schedulingHints';
 
 const MAX_RETAINED_BYTES_PER_WORKER = 40_000_000;
 /** In a document of many images, retaining a few would hold memory and save little. */

@@ -6,7 +6,7 @@ import type { ImageSettings } from '@/engine/compress/images/imageSettings';
 import { groupJobs, guessOutputBytes } from '@/engine/compress/images/jobGroups';
 import { estimateImage } from '@/engine/compress/images/runImageTasks';
 import { listScanProbeDpis } from '@/engine/compress/images/scanPlan';
-import { estimateDurationMs } from '@/engine/compress/images/taskCost';
+import { estimateDurationMs } from '@/engine/compress/images/schedulingHints';
 import { FULL_DPI_LEVEL, MAX_LEVEL, MIN_LEVEL, getDpiLevel, getLevelSettings, interpolateAtLevel } from './levels';
 
 /** Estimates of the stream bytes of one image. */

@@ -1,5 +1,5 @@
-// A chunk is base64 only between the app and the page. Between the page and a thread it is transferred as bytes, because
-// a string would be copied twice.
+// A chunk is base64 only between the app and the page. Between the page and a thread it is transferred as bytes,
+// because a string would be copied twice.
 import { toByteArray } from 'base64-js';
 import { CHUNK_BYTES, type FileChunk } from '@/domain/engineProtocol';
 import { assertFileSize } from '@/domain/limits';

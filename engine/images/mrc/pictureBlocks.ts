@@ -7,7 +7,7 @@ import { BLOCK_SIZE, MASK_BLOCK_SIZE } from './blocks';
 import type { SeparatedPlane } from './separatePlane';
 
 /** A picture is wherever `minMisfitCount` misfit blocks lie within `radius` blocks, and up to `margin` blocks around. */
-export interface PictureRule {
+interface PictureRule {
   radius: number;
   minMisfitCount: number;
   margin: number;

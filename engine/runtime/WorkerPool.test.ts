@@ -26,7 +26,7 @@ function createWorkerReporter() {
     return { peer, terminate: (reason: Error) => peer.close(reason) };
   };
   const pool = new WorkerPool(
-    { workerCount: 3, memoryBudgetBytes: 100, maxFileBytes: 0 },
+    { workerCount: 4, memoryBudgetBytes: 100, maxFileBytes: 0 },
     installedAssets,
     startThread,
   );
@@ -53,7 +53,11 @@ describe('WorkerPool', () => {
   });
 
   it('spreads long tasks over the workers', async () => {
-    expect(await createWorkerReporter()(Array(3).fill({ durationMs: 500 }))).toEqual([0, 1, 2]);
+    expect(await createWorkerReporter()(Array(4).fill({ durationMs: 500 }))).toEqual([0, 1, 2, 3]);
+  });
+
+  it('leaves the last worker idle under a light load', async () => {
+    expect(new Set(await createWorkerReporter()(Array(8).fill({ durationMs: 100 })))).toEqual(new Set([0, 1, 2]));
   });
 
   it('starts a task of another code group ahead of one that waits for its worker', async () => {

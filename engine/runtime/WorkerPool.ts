@@ -38,6 +38,12 @@ interface PoolWorker {
 
 /** Each worker compiles a code group for itself. That pays only if it leaves each this much of the group's work. */
 const MIN_MS_PER_WORKER = 180;
+/** For a few short tasks, the last worker of a larger pool would only take its core from V8's compiler threads. */
+const LIGHT_LOAD = { workerCount: 3, maxTaskMs: 130, maxQueuedMs: 1200 };
+
+function sumDurations(tasks: PendingTask[]): number {
+  return sumBy(tasks, ({ durationMs }) => durationMs);
+}
 
 /** Runs tasks on at most `workerCount` threads and within the memory budget, the earliest submitted first. */
 export class WorkerPool {
@@ -56,9 +62,9 @@ export class WorkerPool {
     return Math.max(1, this.limits.workerCount);
   }
 
-  /** Starts `count` workers ahead of the first task, so that their start-up overlaps the caller's own work. */
-  startWorkers(count: number): void {
-    for (const worker of this.workers.slice(0, count)) void this.getThread(worker);
+  /** Starts workers ahead of the first task, so that their start-up overlaps the caller's own work. */
+  startWorkers(): void {
+    for (const worker of this.workers.slice(0, LIGHT_LOAD.workerCount)) void this.getThread(worker);
   }
 
   /** `createInput` is called when the task starts, so that a queued task holds no copy of its data. */
@@ -118,15 +124,17 @@ export class WorkerPool {
   }
 
   /** Returns undefined if waiting for a worker that has compiled `codeGroup` is faster than compiling it again. */
-  private selectWorker({ codeGroup, affinityKey }: PendingTask): PoolWorker | undefined {
+  private selectWorker({ codeGroup, affinityKey, durationMs }: PendingTask): PoolWorker | undefined {
     const idleWorkers = this.workers.filter(({ runningTask }) => !runningTask);
     if (affinityKey) return idleWorkers.find((worker) => worker.affinityKey === affinityKey) ?? idleWorkers[0];
     const warmWorkers = this.workers.filter(({ compiledGroups }) => compiledGroups.has(codeGroup));
     const idleWarmWorker = warmWorkers.find(({ runningTask }) => !runningTask);
     if (idleWarmWorker) return idleWarmWorker;
     const groupTasks = [...this.getRunningTasks(), ...this.queue].filter((task) => task.codeGroup === codeGroup);
-    if (sumBy(groupTasks, ({ durationMs }) => durationMs) < warmWorkers.length * MIN_MS_PER_WORKER) return undefined;
-    return idleWorkers[0];
+    if (sumDurations(groupTasks) < warmWorkers.length * MIN_MS_PER_WORKER) return undefined;
+    const isLightLoad = durationMs < LIGHT_LOAD.maxTaskMs && sumDurations([...this.queue]) < LIGHT_LOAD.maxQueuedMs;
+    const isLastWorker = this.workers.length > LIGHT_LOAD.workerCount && idleWorkers[0] === this.workers.at(-1);
+    return isLightLoad && isLastWorker ? undefined : idleWorkers[0];
   }
 
   private async runOnCallingThread<Input, Output>(task: Task<Input, Output>, input: Input): Promise<Output> {

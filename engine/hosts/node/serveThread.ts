@@ -12,8 +12,6 @@ import { startNodeThread } from './nodeThread';
 import type { NodeThreadData } from './threadScripts';
 
 const GUNZIP_CHUNK_BYTES = 1 << 20;
-/** As many as a typical document keeps busy. */
-const EARLY_WORKER_COUNT = 3;
 
 const { role, moduleName, buildDirectory } = workerData as NodeThreadData;
 const host = createNodeHost(async (name) =>
@@ -23,7 +21,7 @@ const host = createNodeHost(async (name) =>
 );
 const pool = new WorkerPool(NODE_LIMITS, host, () => startNodeThread({ role: 'tasks', moduleName, buildDirectory }));
 // Every compression needs workers, so they start while the module's own code is still loading.
-if (role === 'operations' && moduleName === 'compress') pool.startWorkers(EARLY_WORKER_COUNT);
+if (role === 'operations' && moduleName === 'compress') pool.startWorkers();
 
 function serveParentThread(server: RpcHandlers<RpcMethods>): void {
   const port = parentPort as MessagePort;
